@@ -1,0 +1,50 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+function createBabelTransform(caller) {
+  return ['babel-jest', { presets: ['babel-preset-expo'], caller }];
+}
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    testPathIgnorePatterns: ['<rootDir>/src/device/'],
+    testEnvironment: 'node',
+    moduleNameMapper,
+    transform: { '\\.[jt]s$': createBabelTransform({ name: 'babel-jest', isServer: true }) },
+  };
+}
+
+function createNativeProject(platform) {
+  const caller = { name: 'metro', bundler: 'metro', platform };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/acceptance/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // expo-router/testing-library installs this mock, which freezes the carousel.
+      '^react-native-reanimated/mock$': 'react-native-reanimated',
+    },
+    transform: {
+      '\\.[jt]sx?$': createBabelTransform(caller),
+    },
+  };
+}
+
+module.exports = {
+  // The first screen test of a run transforms every route.
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('unit', [
+      '<rootDir>/{src,dev,bench}/**/*.test.ts',
+      '<rootDir>/test/{contract,model}/**/*.test.ts',
+    ]),
+    createNativeProject('ios'),
+    createNativeProject('android'),
+    createNodeProject('build', ['<rootDir>/test/build/**/*.test.ts']),
+    createNodeProject('browser', ['<rootDir>/test/browser/**/*.test.ts']),
+  ],
+};

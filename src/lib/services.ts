@@ -1,0 +1,79 @@
+import type { Unsubscribe } from './emitter';
+import type { ConnectRobot } from './robot/robotClient';
+
+/** The phone's attitude from level, in the frame of the landscape screen. */
+export interface Tilt {
+  /** Positive lowers the far edge. */
+  pitchDeg: number;
+  /** Positive lowers the right edge. */
+  rollDeg: number;
+}
+
+export interface TiltSensor {
+  isAvailable: () => Promise<boolean>;
+  /** Emits low-pass filtered samples continuously, faster than 10 Hz. */
+  subscribeToTilt: (listener: (tilt: Tilt) => void) => Unsubscribe;
+  /**
+   * Reads the current landscape side and locks the screen to it. No sample is emitted until the
+   * side is known; then one is emitted at once.
+   */
+  lockOrientation: () => Promise<void>;
+  /** Allows both landscape sides again. */
+  unlockOrientation: () => Promise<void>;
+}
+
+export interface NetworkInfo {
+  hasWifi: boolean;
+  isCellularDefaultRoute: boolean;
+}
+
+export interface NetworkStatus {
+  /** True where the OS asks the user for local network access (iOS). */
+  requiresLocalNetworkPermission: boolean;
+  getNetworkInfo: () => Promise<NetworkInfo>;
+  openSystemSettings: () => Promise<void>;
+}
+
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  multiSet: (entries: [key: string, value: string][]) => Promise<void>;
+}
+
+export interface Reporter {
+  /** Records a non-fatal error. */
+  reportError: (error: unknown) => void;
+}
+
+export type HapticEvent = 'driveStart' | 'driveStop' | 'jointLimit' | 'linkLost';
+
+export interface Haptics {
+  playFeedback: (event: HapticEvent) => Promise<void>;
+}
+
+export interface PickedFile {
+  sizeBytes: number;
+  /** Reads the whole file as UTF-8. */
+  readText: () => Promise<string>;
+}
+
+export interface FileTransfer {
+  /** Opens the system share sheet for a JSON file. */
+  shareFile: (fileName: string, text: string) => Promise<void>;
+  /** Opens the system file picker. Resolves with undefined when the user cancels. */
+  pickFile: () => Promise<PickedFile | undefined>;
+}
+
+/** Everything outside the app. Each entry point passes in its own implementations. */
+export interface AppServices {
+  connectRobot: ConnectRobot;
+  tiltSensor: TiltSensor;
+  networkStatus: NetworkStatus;
+  storage: KeyValueStorage;
+  reporter: Reporter;
+  haptics: Haptics;
+  fileTransfer: FileTransfer;
+  /** Returns the phone's ISO 639 language codes in the user's order of preference. */
+  getLanguageCodes: () => string[];
+}
