@@ -4,8 +4,15 @@ export const SLOT_NUMBERS: readonly number[] = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
 export const MAX_NAME_LENGTH = 12;
 export const MAX_TEXT_LENGTH = 200;
+export const MAX_POSE_COUNT = 6;
 
-export type SlotKind = 'speech' | 'action';
+export const TIME_STEP_SEC = 0.1;
+export const DELAY_RANGE_SEC = { min: 0, max: 10 };
+export const POSE_DURATION_RANGE_SEC = { min: 0.2, max: 5 };
+
+export const SLOT_KINDS = ['speech', 'action'] as const;
+
+export type SlotKind = (typeof SLOT_KINDS)[number];
 
 export interface SpeechButton {
   slot: number;
@@ -35,6 +42,47 @@ export interface ActionButton {
   poses: Pose[];
   /** ISO 8601. */
   updatedAt: string;
+}
+
+/** Keyed by slot number. An empty slot has no button. */
+export type ButtonsBySlot<Button> = Partial<Record<number, Button>>;
+
+export interface ButtonSet {
+  speechButtons: ButtonsBySlot<SpeechButton>;
+  actionButtons: ButtonsBySlot<ActionButton>;
+}
+
+export type SlotNumbersByKind = Record<SlotKind, number[]>;
+
+export function getButtons(
+  buttonSet: ButtonSet,
+  kind: SlotKind,
+): ButtonsBySlot<SpeechButton | ActionButton> {
+  return kind === 'speech' ? buttonSet.speechButtons : buttonSet.actionButtons;
+}
+
+export function indexBySlot<Button extends { slot: number }>(
+  buttons: Button[],
+): ButtonsBySlot<Button> {
+  return Object.fromEntries(buttons.map((button) => [button.slot, button]));
+}
+
+/** Returns those of the 20 slots that satisfy `predicate`, in ascending order. */
+export function filterSlots(
+  predicate: (kind: SlotKind, slot: number) => boolean,
+): SlotNumbersByKind {
+  return {
+    speech: SLOT_NUMBERS.filter((slot) => predicate('speech', slot)),
+    action: SLOT_NUMBERS.filter((slot) => predicate('action', slot)),
+  };
+}
+
+export function countSlots({ speech, action }: SlotNumbersByKind): number {
+  return speech.length + action.length;
+}
+
+export function isBlank(text: string): boolean {
+  return text.trim() === '';
 }
 
 export function countCodePoints(text: string): number {

@@ -1,0 +1,55 @@
+import { getOrigin, type Frame } from '../frames';
+import type { JointAngles } from '../jointLimits';
+import { computeBodyFrames, type ArmSide } from '../kinematics';
+import { createArmShapes } from './armShapes';
+import { createHeadShapes } from './headShapes';
+import { getDepth, type BodyShape, type BodyView } from './projection';
+import { createTrunkShapes } from './trunkShapes';
+
+/** The bounds hold ordinary poses at a constant scale and grow only for outstretched arms. */
+const MIN_HALF_WIDTH_MM = 310;
+const MIN_HEIGHT_MM = 1270;
+
+/** Covers half of the widest stroke. */
+const MARGIN_MM = 40;
+
+export interface Bounds {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** Returns the robot's shapes in painting order, farthest first. */
+export function createBodyShapes(angles: JointAngles, view: BodyView): BodyShape[] {
+  const frames = computeBodyFrames(angles);
+
+  function getMeanDepth(first: Frame, second: Frame): number {
+    return (getDepth(getOrigin(first), view) + getDepth(getOrigin(second), view)) / 2;
+  }
+
+  function createArmLayer(side: ArmSide) {
+    const arm = frames.arms[side];
+    return {
+      depth: getMeanDepth(arm.shoulder, arm.wrist),
+      shapes: createArmShapes(arm, side, angles[`${side}Hand`], view),
+    };
+  }
+
+  const trunkLayer = {
+    depth: getMeanDepth(frames.arms.L.shoulder, frames.arms.R.shoulder),
+    shapes: [...createTrunkShapes(frames, view), ...createHeadShapes(frames, view)],
+  };
+  return [trunkLayer, createArmLayer('L'), createArmLayer('R')]
+    .sort((first, second) => first.depth - second.depth)
+    .flatMap((layer) => layer.shapes);
+}
+
+export function computeBounds(shapes: BodyShape[]): Bounds {
+  const points = shapes.flatMap((shape) => shape.points);
+  const xValues = points.map(([x]) => x);
+  const left = Math.min(-MIN_HALF_WIDTH_MM, ...xValues) - MARGIN_MM;
+  const right = Math.max(MIN_HALF_WIDTH_MM, ...xValues) + MARGIN_MM;
+  const top = Math.min(-MIN_HEIGHT_MM, ...points.map(([, y]) => y)) - MARGIN_MM;
+  return { x: left, y: top, width: right - left, height: MARGIN_MM - top };
+}

@@ -1,0 +1,51 @@
+import type { Vector3 } from '../frames';
+import type { JointGroupName } from '../jointGroups';
+
+export const BODY_VIEWS = ['front', 'side'] as const;
+
+/** `front` faces the robot. `side` looks at its right side, so that it faces to the right. */
+export type BodyView = (typeof BODY_VIEWS)[number];
+
+/** Millimetres in SVG orientation: the floor is at y = 0 and the robot at negative y. */
+export type Point = readonly [x: number, y: number];
+
+export interface BodyShape {
+  /**
+   * `shell` is an outlined polygon and `marking` a solid polygon on a shell. `limb` is a thick
+   * outlined polyline and `line` a thin one.
+   */
+  type: 'shell' | 'marking' | 'limb' | 'line';
+  points: Point[];
+  /** The joint group whose selection highlights the shape. */
+  group?: JointGroupName;
+}
+
+export function projectPoint([x, y, z]: Vector3, view: BodyView): Point {
+  return [view === 'front' ? y : x, -z];
+}
+
+/** A larger depth is nearer to the viewer. */
+export function getDepth([x, y]: Vector3, view: BodyView): number {
+  return view === 'front' ? x : -y;
+}
+
+const OUTLINE_POINT_COUNT = 32;
+
+/** Returns a superellipse about the origin: `exponent` 2 is an ellipse, 3 a rounded rectangle. */
+export function createSuperellipse(radiusX: number, radiusY: number, exponent: number): Point[] {
+  const applyExponent = (value: number) => Math.sign(value) * Math.abs(value) ** (2 / exponent);
+  return Array.from({ length: OUTLINE_POINT_COUNT }, (_, index) => {
+    const angleRad = (2 * Math.PI * index) / OUTLINE_POINT_COUNT;
+    return [
+      radiusX * applyExponent(Math.cos(angleRad)),
+      radiusY * applyExponent(Math.sin(angleRad)),
+    ];
+  });
+}
+
+/** Rotates `outline` clockwise by `rotationRad` and moves its origin to `centre`. */
+export function transformOutline(outline: Point[], centre: Point, rotationRad = 0): Point[] {
+  const cos = Math.cos(rotationRad);
+  const sin = Math.sin(rotationRad);
+  return outline.map(([x, y]) => [centre[0] + x * cos - y * sin, centre[1] + x * sin + y * cos]);
+}

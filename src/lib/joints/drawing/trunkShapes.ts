@@ -1,0 +1,49 @@
+import { FLOOR_FRAME, type Frame } from '../frames';
+import type { BodyFrames } from '../kinematics';
+import { projectPoint, type BodyShape, type BodyView, type Point } from './projection';
+
+/** A horizontal rectangle in a link's frame, in millimetres. */
+interface CrossSection {
+  z: number;
+  halfWidth: number;
+  backX: number;
+  frontX: number;
+}
+
+const BASE_BOTTOM: CrossSection = { z: 0, halfWidth: 228, backX: -200, frontX: 210 };
+const BASE_TOP: CrossSection = { z: 215, halfWidth: 90, backX: -80, frontX: 84 };
+const HIP: CrossSection = { z: -20, halfWidth: 76, backX: -70, frontX: 70 };
+const TORSO_BOTTOM: CrossSection = { z: -20, halfWidth: 92, backX: -80, frontX: 80 };
+const TORSO_TOP: CrossSection = { z: 118, halfWidth: 140, backX: -122, frontX: 72 };
+const TABLET_BOTTOM: CrossSection = { z: -80, halfWidth: 84, backX: 98, frontX: 126 };
+const TABLET_TOP: CrossSection = { z: 58, halfWidth: 84, backX: 90, frontX: 118 };
+
+/** Returns the base, leg, neck, torso and chest tablet. */
+export function createTrunkShapes({ hip, torso, head }: BodyFrames, view: BodyView): BodyShape[] {
+  function projectSection(frame: Frame, { z, halfWidth, backX, frontX }: CrossSection): Point[] {
+    // The front view keeps every section in one plane, so the tablet stays on the chest in a bow.
+    const ends =
+      view === 'front'
+        ? [frame([-25, -halfWidth, z]), frame([-25, halfWidth, z])]
+        : [frame([backX, 0, z]), frame([frontX, 0, z])];
+    return ends.map((point) => projectPoint(point, view));
+  }
+
+  function joinSections(bottom: [Frame, CrossSection], top: [Frame, CrossSection]): Point[] {
+    return [...projectSection(...bottom), ...projectSection(...top).reverse()];
+  }
+
+  const neck = [torso([-38, 0, TORSO_TOP.z]), head([0, 0, 0]), head([0, 0, 40])];
+  return [
+    { type: 'shell', points: joinSections([FLOOR_FRAME, BASE_BOTTOM], [FLOOR_FRAME, BASE_TOP]) },
+    { type: 'shell', points: joinSections([FLOOR_FRAME, BASE_TOP], [hip, HIP]) },
+    { type: 'line', points: neck.map((point) => projectPoint(point, view)) },
+    { type: 'shell', points: joinSections([hip, TORSO_BOTTOM], [torso, TORSO_TOP]), group: 'hips' },
+    {
+      type: 'marking',
+      points: joinSections([torso, TABLET_BOTTOM], [torso, TABLET_TOP]),
+      // From the side, the tablet is outside the torso and must not be inverted with it.
+      group: view === 'front' ? 'hips' : undefined,
+    },
+  ];
+}

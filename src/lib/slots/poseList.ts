@@ -1,0 +1,70 @@
+import { clampJointAngles, type JointAngles } from '@/lib/joints/jointLimits';
+import { clamp, roundToStep } from '@/lib/math';
+
+import { MAX_POSE_COUNT, POSE_DURATION_RANGE_SEC, TIME_STEP_SEC, type Pose } from './buttons';
+
+const NEW_POSE_DURATION_SEC = 1;
+
+export const POSE_ORDERS: readonly number[] = Array.from(
+  { length: MAX_POSE_COUNT },
+  (_, index) => index + 1,
+);
+
+function renumberPoses(poses: Pose[]): Pose[] {
+  return poses.map((pose, index) => ({ ...pose, order: index + 1 }));
+}
+
+function insertAtOrder(poses: Pose[], order: number, pose: Pose): Pose[] {
+  const index = clamp(order - 1, 0, poses.length);
+  return renumberPoses([...poses.slice(0, index), pose, ...poses.slice(index)]);
+}
+
+/** Returns an id that is unique within `poses`. */
+function createPoseId(poses: Pose[]): string {
+  const usedIds = new Set(poses.map((pose) => pose.id));
+  let suffix = 1;
+  while (usedIds.has(`pose-${suffix}`)) {
+    suffix += 1;
+  }
+  return `pose-${suffix}`;
+}
+
+/** Sorts by `order` and closes gaps in the numbering. */
+export function sortPoses(poses: Pose[]): Pose[] {
+  return renumberPoses([...poses].sort((first, second) => first.order - second.order));
+}
+
+/** Inserts at `order`, or appends if `order` is past the end. A full list is returned unchanged. */
+export function insertPose(poses: Pose[], order: number, angles: JointAngles): Pose[] {
+  if (poses.length >= MAX_POSE_COUNT) {
+    return poses;
+  }
+  return insertAtOrder(poses, order, {
+    id: createPoseId(poses),
+    order,
+    durationSec: NEW_POSE_DURATION_SEC,
+    angles: clampJointAngles(angles),
+  });
+}
+
+/** Replaces the angles of the pose at `order` and keeps its duration. */
+export function replacePose(poses: Pose[], order: number, angles: JointAngles): Pose[] {
+  return poses.map((pose) =>
+    pose.order === order ? { ...pose, angles: clampJointAngles(angles) } : pose,
+  );
+}
+
+export function setPoseDuration(poses: Pose[], order: number, requestedSec: number): Pose[] {
+  const { min, max } = POSE_DURATION_RANGE_SEC;
+  const durationSec = clamp(roundToStep(requestedSec, TIME_STEP_SEC), min, max);
+  return poses.map((pose) => (pose.order === order ? { ...pose, durationSec } : pose));
+}
+
+export function deletePose(poses: Pose[], order: number): Pose[] {
+  return renumberPoses(poses.filter((pose) => pose.order !== order));
+}
+
+export function movePose(poses: Pose[], sourceOrder: number, targetOrder: number): Pose[] {
+  const pose = poses[sourceOrder - 1];
+  return pose ? insertAtOrder(deletePose(poses, sourceOrder), targetOrder, pose) : poses;
+}
