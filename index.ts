@@ -1,0 +1,5 @@
+import { createCrashlyticsReporter } from '@/device/crashlyticsReporter';
+import { createDeviceServices } from '@/device/deviceServices';
+import { registerApp } from '@/registerApp';
+
+registerApp(createDeviceServices(createCrashlyticsReporter()));

@@ -1,0 +1,77 @@
+import { Accelerometer, type AccelerometerMeasurement } from 'expo-sensors';
+import { Platform } from 'react-native';
+
+import { createEmitter, type Unsubscribe } from '@/lib/emitter';
+import type { Tilt, TiltSensor } from '@/lib/services';
+import { computeTilt, type DisplayRotationDeg } from '@/lib/tilt/computeTilt';
+import { applyLowPassFilter, type DeviceVector, toUpVector } from '@/lib/tilt/upVector';
+
+import { lockDisplayRotation, unlockDisplayRotation } from './displayRotation';
+
+const SAMPLE_INTERVAL_MS = 20;
+
+interface RotationLock {
+  /** Undefined until the native lock has taken effect. */
+  rotationDeg?: DisplayRotationDeg;
+}
+
+/** Emits only while the orientation is locked, because an unlocked screen can change sides. */
+export function createTiltSensor(): TiltSensor {
+  const lockCompletions = createEmitter();
+  let currentLock: RotationLock | undefined;
+
+  function subscribeToTilt(listener: (tilt: Tilt) => void): Unsubscribe {
+    let filtered: { up: DeviceVector; timestampSec: number } | undefined;
+
+    function emitTilt(): void {
+      if (!filtered || currentLock?.rotationDeg === undefined) {
+        return;
+      }
+      const tilt = computeTilt(filtered.up, currentLock.rotationDeg);
+      if (tilt) {
+        listener(tilt);
+      }
+    }
+
+    function handleSample(sample: AccelerometerMeasurement): void {
+      const rawUp = toUpVector(sample, Platform.OS);
+      const up = filtered
+        ? applyLowPassFilter(filtered.up, rawUp, sample.timestamp - filtered.timestampSec)
+        : rawUp;
+      filtered = { up, timestampSec: sample.timestamp };
+      emitTilt();
+    }
+
+    Accelerometer.setUpdateInterval(SAMPLE_INTERVAL_MS);
+    const subscription = Accelerometer.addListener(handleSample);
+    const unsubscribeFromLocks = lockCompletions.subscribe(emitTilt);
+    return () => {
+      subscription.remove();
+      unsubscribeFromLocks();
+    };
+  }
+
+  async function lockOrientation(): Promise<void> {
+    const lock: RotationLock = {};
+    currentLock = lock;
+    lock.rotationDeg = await lockDisplayRotation();
+    if (currentLock === lock) {
+      lockCompletions.emit();
+    } else if (currentLock === undefined) {
+      // unlockOrientation ran before the native lock took effect.
+      await unlockDisplayRotation();
+    }
+  }
+
+  function unlockOrientation(): Promise<void> {
+    currentLock = undefined;
+    return unlockDisplayRotation();
+  }
+
+  return {
+    isAvailable: () => Accelerometer.isAvailableAsync(),
+    subscribeToTilt,
+    lockOrientation,
+    unlockOrientation,
+  };
+}
