@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { getLanguageCodes } from '@/device/languageCodes';
+import type { AppServices, Reporter } from '@/lib/services';
+
+import { browserFileTransfer } from './browserFileTransfer';
+import { createKeyboardTiltSensor } from './keyboardTiltSensor';
+
+/** Returns stand-ins for the device features that a desktop browser lacks. */
+export function createBrowserServices(reporter: Reporter): Omit<AppServices, 'connectRobot'> {
+  return {
+    tiltSensor: createKeyboardTiltSensor(),
+    networkStatus: {
+      requiresLocalNetworkPermission: false,
+      getNetworkInfo: async () => ({ hasWifi: true, isCellularDefaultRoute: false }),
+      openSystemSettings: async () => console.info('openSystemSettings'),
+    },
+    storage: AsyncStorage,
+    reporter,
+    haptics: { playFeedback: async (event) => console.info(`playFeedback event=${event}`) },
+    fileTransfer: browserFileTransfer,
+    getLanguageCodes,
+  };
+}
