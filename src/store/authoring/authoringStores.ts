@@ -1,0 +1,50 @@
+import type { i18n as I18n } from 'i18next';
+
+import type { AppServices } from '@/lib/services';
+
+import type { DialogStore } from '../dialogStore';
+import type { MessageStore } from '../messageStore';
+import type { PlaybackStore } from '../playbackStore';
+import type { SessionStore } from '../sessionStore';
+import { createBackupStore, type BackupStore } from './backupStore';
+import { createJointMapStore, type JointMapStore } from './jointMapStore';
+import { createPoseEditorStore, type PoseEditorStore } from './poseEditorStore';
+import {
+  createActionEditorStore,
+  createSpeechEditorStore,
+  type ActionEditorStore,
+  type SpeechEditorStore,
+} from './slotEditorStores';
+import { createSlotStore, type SlotStore } from './slotStore';
+
+export interface AuthoringStores {
+  slots: SlotStore;
+  speechEditor: SpeechEditorStore;
+  actionEditor: ActionEditorStore;
+  poseEditor: PoseEditorStore;
+  jointMap: JointMapStore;
+  backup: BackupStore;
+}
+
+interface Dependencies {
+  services: AppServices;
+  messages: MessageStore;
+  dialogs: DialogStore;
+  session: SessionStore;
+  playback: PlaybackStore;
+  i18n: I18n;
+}
+
+export function createAuthoringStores(coreDependencies: Dependencies): AuthoringStores {
+  const slots = createSlotStore(coreDependencies);
+  const dependencies = { ...coreDependencies, slots };
+  const actionEditor = createActionEditorStore(dependencies);
+  return {
+    slots,
+    speechEditor: createSpeechEditorStore(dependencies),
+    actionEditor,
+    poseEditor: createPoseEditorStore({ ...dependencies, actionEditor }),
+    jointMap: createJointMapStore(dependencies),
+    backup: createBackupStore(dependencies),
+  };
+}

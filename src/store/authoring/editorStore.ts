@@ -1,0 +1,125 @@
+import type { i18n as I18n } from 'i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ActionButton, SlotKind, SpeechButton } from '@/lib/slots/buttons';
+import { hasSameContent, type DraftErrors, type DraftValidation } from '@/lib/slots/drafts';
+
+import type { DialogStore } from '../dialogStore';
+import { formatSlotName } from './slotNames';
+import type { SlotStore } from './slotStore';
+
+interface EditorState<Draft> {
+  /** The open page. Only this slot can have unsaved edits. */
+  slot: number;
+  /** Undefined while the page equals its stored slot. */
+  unsavedDraft: Draft | undefined;
+  /** Set by Save, Test and Play, and then updated by each edit until the draft is valid. */
+  errors: DraftErrors;
+  getDraft: () => Draft;
+  updateDraft: (changes: Partial<Draft>) => void;
+  playDraft: () => Promise<void>;
+  saveDraft: () => Promise<boolean>;
+  clearSlot: () => Promise<void>;
+  /** Asks to save or discard unsaved edits. Resolves with true once there are none. */
+  confirmLeave: () => Promise<boolean>;
+  /** Resolves with false if the author stays on the open page. */
+  openSlot: (slot: number) => Promise<boolean>;
+}
+
+export type EditorStore<Draft> = StoreApi<EditorState<Draft>>;
+
+export interface EditorDependencies {
+  slots: SlotStore;
+  dialogs: DialogStore;
+  i18n: I18n;
+}
+
+/** What differs between Speech Setup and Action Setup. */
+interface EditorOptions<Draft, Button> {
+  kind: SlotKind;
+  getStoredDraft: (slot: number) => Draft;
+  validateDraft: (slot: number, draft: Draft) => DraftValidation<Button>;
+  playButton: (button: Button) => Promise<void>;
+}
+
+const UNEDITED_STATE = { unsavedDraft: undefined, errors: {} };
+
+export function createEditorStore<Draft extends object, Button extends SpeechButton | ActionButton>(
+  { slots, dialogs, i18n }: EditorDependencies,
+  { kind, getStoredDraft, validateDraft, playButton }: EditorOptions<Draft, Button>,
+): EditorStore<Draft> {
+  return createStore<EditorState<Draft>>((set, get) => {
+    function getDraft(): Draft {
+      return get().unsavedDraft ?? getStoredDraft(get().slot);
+    }
+
+    function validateOpenDraft(): Button | undefined {
+      const { button, errors } = validateDraft(get().slot, getDraft());
+      set({ errors });
+      return button;
+    }
+
+    return {
+      slot: 1,
+      ...UNEDITED_STATE,
+      getDraft,
+
+      updateDraft(changes) {
+        const { slot, errors } = get();
+        const draft = { ...getDraft(), ...changes };
+        set({ unsavedDraft: hasSameContent(draft, getStoredDraft(slot)) ? undefined : draft });
+        if (!get().unsavedDraft) set(UNEDITED_STATE);
+        else if (errors.name || errors.text) validateOpenDraft();
+      },
+
+      async playDraft() {
+        const button = validateOpenDraft();
+        if (button) await playButton(button);
+      },
+
+      async saveDraft() {
+        const { slot, unsavedDraft } = get();
+        const button = validateOpenDraft();
+        if (!button || !(await slots.getState().saveSlot(kind, slot, button))) return false;
+        // Edits made during the write remain unsaved.
+        if (get().unsavedDraft === unsavedDraft) set(UNEDITED_STATE);
+        return true;
+      },
+
+      async clearSlot() {
+        const { slot } = get();
+        const values = { slotName: formatSlotName(i18n, kind, slot) };
+        const isConfirmed = await dialogs.getState().requestConfirmation({
+          title: { key: 'authoring.setup.clearTitle', values },
+          message: { key: 'authoring.setup.clearMessage' },
+          confirmLabel: { key: 'authoring.setup.clear' },
+        });
+        if (!isConfirmed) return;
+        if (await slots.getState().saveSlot(kind, slot, undefined)) set(UNEDITED_STATE);
+      },
+
+      async confirmLeave() {
+        if (!get().unsavedDraft) return true;
+        const values = { slotName: formatSlotName(i18n, kind, get().slot) };
+        const choiceId = await dialogs.getState().showDialog({
+          title: { key: 'authoring.setup.unsavedTitle' },
+          message: { key: 'authoring.setup.unsavedMessage', values },
+          choices: [
+            { id: 'discard', label: { key: 'authoring.setup.discard' } },
+            { id: 'save', label: { key: 'authoring.setup.save' } },
+          ],
+        });
+        if (choiceId === 'save') await get().saveDraft();
+        if (choiceId === 'discard') set(UNEDITED_STATE);
+        return !get().unsavedDraft;
+      },
+
+      async openSlot(slot) {
+        if (slot === get().slot) return true;
+        if (get().unsavedDraft && !(await get().confirmLeave())) return false;
+        set({ slot, ...UNEDITED_STATE });
+        return true;
+      },
+    };
+  });
+}
