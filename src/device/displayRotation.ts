@@ -5,25 +5,45 @@ import {
   Orientation,
   OrientationLock,
 } from 'expo-screen-orientation';
-import { DeviceMotion } from 'expo-sensors';
+import { Accelerometer, DeviceMotion, type DeviceSensor } from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import type { DisplayRotationDeg } from '@/lib/tilt/computeTilt';
+import { toUpVector } from '@/lib/tilt/upVector';
 
 /** ActivityInfo.SCREEN_ORIENTATION_LOCKED: keeps the current rotation, whichever it is. */
 const ANDROID_ORIENTATION_LOCKED = 14;
 
-/**
- * The library infers the side on iOS and can report UNKNOWN. The lock forces the screen to the
- * returned side, so the picture and the tilt axes always agree.
- */
+function readNextSample<Sample>(sensor: DeviceSensor<Sample>): Promise<Sample> {
+  return new Promise((resolve) => {
+    const subscription = sensor.addListener((sample) => {
+      subscription.remove();
+      resolve(sample);
+    });
+  });
+}
+
+async function readIosRotation(): Promise<90 | -90> {
+  // These are UIInterfaceOrientation values, named after the side of the device's bottom edge.
+  switch (await getOrientationAsync()) {
+    case Orientation.LANDSCAPE_RIGHT:
+      return 90;
+    case Orientation.LANDSCAPE_LEFT:
+      return -90;
+    default:
+      // The library can report UNKNOWN after launch. Select the side whose far edge is higher:
+      // that is how a phone is held, and driving starts from zero speed there.
+      return toUpVector(await readNextSample(Accelerometer), 'ios').x >= 0 ? 90 : -90;
+  }
+}
+
+/** The lock forces the screen to the returned side, so the picture and the tilt axes agree. */
 async function lockIosRotation(): Promise<DisplayRotationDeg> {
-  const isLandscapeLeft = (await getOrientationAsync()) === Orientation.LANDSCAPE_LEFT;
+  const rotationDeg = await readIosRotation();
   await lockAsync(
-    isLandscapeLeft ? OrientationLock.LANDSCAPE_LEFT : OrientationLock.LANDSCAPE_RIGHT,
+    rotationDeg === 90 ? OrientationLock.LANDSCAPE_RIGHT : OrientationLock.LANDSCAPE_LEFT,
   );
-  // These are UIInterfaceOrientation values: in LANDSCAPE_LEFT the device's bottom is on the left.
-  return isLandscapeLeft ? -90 : 90;
+  return rotationDeg;
 }
 
 /**
@@ -33,12 +53,7 @@ async function lockIosRotation(): Promise<DisplayRotationDeg> {
  */
 async function lockAndroidRotation(): Promise<DisplayRotationDeg> {
   await lockPlatformAsync({ screenOrientationConstantAndroid: ANDROID_ORIENTATION_LOCKED });
-  return new Promise((resolve) => {
-    const subscription = DeviceMotion.addListener(({ orientation }) => {
-      subscription.remove();
-      resolve(orientation);
-    });
-  });
+  return (await readNextSample(DeviceMotion)).orientation;
 }
 
 /** Stops the screen from rotating and resolves with the rotation that it keeps. */

@@ -63,9 +63,13 @@ export function createTiltSensor(): TiltSensor {
     }
   }
 
-  function unlockOrientation(): Promise<void> {
+  async function unlockOrientation(): Promise<void> {
+    const isLocked = currentLock?.rotationDeg !== undefined;
     currentLock = undefined;
-    return unlockDisplayRotation();
+    // On iOS, an unlock while the side is unknown makes the library store a guess as the side.
+    if (isLocked) {
+      await unlockDisplayRotation();
+    }
   }
 
   return {
