@@ -8,7 +8,6 @@ export interface ArmFrames {
   shoulder: Frame;
   elbow: Frame;
   wrist: Frame;
-  hand: Frame;
 }
 
 export interface BodyFrames {
@@ -48,8 +47,7 @@ function computeArmFrames(torso: Frame, side: ArmSide, angles: JointAngles): Arm
     ['z', angles[`${side}ElbowRoll`]],
   );
   const wrist = createLinkFrame(elbow, [150, 0, 0], ['x', angles[`${side}WristYaw`]]);
-  const hand = createLinkFrame(wrist, [69.5, 0, -30.3]);
-  return { shoulder, elbow, wrist, hand };
+  return { shoulder, elbow, wrist };
 }
 
 /** Forward kinematics with the link offsets of Pepper's URDF (ros-naoqi/pepper_robot). */

@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 
 import { anglesArbitrary, PROPERTY_SEED } from '../../../test/fixtures/buttonArbitraries';
-import { getOrigin } from './frames';
 import { clampJointAngles } from './jointLimits';
 import { computeBodyFrames } from './kinematics';
 import { mirrorArm } from './mirrorArm';
 import { ZERO_POSTURE } from './postures';
+
+/** Off the forearm's axis, so that its position depends on WristYaw. */
+const GRASP_POINT = [69.5, 0, -30.3] as const;
 
 const sideArbitrary = fc.constantFrom('L', 'R');
 
@@ -19,9 +21,9 @@ test('puts the hands at mirrored positions for any arm pose', () => {
   fc.assert(
     fc.property(anglesArbitrary, sideArbitrary, (angles, side) => {
       const { arms } = computeBodyFrames(mirrorArm({ ...angles, HipRoll: 0 }, side));
-      const [x, y, z] = getOrigin(arms.L.hand);
+      const [x, y, z] = arms.L.wrist(GRASP_POINT);
 
-      expect(getOrigin(arms.R.hand)).toEqual([x, -y, z].map((value) => expect.closeTo(value)));
+      expect(arms.R.wrist(GRASP_POINT)).toEqual([x, -y, z].map((value) => expect.closeTo(value)));
     }),
     { seed: PROPERTY_SEED },
   );

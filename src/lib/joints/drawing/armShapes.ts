@@ -1,4 +1,6 @@
-import { getOrigin, rotateFrame, translateFrame } from '../frames';
+import { toRadians } from '@/lib/math';
+
+import { getOrigin } from '../frames';
 import { SIDE_SIGNS, type ArmFrames, type ArmSide } from '../kinematics';
 import {
   createSuperellipse,
@@ -8,37 +10,44 @@ import {
   type BodyView,
 } from './projection';
 
+const PALM_OFFSET_MM = 70;
 const PALM_RADIUS_MM = 46;
 const PALM_OUTLINE = createSuperellipse(PALM_RADIUS_MM, PALM_RADIUS_MM, 2);
-const OPEN_FINGER_LENGTH_MM = 56;
-
-/** Directions in the plane of the left palm; the first is the thumb. */
-const FINGER_ANGLES_DEG = [-88, -30, 0, 30];
+const OPEN_FINGER_LENGTH_MM = 52;
+const FINGER_ANGLES_DEG = [-32, 0, 32];
 
 export function createArmShapes(
-  { shoulder, elbow, hand }: ArmFrames,
+  { shoulder, elbow, wrist }: ArmFrames,
   side: ArmSide,
   openPercent: number,
   view: BodyView,
 ): BodyShape[] {
-  // The hand frame is the grasp point, below the forearm's axis. The palm is drawn on the axis.
-  const palm = translateFrame(hand, [0, 0, 30.3]);
-  const palmCentre = projectPoint(getOrigin(palm), view);
-  const fingertipDistanceMm = PALM_RADIUS_MM + (OPEN_FINGER_LENGTH_MM * openPercent) / 100;
+  const shoulderPoint = projectPoint(getOrigin(shoulder), view);
+  const elbowPoint = projectPoint(getOrigin(elbow), view);
+  const palmPoint = projectPoint(wrist([PALM_OFFSET_MM, 0, 0]), view);
 
-  const fingerShapes = FINGER_ANGLES_DEG.map((angleDeg): BodyShape => {
-    const finger = rotateFrame(palm, 'z', SIDE_SIGNS[side] * angleDeg);
-    const fingertip = projectPoint(finger([fingertipDistanceMm, 0, 0]), view);
-    return { type: 'line', points: [palmCentre, fingertip] };
-  });
+  // The fingers fan out in the picture plane, so the opening of the hand shows from any direction.
+  // Only the thumb turns with the wrist.
+  const tipDistanceMm = PALM_RADIUS_MM + (OPEN_FINGER_LENGTH_MM * openPercent) / 100;
+  const forearmRad = Math.atan2(palmPoint[1] - elbowPoint[1], palmPoint[0] - elbowPoint[0]);
+  const fingerTips = FINGER_ANGLES_DEG.flatMap((angleDeg) =>
+    transformOutline([[tipDistanceMm, 0]], palmPoint, forearmRad + toRadians(angleDeg)),
+  );
+  const thumbTip = projectPoint(
+    wrist([PALM_OFFSET_MM, -SIDE_SIGNS[side] * tipDistanceMm, 0]),
+    view,
+  );
 
   return [
     {
       type: 'limb',
-      points: [shoulder, elbow, palm].map((frame) => projectPoint(getOrigin(frame), view)),
+      points: [shoulderPoint, elbowPoint, palmPoint],
       group: side === 'L' ? 'leftArm' : 'rightArm',
     },
-    ...fingerShapes,
-    { type: 'shell', points: transformOutline(PALM_OUTLINE, palmCentre), group: 'hands' },
+    ...[thumbTip, ...fingerTips].map((tip): BodyShape => ({
+      type: 'line',
+      points: [palmPoint, tip],
+    })),
+    { type: 'shell', points: transformOutline(PALM_OUTLINE, palmPoint), group: 'hands' },
   ];
 }

@@ -15,8 +15,8 @@ const BASE_TOP: CrossSection = { z: 215, halfWidth: 90, backX: -80, frontX: 84 }
 const HIP: CrossSection = { z: -20, halfWidth: 76, backX: -70, frontX: 70 };
 const TORSO_BOTTOM: CrossSection = { z: -20, halfWidth: 92, backX: -80, frontX: 80 };
 const TORSO_TOP: CrossSection = { z: 118, halfWidth: 140, backX: -122, frontX: 72 };
-const TABLET_BOTTOM: CrossSection = { z: -80, halfWidth: 84, backX: 98, frontX: 126 };
-const TABLET_TOP: CrossSection = { z: 58, halfWidth: 84, backX: 90, frontX: 118 };
+const TABLET_BOTTOM: CrossSection = { z: -80, halfWidth: 84, backX: 76, frontX: 126 };
+const TABLET_TOP: CrossSection = { z: 58, halfWidth: 84, backX: 76, frontX: 112 };
 
 /** Returns the base, leg, neck, torso and chest tablet. */
 export function createTrunkShapes({ hip, torso, head }: BodyFrames, view: BodyView): BodyShape[] {

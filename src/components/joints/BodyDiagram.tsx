@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import Svg, { G, Path } from 'react-native-svg';
+
+import { computeBounds, createBodyShapes } from '@/lib/joints/drawing/bodyDrawing';
+import type { BodyShape, BodyView } from '@/lib/joints/drawing/projection';
+import type { JointGroupName } from '@/lib/joints/jointGroups';
+import type { JointAngles } from '@/lib/joints/jointLimits';
+import { colors } from '@/theme';
+
+const OUTLINE_WIDTH_MM = 22;
+const LIMB_WIDTH_MM = 78;
+
+interface BodyDiagramProps {
+  angles: JointAngles;
+  view: BodyView;
+  /** Drawn solid instead of outlined. */
+  highlightedGroup?: JointGroupName;
+}
+
+/** Draws the robot as large as its parent allows, standing on the parent's bottom edge. */
+export function BodyDiagram({ angles, view, highlightedGroup }: BodyDiagramProps): ReactElement {
+  const shapes = createBodyShapes(angles, view);
+  const { x, y, width, height } = computeBounds(shapes);
+  return (
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={`${x} ${y} ${width} ${height}`}
+      preserveAspectRatio="xMidYMax meet"
+      aria-hidden
+    >
+      <G
+        stroke={colors.lcdText}
+        strokeWidth={OUTLINE_WIDTH_MM}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
+        {shapes.map((shape, index) => (
+          <ShapePath
+            key={index}
+            shape={shape}
+            isHighlighted={shape.group !== undefined && shape.group === highlightedGroup}
+          />
+        ))}
+      </G>
+    </Svg>
+  );
+}
+
+function ShapePath({ shape, isHighlighted }: { shape: BodyShape; isHighlighted: boolean }) {
+  const path = `M${shape.points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+  const bodyColor = isHighlighted ? colors.lcdText : colors.lcdInput;
+  const markingColor = isHighlighted ? colors.lcdInput : colors.lcdText;
+  switch (shape.type) {
+    case 'shell':
+      return <Path d={`${path}Z`} fill={bodyColor} />;
+    case 'marking':
+      return <Path d={`${path}Z`} fill={markingColor} stroke="none" />;
+    case 'line':
+      return <Path d={path} fill="none" />;
+    case 'limb':
+      return (
+        <>
+          <Path d={path} fill="none" strokeWidth={LIMB_WIDTH_MM} />
+          <Path
+            d={path}
+            fill="none"
+            stroke={bodyColor}
+            strokeWidth={LIMB_WIDTH_MM - 2 * OUTLINE_WIDTH_MM}
+          />
+        </>
+      );
+  }
+}
