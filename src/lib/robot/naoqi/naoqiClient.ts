@@ -1,0 +1,81 @@
+import { createEmitter } from '@/lib/emitter';
+
+import type { RobotClient, RobotState } from '../robotClient';
+import { RobotError } from '../robotError';
+import { readBodyType } from './bodyType';
+import { createCameraControl } from './cameraControl';
+import { createDriveControl } from './driveControl';
+import type { GatewayConnection } from './gatewayConnection';
+import type { GatewayAddress } from './gatewaySocket';
+import { createJointControl } from './jointControl';
+import type { NaoqiServices } from './naoqiServices';
+import { createSpeechControl } from './speechControl';
+import { createStateControl } from './stateControl';
+
+export function createNaoqiClient(
+  { ip, port }: GatewayAddress,
+  connection: GatewayConnection,
+  services: NaoqiServices,
+): RobotClient {
+  const stateEmitter = createEmitter<RobotState>();
+  const errorEmitter = createEmitter<RobotError>();
+  const closeController = new AbortController();
+  connection.subscribeToClose(() => closeController.abort());
+
+  // A close fails every pending call. Listeners learn of that through `subscribeToClose` alone.
+  function reportError(error: RobotError): void {
+    if (!connection.isClosed()) errorEmitter.emit(error);
+  }
+
+  function emitState(robotState: RobotState): void {
+    if (!connection.isClosed()) stateEmitter.emit(robotState);
+  }
+
+  const state = createStateControl(services, emitState, reportError);
+  const drive = createDriveControl(services, reportError);
+  const joints = createJointControl(services.motion, reportError);
+  const speech = createSpeechControl(services, state.setSpeaking, reportError);
+  const camera = createCameraControl(ip, port, closeController.signal);
+
+  return {
+    protocolType: 'naoqi',
+    async sendDriveCommand(velocity) {
+      // Most samples send no call, so they would not notice the close by themselves.
+      if (connection.isClosed()) {
+        throw new RobotError('disconnected', 'Connection closed, method=moveTo');
+      }
+      await drive.sendDriveCommand(velocity);
+    },
+    async stopMotion() {
+      await Promise.all([drive.stopDriving(), joints.stopJoints()]);
+    },
+    startSpeech: speech.startSpeech,
+    stopSpeech: speech.stopSpeech,
+    setVolume: state.setVolume,
+    setJoints: joints.setJoints,
+    getJoints: joints.getJoints,
+    // Both transitions move the joints, so a late kill request would abort them.
+    async setAwake(awake) {
+      await joints.releaseJoints();
+      await state.setAwake(awake);
+    },
+    async setAutonomousLife(enabled) {
+      await joints.releaseJoints();
+      await state.setAutonomousLife(enabled);
+    },
+    getState: state.getState,
+    getImage: camera.getImage,
+    // The gateway does not answer a client's heartbeat frame, so a ping is a real call.
+    async sendPing() {
+      await readBodyType(services.memory);
+    },
+    subscribeToState: stateEmitter.subscribe,
+    subscribeToErrors: errorEmitter.subscribe,
+    subscribeToInboundMessages: connection.subscribeToFrames,
+    subscribeToClose: connection.subscribeToClose,
+    closeConnection() {
+      connection.closeConnection();
+      closeController.abort();
+    },
+  };
+}
