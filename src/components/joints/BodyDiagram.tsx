@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { computeBounds, createBodyShapes } from '@/lib/joints/drawing/bodyDrawing';
+import { computeBounds, createBodyShapes, type Bounds } from '@/lib/joints/drawing/bodyDrawing';
 import type { BodyShape, BodyView } from '@/lib/joints/drawing/projection';
 import type { JointGroupName } from '@/lib/joints/jointGroups';
 import type { JointAngles } from '@/lib/joints/jointLimits';
@@ -13,14 +14,21 @@ const LIMB_WIDTH_MM = 78;
 interface BodyDiagramProps {
   angles: JointAngles;
   view: BodyView;
+  /** The visible area. By default it fits the pose. */
+  bounds?: Bounds;
   /** Drawn solid instead of outlined. */
   highlightedGroup?: JointGroupName;
 }
 
 /** Draws the robot as large as its parent allows, standing on the parent's bottom edge. */
-export function BodyDiagram({ angles, view, highlightedGroup }: BodyDiagramProps): ReactElement {
+export function BodyDiagram({
+  angles,
+  view,
+  bounds,
+  highlightedGroup,
+}: BodyDiagramProps): ReactNode {
   const shapes = createBodyShapes(angles, view);
-  const { x, y, width, height } = computeBounds(shapes);
+  const { x, y, width, height } = bounds ?? computeBounds(shapes);
   return (
     <Svg
       width="100%"
@@ -28,6 +36,7 @@ export function BodyDiagram({ angles, view, highlightedGroup }: BodyDiagramProps
       viewBox={`${x} ${y} ${width} ${height}`}
       preserveAspectRatio="xMidYMax meet"
       aria-hidden
+      style={StyleSheet.absoluteFill}
     >
       <G
         stroke={colors.lcdText}
@@ -47,7 +56,13 @@ export function BodyDiagram({ angles, view, highlightedGroup }: BodyDiagramProps
   );
 }
 
-function ShapePath({ shape, isHighlighted }: { shape: BodyShape; isHighlighted: boolean }) {
+function ShapePath({
+  shape,
+  isHighlighted,
+}: {
+  shape: BodyShape;
+  isHighlighted: boolean;
+}): ReactNode {
   const path = `M${shape.points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
   const bodyColor = isHighlighted ? colors.lcdText : colors.lcdInput;
   const markingColor = isHighlighted ? colors.lcdInput : colors.lcdText;

@@ -29,6 +29,11 @@ function createPoseId(poses: Pose[]): string {
   return `pose-${suffix}`;
 }
 
+/** Returns the position after the last pose, or the last position of a full list. */
+export function getNextOrder(poses: Pose[]): number {
+  return Math.min(poses.length + 1, MAX_POSE_COUNT);
+}
+
 /** Sorts by `order` and closes gaps in the numbering. */
 export function sortPoses(poses: Pose[]): Pose[] {
   return renumberPoses([...poses].sort((first, second) => first.order - second.order));

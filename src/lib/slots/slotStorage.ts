@@ -1,6 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { KeyValueStorage } from '@/lib/services';
+import { readValue, serializeValue } from '@/lib/storedValue';
 
 import {
   getButtons,
@@ -15,8 +16,6 @@ import {
 } from './buttons';
 import { actionButtonSchema, speechButtonSchema } from './buttonSchemas';
 
-const STORAGE_VERSION = 1;
-
 export interface StoredSlots extends ButtonSet {
   /** Slots whose stored value could not be read or is invalid. They have no button. */
   unreadableSlots: SlotNumbersByKind;
@@ -27,7 +26,7 @@ export function getSlotKey(kind: SlotKind, slot: number): string {
 }
 
 function serializeSlot(button: SpeechButton | ActionButton | undefined): string {
-  return JSON.stringify({ version: STORAGE_VERSION, button: button ?? null });
+  return serializeValue(button ?? null);
 }
 
 async function readButtons<Button extends { slot: number }>(
@@ -35,15 +34,10 @@ async function readButtons<Button extends { slot: number }>(
   kind: SlotKind,
   buttonSchema: z.ZodType<Button>,
 ): Promise<{ buttons: ButtonsBySlot<Button>; unreadableSlots: number[] }> {
-  const recordSchema = z.object({
-    version: z.literal(STORAGE_VERSION),
-    button: buttonSchema.nullable(),
-  });
   const buttons: ButtonsBySlot<Button> = {};
   const results = await Promise.allSettled(
     SLOT_NUMBERS.map(async (slot) => {
-      const value = await storage.getItem(getSlotKey(kind, slot));
-      const button = value === null ? null : recordSchema.parse(JSON.parse(value)).button;
+      const button = await readValue(storage, getSlotKey(kind, slot), buttonSchema.nullable());
       if (button) {
         buttons[slot] = { ...button, slot };
       }

@@ -39,12 +39,13 @@ export function createAuthoringStores(coreDependencies: Dependencies): Authoring
   const slots = createSlotStore(coreDependencies);
   const dependencies = { ...coreDependencies, slots };
   const actionEditor = createActionEditorStore(dependencies);
+  const jointMap = createJointMapStore(dependencies);
   return {
     slots,
     speechEditor: createSpeechEditorStore(dependencies),
     actionEditor,
-    poseEditor: createPoseEditorStore({ ...dependencies, actionEditor }),
-    jointMap: createJointMapStore(dependencies),
+    poseEditor: createPoseEditorStore({ ...dependencies, actionEditor, jointMap }),
+    jointMap,
     backup: createBackupStore(dependencies),
   };
 }

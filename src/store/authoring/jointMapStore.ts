@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { JointGroupName } from '@/lib/joints/jointGroups';
 import { clampJointAngles, createJointAngles, type JointAngles } from '@/lib/joints/jointLimits';
 import { mirrorArm } from '@/lib/joints/mirrorArm';
 import { ZERO_POSTURE } from '@/lib/joints/postures';
@@ -16,7 +17,10 @@ const READING_STEP_DEG = 0.1;
 interface JointMapState {
   /** Always within `JOINT_LIMITS`. */
   angles: JointAngles;
+  /** Kept between visits, because consecutive poses usually move the same joints. */
+  selectedGroup: JointGroupName;
   isReading: boolean;
+  selectGroup: (group: JointGroupName) => void;
   setAngles: (changes: Partial<JointAngles>) => void;
   /** Asks which arm to copy. */
   requestMirror: () => Promise<void>;
@@ -39,8 +43,9 @@ export function createJointMapStore(dependencies: Dependencies): JointMapStore {
 
   return createStore<JointMapState>((set, get) => ({
     angles: ZERO_POSTURE,
+    selectedGroup: 'head',
     isReading: false,
-
+    selectGroup: (selectedGroup) => set({ selectedGroup }),
     setAngles: (changes) => set({ angles: clampJointAngles({ ...get().angles, ...changes }) }),
 
     async requestMirror() {

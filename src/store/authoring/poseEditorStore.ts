@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { JointAngles } from '@/lib/joints/jointLimits';
 import { MAX_POSE_COUNT, type Pose } from '@/lib/slots/buttons';
 import {
   deletePose,
@@ -11,14 +10,13 @@ import {
 } from '@/lib/slots/poseList';
 
 import type { DialogStore } from '../dialogStore';
+import type { JointMapStore } from './jointMapStore';
 import type { ActionEditorStore } from './slotEditorStores';
 import type { SlotStore } from './slotStore';
 
-interface CaptureTarget {
+export interface PosePosition {
   slot: number;
   order: number;
-  /** The author already chose to replace this pose, so no prompt is needed. */
-  isRecapture: boolean;
 }
 
 interface PoseEditorState {
@@ -28,14 +26,18 @@ interface PoseEditorState {
   setSelectedDuration: (durationSec: number) => void;
   moveSelectedPose: (targetOrder: number) => void;
   deleteSelectedPose: () => void;
-  /** Opens the target action with `angles` in its draft. Resolves with false if cancelled. */
-  capturePose: (target: CaptureTarget, angles: JointAngles) => Promise<boolean>;
+  /**
+   * Opens the target action with the slider pose in its draft, or resolves with false if the author
+   * cancels. `isRecapture` replaces the target pose without a prompt.
+   */
+  capturePose: (target: PosePosition, isRecapture: boolean) => Promise<boolean>;
 }
 
 export type PoseEditorStore = StoreApi<PoseEditorState>;
 
 interface Dependencies {
   actionEditor: ActionEditorStore;
+  jointMap: JointMapStore;
   slots: SlotStore;
   dialogs: DialogStore;
 }
@@ -43,6 +45,7 @@ interface Dependencies {
 /** Edits the poses in the draft of the open action. */
 export function createPoseEditorStore({
   actionEditor,
+  jointMap,
   slots,
   dialogs,
 }: Dependencies): PoseEditorStore {
@@ -81,12 +84,12 @@ export function createPoseEditorStore({
     deleteSelectedPose() {
       setPoses(deletePose(getPoses(), get().selectedOrder));
     },
-    async capturePose({ slot, order, isRecapture }, angles) {
+    async capturePose({ slot, order }, isRecapture) {
       const isFull = getPoses(slot).length === MAX_POSE_COUNT;
       if (isFull && !isRecapture && !(await confirmReplacement(slot, order))) return false;
       if (!(await actionEditor.getState().openSlot(slot))) return false;
       const applyCapture = isFull || isRecapture ? replacePose : insertPose;
-      setPoses(applyCapture(getPoses(), order, angles));
+      setPoses(applyCapture(getPoses(), order, jointMap.getState().angles));
       selectPose(order);
       return true;
     },

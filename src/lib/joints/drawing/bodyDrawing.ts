@@ -20,6 +20,9 @@ export interface Bounds {
   height: number;
 }
 
+/** Contains every pose in both views. */
+export const REACH_BOUNDS: Bounds = { x: -760, y: -1500, width: 1520, height: 1540 };
+
 /** Returns the robot's shapes in painting order, farthest first. */
 export function createBodyShapes(angles: JointAngles, view: BodyView): BodyShape[] {
   const frames = computeBodyFrames(angles);

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ButtonColumn } from '@/components/ui/ButtonColumn';
+import { ConsoleButton } from '@/components/ui/ConsoleButton';
+import { useAppStore } from '@/hooks/useAppStore';
+import { STAND_POSTURE } from '@/lib/joints/postures';
+
+export function JointMapButtons({ onCapture }: { onCapture: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const setAngles = useAppStore('jointMap', (state) => state.setAngles);
+  const requestMirror = useAppStore('jointMap', (state) => state.requestMirror);
+  const readFromRobot = useAppStore('jointMap', (state) => state.readFromRobot);
+  const sendToRobot = useAppStore('jointMap', (state) => state.sendToRobot);
+  const isReading = useAppStore('jointMap', (state) => state.isReading);
+  const isSending = useAppStore('playback', (state) => state.runningItem?.kind === 'pose');
+  const isConnected = useAppStore('session', (state) => state.status === 'connected');
+  return (
+    <ButtonColumn>
+      <ConsoleButton
+        label={t('authoring.jointMap.stand')}
+        onPress={() => setAngles(STAND_POSTURE)}
+      />
+      <ConsoleButton label={t('authoring.jointMap.mirror')} onPress={requestMirror} />
+      <ConsoleButton
+        label={t('authoring.jointMap.read')}
+        labelSize="body"
+        disabled={!isConnected}
+        isPending={isReading}
+        onPress={readFromRobot}
+      />
+      <ConsoleButton
+        label={t('authoring.jointMap.send')}
+        disabled={!isConnected}
+        isPending={isSending}
+        onPress={sendToRobot}
+      />
+      <ConsoleButton
+        label={t('authoring.jointMap.capture')}
+        variant="primary"
+        onPress={onCapture}
+      />
+    </ButtonColumn>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { LcdTextField } from '@/components/ui/LcdTextField';
+import { useAppStore } from '@/hooks/useAppStore';
+import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH, type SlotKind } from '@/lib/slots/buttons';
+
+interface DraftTextFieldsProps {
+  kind: SlotKind;
+  isOpen: boolean;
+  name: string;
+  text: string;
+  onChangeName: (name: string) => void;
+  onChangeText: (text: string) => void;
+}
+
+/** The Name and Spoken text fields. The second fills the free height of the parent. */
+export function DraftTextFields({
+  kind,
+  isOpen,
+  name,
+  text,
+  onChangeName,
+  onChangeText,
+}: DraftTextFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const errors = useAppStore(`${kind}Editor`, (state) => (isOpen ? state.errors : undefined));
+  return (
+    <>
+      <LcdTextField
+        label={t('authoring.setup.name')}
+        value={name}
+        onChangeText={onChangeName}
+        editable={isOpen}
+        lengthLimit={MAX_NAME_LENGTH}
+        errorMessage={errors?.name && t(`authoring.errors.${errors.name}`)}
+        errorPosition="label"
+        returnKeyType="done"
+      />
+      <LcdTextField
+        label={t('authoring.setup.spokenText')}
+        value={text}
+        onChangeText={onChangeText}
+        editable={isOpen}
+        lengthLimit={MAX_TEXT_LENGTH}
+        errorMessage={errors?.text && t(`authoring.errors.${errors.text}`)}
+        errorPosition="label"
+        textSize={kind === 'speech' ? 'large' : 'body'}
+        multiline
+        style={styles.text}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

@@ -1,0 +1,97 @@
+import { type ReactNode, useState } from 'react';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { countCodePoints } from '@/lib/slots/buttons';
+import { colors, fonts, fontSizes, sizes } from '@/theme';
+
+import { MAX_FONT_SCALE, PixelText } from './PixelText';
+
+interface LcdTextFieldProps extends Omit<
+  TextInputProps,
+  'style' | 'maxLength' | 'onFocus' | 'onBlur'
+> {
+  label: string;
+  value: string;
+  /** Shown as a counter only. Enforcing it during typing would break input method editors. */
+  lengthLimit?: number;
+  errorMessage?: string;
+  /** `label` shows the error instead of the label, so that the field keeps its height. */
+  errorPosition?: 'below' | 'label';
+  textSize?: keyof typeof fontSizes;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function LcdTextField({
+  label,
+  lengthLimit,
+  errorMessage,
+  errorPosition = 'below',
+  textSize = 'large',
+  style,
+  ...inputProps
+}: LcdTextFieldProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  const length = countCodePoints(inputProps.value);
+  const error = errorMessage !== undefined && (
+    <PixelText role="alert" size="small" color={colors.lcdErrorText}>
+      {errorMessage}
+    </PixelText>
+  );
+  return (
+    <View style={[styles.field, style]}>
+      <View style={styles.labelRow}>
+        {errorPosition === 'label' && error ? error : <PixelText size="small">{label}</PixelText>}
+        {lengthLimit !== undefined && (
+          <PixelText
+            size="small"
+            color={length > lengthLimit ? colors.lcdErrorText : colors.lcdText}
+          >
+            {`${length}/${lengthLimit}`}
+          </PixelText>
+        )}
+      </View>
+      <TextInput
+        aria-label={label}
+        disableFullscreenUI
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        cursorColor={colors.lcdText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          styles.input,
+          { fontSize: fontSizes[textSize] },
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          errorMessage !== undefined && styles.invalid,
+        ]}
+        {...inputProps}
+      />
+      {errorPosition === 'below' && error}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 2 },
+  labelRow: { flexDirection: 'row', justifyContent: 'space-between' },
+  input: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 8,
+    paddingVertical: 0,
+    backgroundColor: colors.lcdInput,
+    borderColor: colors.lcdText,
+    borderWidth: sizes.lcdLineWidth,
+    color: colors.lcdText,
+    fontFamily: fonts.text,
+  },
+  multiline: { flex: 1, paddingVertical: 6, textAlignVertical: 'top' },
+  focused: { outlineColor: colors.lcdText, outlineStyle: 'solid', outlineWidth: 1 },
+  invalid: { borderColor: colors.lcdErrorText },
+});

@@ -1,0 +1,20 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+
+import type { SlotKind } from '@/lib/slots/buttons';
+
+import { useAppStore } from './useAppStore';
+
+/** Prompts for unsaved edits on the Back button, Android's back and iOS's back gesture. */
+export function useUnsavedEditGuard(kind: SlotKind): void {
+  const navigation = useNavigation();
+  const hasUnsavedEdits = useAppStore(`${kind}Editor`, (state) => state.unsavedDraft !== undefined);
+  const confirmLeave = useAppStore(`${kind}Editor`, (state) => state.confirmLeave);
+
+  usePreventRemove(hasUnsavedEdits, ({ data }) => {
+    void confirmLeave().then((canLeave) => {
+      // The action records that this screen has seen it, so it is not intercepted again.
+      if (canLeave) navigation.dispatch(data.action);
+    });
+  });
+}
