@@ -27,3 +27,7 @@ export class RobotError extends Error {
     this.refusalText = refusalText;
   }
 }
+
+export function hasErrorCode(error: unknown, code: RobotErrorCode): boolean {
+  return error instanceof RobotError && error.code === code;
+}

@@ -1,0 +1,63 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ConnectButton } from '@/components/connect/ConnectButton';
+import { ConnectForm } from '@/components/connect/ConnectForm';
+import { SpeakerGrille } from '@/components/connect/SpeakerGrille';
+import { BodyDiagram } from '@/components/joints/BodyDiagram';
+import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
+import { MessageBar } from '@/components/shell/MessageBar';
+import { SettingsButton } from '@/components/shell/SettingsButton';
+import { FormScrollView } from '@/components/ui/FormScrollView';
+import { LcdPanel } from '@/components/ui/LcdPanel';
+import { useAppStore } from '@/hooks/useAppStore';
+import type { JointAngles } from '@/lib/joints/jointLimits';
+import { STAND_POSTURE } from '@/lib/joints/postures';
+import { sizes } from '@/theme';
+
+const WAVE_POSTURE: JointAngles = {
+  ...STAND_POSTURE,
+  HeadPitch: 0,
+  RShoulderPitch: -48,
+  RShoulderRoll: -40,
+  RElbowRoll: 52,
+  RHand: 100,
+};
+
+export default function ConnectScreen(): ReactNode {
+  const hasSession = useAppStore('session', (state) => state.ip !== undefined);
+  if (hasSession) return <Redirect href="/remote" />;
+
+  return (
+    <ConsoleScreen>
+      <FormScrollView style={styles.console}>
+        <LcdPanel contentStyle={styles.display}>
+          <View style={styles.robot}>
+            <BodyDiagram angles={WAVE_POSTURE} view="front" />
+          </View>
+          <ConnectForm />
+          <MessageBar />
+        </LcdPanel>
+        <View style={styles.controls}>
+          <SettingsButton />
+          <ConnectButton />
+          <SpeakerGrille />
+        </View>
+      </FormScrollView>
+    </ConsoleScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  console: { flexDirection: 'row', gap: sizes.gap },
+  display: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+  },
+  robot: { width: '25%', aspectRatio: 0.62 },
+  controls: { alignItems: 'flex-end', justifyContent: 'space-between' },
+});

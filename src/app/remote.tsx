@@ -1,0 +1,24 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { RemoteConsole } from '@/components/remote/RemoteConsole';
+import { RemoteHeader } from '@/components/remote/RemoteHeader';
+import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
+import { IsGestureHeldContext } from '@/components/ui/Touchable';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useRemoteFocus } from '@/hooks/useRemoteFocus';
+
+export default function RemoteScreen(): ReactNode {
+  const hasSession = useAppStore('session', (state) => state.ip !== undefined);
+  const isPadHeld = useAppStore('drive', ({ heldPads }) => heldPads.left || heldPads.right);
+  useRemoteFocus();
+  if (!hasSession) return <Redirect href="/" />;
+
+  return (
+    <IsGestureHeldContext value={isPadHeld}>
+      <ConsoleScreen header={<RemoteHeader />}>
+        <RemoteConsole />
+      </ConsoleScreen>
+    </IsGestureHeldContext>
+  );
+}

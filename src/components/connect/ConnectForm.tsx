@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { LcdButton } from '@/components/ui/LcdButton';
+import { LcdTextField } from '@/components/ui/LcdTextField';
+import { PixelText } from '@/components/ui/PixelText';
+import { useAppStore } from '@/hooks/useAppStore';
+import { fonts, sizes } from '@/theme';
+
+import { ConnectStatus } from './ConnectStatus';
+
+/** The iOS decimal keypad has no return key, and no dot in many regions. */
+const ADDRESS_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export function ConnectForm(): ReactNode {
+  const { t } = useTranslation();
+  const address = useAppStore('connectForm', (state) => state.address);
+  const isAddressInvalid = useAppStore('connectForm', (state) => state.isAddressInvalid);
+  const recentConnections = useAppStore('connectForm', (state) => state.recentConnections);
+  const setAddress = useAppStore('connectForm', (state) => state.setAddress);
+  const submitAddress = useAppStore('connectForm', (state) => state.submitAddress);
+
+  return (
+    <View style={styles.form}>
+      <PixelText role="heading" size="title" style={styles.wordmark}>
+        TILTPAD
+      </PixelText>
+      <LcdTextField
+        label={t('connect.addressLabel')}
+        value={address}
+        errorMessage={isAddressInvalid ? t('connect.invalidAddress') : undefined}
+        textSize="title"
+        keyboardType={ADDRESS_KEYBOARD_TYPE}
+        returnKeyType="go"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onChangeText={setAddress}
+        onSubmitEditing={submitAddress}
+      />
+      {recentConnections.length > 0 && (
+        <View style={styles.recent}>
+          <PixelText size="small">{t('connect.recent')}</PixelText>
+          <View style={styles.chips}>
+            {recentConnections.map(({ id, ip }) => (
+              <LcdButton
+                key={id}
+                label={ip}
+                labelSize="small"
+                onPress={() => setAddress(ip)}
+                style={styles.chip}
+              />
+            ))}
+          </View>
+        </View>
+      )}
+      <ConnectStatus />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flex: 1, maxWidth: 480, gap: sizes.gap },
+  wordmark: { fontFamily: fonts.display },
+  recent: { gap: 2 },
+  chips: { flexDirection: 'row', gap: 3 },
+  chip: { flex: 1, maxWidth: '33.3%' },
+});

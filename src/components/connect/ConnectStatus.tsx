@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LcdButton } from '@/components/ui/LcdButton';
+import { PixelIcon } from '@/components/ui/PixelIcon';
+import { PixelText } from '@/components/ui/PixelText';
+import { Spinner } from '@/components/ui/Spinner';
+import { useAppServices, useAppStore } from '@/hooks/useAppStore';
+import { useNetworkHint } from '@/hooks/useNetworkHint';
+import { colors, sizes } from '@/theme';
+
+/** The status line, followed by the reason for a failure and what to do about it. */
+export function ConnectStatus(): ReactNode {
+  const { t } = useTranslation();
+  const status = useAppStore('session', (state) => state.status);
+  const errorMessage = useAppStore('session', (state) => state.errorMessage);
+  const networkHint = useNetworkHint();
+
+  return (
+    <View aria-live="polite" style={styles.status}>
+      <View style={styles.row}>
+        {status === 'disconnected' && <View style={styles.idleMarker} />}
+        {status === 'connecting' && <Spinner />}
+        {status === 'error' && <PixelIcon name="alert" size={18} />}
+        <PixelText size="large">{t(`status.${status}`)}</PixelText>
+        {errorMessage && (
+          <PixelText role="alert" color={colors.lcdErrorText} style={styles.flexibleText}>
+            {t(errorMessage.key, errorMessage.values)}
+          </PixelText>
+        )}
+      </View>
+      {networkHint !== undefined && <PixelText size="small">{networkHint}</PixelText>}
+      {networkHint === undefined && !errorMessage && (
+        <>
+          <PixelText size="small">{t('connect.hint')}</PixelText>
+          <PixelText size="small">{t('connect.addressHint')}</PixelText>
+        </>
+      )}
+      {errorMessage?.key === 'errors.unreachable' && <LocalNetworkHint />}
+    </View>
+  );
+}
+
+/** iOS has no API for the permission's status, so it is offered as a possible cause. */
+function LocalNetworkHint(): ReactNode {
+  const { t } = useTranslation();
+  const { networkStatus } = useAppServices();
+  const showError = useAppStore('messages', (state) => state.showError);
+  if (!networkStatus.requiresLocalNetworkPermission) return null;
+
+  return (
+    <View style={styles.row}>
+      <PixelText size="small" style={styles.flexibleText}>
+        {t('connect.localNetwork')}
+      </PixelText>
+      <LcdButton
+        label={t('connect.openSystemSettings')}
+        labelSize="small"
+        onPress={() => networkStatus.openSystemSettings().catch(showError)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { gap: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: sizes.gap },
+  idleMarker: {
+    width: 16,
+    height: 16,
+    borderColor: colors.lcdText,
+    borderWidth: sizes.lcdLineWidth,
+  },
+  flexibleText: { flex: 1 },
+});

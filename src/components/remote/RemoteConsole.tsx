@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { LcdPanel } from '@/components/ui/LcdPanel';
+import { useAppStore } from '@/hooks/useAppStore';
+import { usePadGestures } from '@/hooks/usePadGestures';
+import { sizes } from '@/theme';
+
+import { DrivePad } from './DrivePad';
+import { FaceControls, WaistControls } from './PostureControls';
+import { ReconnectBanner } from './ReconnectBanner';
+import { SlotGrid } from './SlotGrid';
+import { StatusStrip } from './StatusStrip';
+
+const MIN_TABLET_HEIGHT = 600;
+const PHONE_LAYOUT = { buttonSize: sizes.touchTarget, padSize: 120, nameSize: 'small' } as const;
+const TABLET_LAYOUT = { buttonSize: 68, padSize: 196, nameSize: 'large' } as const;
+
+export function RemoteConsole(): ReactNode {
+  const isConnected = useAppStore('session', (state) => state.status === 'connected');
+  const gestures = usePadGestures();
+  const { height } = useWindowDimensions();
+  const { buttonSize, padSize, nameSize } =
+    height < MIN_TABLET_HEIGHT ? PHONE_LAYOUT : TABLET_LAYOUT;
+  const columnStyle = [styles.column, { width: buttonSize * 3 }];
+
+  return (
+    <View style={styles.console}>
+      <View style={columnStyle}>
+        <FaceControls buttonSize={buttonSize} disabled={!isConnected} />
+        <DrivePad side="left" gesture={gestures.left} size={padSize} />
+      </View>
+      <LcdPanel>
+        {isConnected ? <StatusStrip /> : <ReconnectBanner />}
+        <SlotGrid kind="speech" nameSize={nameSize} disabled={!isConnected} />
+        <SlotGrid kind="action" nameSize={nameSize} disabled={!isConnected} />
+      </LcdPanel>
+      <View style={columnStyle}>
+        <WaistControls buttonSize={buttonSize} disabled={!isConnected} />
+        <DrivePad side="right" gesture={gestures.right} size={padSize} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  console: { flex: 1, flexDirection: 'row', gap: sizes.gap },
+  column: { justifyContent: 'space-between' },
+});

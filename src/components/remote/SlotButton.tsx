@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { LcdButton } from '@/components/ui/LcdButton';
+import { PixelText } from '@/components/ui/PixelText';
+import { useAppStore, useAppStores } from '@/hooks/useAppStore';
+import { getButtons, type SlotKind } from '@/lib/slots/buttons';
+import { colors, fontSizes } from '@/theme';
+
+export interface SlotButtonProps {
+  kind: SlotKind;
+  slot: number;
+  nameSize: keyof typeof fontSizes;
+  disabled: boolean;
+}
+
+export function SlotButton({ kind, slot, nameSize, disabled }: SlotButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { playback } = useAppStores();
+  const button = useAppStore('slots', (state) => getButtons(state, kind)[slot]);
+  const isRunning = useAppStore(
+    'playback',
+    ({ runningItem }) => runningItem?.kind === kind && runningItem.slot === slot,
+  );
+
+  function playButton(): void {
+    if (!button) return;
+    const { playAction, playSpeech } = playback.getState();
+    void ('poses' in button ? playAction(button) : playSpeech(button));
+  }
+
+  const idleAppearance = button ? 'raised' : 'dotted';
+  return (
+    <LcdButton
+      aria-label={t(`remote.slotLabel.${kind}`, {
+        slot,
+        name: button?.name ?? t('remote.emptySlot'),
+      })}
+      aria-selected={isRunning}
+      appearance={isRunning ? 'inverted' : idleAppearance}
+      disabled={disabled || !button}
+      onPress={playButton}
+      style={styles.button}
+      contentStyle={styles.content}
+    >
+      {/* Twelve full-width characters need three unscaled lines on the smallest screen. */}
+      <PixelText
+        size={nameSize}
+        color={isRunning ? colors.lcdBackground : colors.lcdText}
+        allowFontScaling={false}
+        style={[styles.name, { lineHeight: fontSizes[nameSize] + 1 }]}
+      >
+        {button?.name ?? '—'}
+      </PixelText>
+    </LcdButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+  content: { paddingHorizontal: 0 },
+  name: { flexShrink: 1, textAlign: 'center' },
+});

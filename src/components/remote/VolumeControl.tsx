@@ -1,0 +1,58 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PixelIcon } from '@/components/ui/PixelIcon';
+import { PixelText } from '@/components/ui/PixelText';
+import { Spinner } from '@/components/ui/Spinner';
+import { ValueSlider } from '@/components/ui/ValueSlider';
+import { useAppStore } from '@/hooks/useAppStore';
+import { colors } from '@/theme';
+
+export function VolumeControl({ disabled }: { disabled: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const confirmedVolume = useAppStore('session', (state) => state.robotState?.volume ?? 0);
+  const pendingVolume = useAppStore('volume', (state) => state.pendingVolume);
+  const setVolume = useAppStore('volume', (state) => state.setVolume);
+  const [draggedVolume, setDraggedVolume] = useState<number>();
+  const volume = draggedVolume ?? pendingVolume ?? confirmedVolume;
+
+  function commitVolume(releasedVolume: number): void {
+    void setVolume(releasedVolume);
+    setDraggedVolume(undefined);
+  }
+
+  return (
+    <View style={styles.control}>
+      <View style={styles.icon}>
+        {pendingVolume === undefined ? (
+          <PixelIcon name="volume" color={colors.primaryText} />
+        ) : (
+          <Spinner color={colors.primaryText} />
+        )}
+      </View>
+      <ValueSlider
+        label={t('remote.volume')}
+        appearance="shell"
+        value={volume}
+        min={0}
+        max={100}
+        disabled={disabled}
+        onChange={setDraggedVolume}
+        onCommit={commitVolume}
+        onCancel={() => setDraggedVolume(undefined)}
+        style={styles.slider}
+      />
+      <PixelText size="large" color={colors.primaryText} style={styles.value}>
+        {volume}
+      </PixelText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  icon: { width: 24, alignItems: 'center' },
+  slider: { flex: 1 },
+  value: { width: 28, textAlign: 'center' },
+});

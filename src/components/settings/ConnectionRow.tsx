@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LcdButton } from '@/components/ui/LcdButton';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { useAppStore } from '@/hooks/useAppStore';
+
+export function ConnectionRow(): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const ip = useAppStore('session', (state) => state.ip);
+  const protocolType = useAppStore('session', (state) => state.client?.protocolType);
+  const disconnect = useAppStore('session', (state) => state.disconnect);
+  const recentConnections = useAppStore('connectForm', (state) => state.recentConnections);
+
+  function handleDisconnect(): void {
+    disconnect();
+    if (router.canDismiss()) router.dismissAll();
+    router.replace('/');
+  }
+
+  const addresses = recentConnections.map((connection) => connection.ip).join(', ');
+  const descriptionLines = [
+    protocolType && t(`settings.protocol.${protocolType}`),
+    addresses && t('settings.recent', { addresses }),
+  ];
+  return (
+    <SettingsRow
+      title={ip ?? t('settings.notConnected')}
+      description={descriptionLines.filter(Boolean).join('\n')}
+    >
+      <LcdButton
+        label={t('settings.disconnect')}
+        disabled={ip === undefined}
+        onPress={handleDisconnect}
+      />
+    </SettingsRow>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LcdButton } from '@/components/ui/LcdButton';
+import { LcdSwitch } from '@/components/ui/LcdSwitch';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { Spinner } from '@/components/ui/Spinner';
+import { useAppStore } from '@/hooks/useAppStore';
+
+export function PowerRows(): ReactNode {
+  const { t } = useTranslation();
+  const robotState = useAppStore('session', (state) => state.client && state.robotState);
+  const pendingChange = useAppStore('power', (state) => state.pendingChange);
+  const setAutonomousLife = useAppStore('power', (state) => state.setAutonomousLife);
+  const requestMotorChange = useAppStore('power', (state) => state.requestMotorChange);
+  const disabled = !robotState || pendingChange !== undefined;
+  const isLifePending = pendingChange === 'lifeOn' || pendingChange === 'lifeOff';
+  const isMotorChangePending = pendingChange === 'sleep' || pendingChange === 'wake';
+
+  function describeMotors(): string {
+    if (!robotState) return t('settings.needsConnection');
+    if (isMotorChangePending) return t(`power.pending.${pendingChange}`);
+    return t(robotState.awake ? 'settings.awake' : 'settings.asleep');
+  }
+
+  return (
+    <>
+      <SettingsRow
+        title={t('settings.autonomousLife')}
+        description={t(
+          isLifePending ? `power.pending.${pendingChange}` : 'settings.autonomousLifeHint',
+        )}
+      >
+        <LcdSwitch
+          label={t('settings.autonomousLife')}
+          value={robotState?.autonomousLife ?? false}
+          disabled={disabled}
+          isPending={isLifePending}
+          onChange={setAutonomousLife}
+        />
+      </SettingsRow>
+      <SettingsRow title={t('settings.motors')} description={describeMotors()}>
+        {isMotorChangePending && <Spinner />}
+        <LcdButton
+          label={t('power.sleep')}
+          disabled={disabled}
+          onPress={() => requestMotorChange('sleep')}
+        />
+        <LcdButton
+          label={t('power.wake')}
+          disabled={disabled}
+          onPress={() => requestMotorChange('wake')}
+        />
+      </SettingsRow>
+    </>
+  );
+}

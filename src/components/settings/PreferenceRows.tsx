@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LcdRadioGroup } from '@/components/ui/LcdRadioGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { useAppStore } from '@/hooks/useAppStore';
+import { SPEED_MODES } from '@/lib/drive/velocity';
+import { LANGUAGE_OPTIONS } from '@/store/preferenceStore';
+
+export function PreferenceRows(): ReactNode {
+  const { t } = useTranslation();
+  const speedMode = useAppStore('preferences', (state) => state.speedMode);
+  const language = useAppStore('preferences', (state) => state.language);
+  const updatePreferences = useAppStore('preferences', (state) => state.updatePreferences);
+  return (
+    <>
+      <SettingsRow title={t('settings.speed')} description={t('settings.speedHint')}>
+        <LcdRadioGroup
+          label={t('settings.speed')}
+          options={SPEED_MODES}
+          value={speedMode}
+          getOptionLabel={(option) => t(`settings.speedMode.${option}`)}
+          onChange={(option) => updatePreferences({ speedMode: option })}
+        />
+      </SettingsRow>
+      <SettingsRow title={t('settings.language')}>
+        <LcdRadioGroup
+          label={t('settings.language')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          getOptionLabel={(option) => t(`settings.languageOption.${option}`)}
+          onChange={(option) => updatePreferences({ language: option })}
+        />
+      </SettingsRow>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppStore } from '@/hooks/useAppStore';
+import { useScreenPadding } from '@/hooks/useScreenPadding';
+import { colors, sizes } from '@/theme';
+
+import { ChoiceDialog } from './ChoiceDialog';
+import { StopButton } from './StopButton';
+
+interface ConsoleScreenProps {
+  /** The items of the header row, to the left of STOP. */
+  header?: ReactNode;
+  /** A `ConsoleDialog` of the screen's own. */
+  dialog?: ReactNode;
+  children: ReactNode;
+}
+
+/** The console's shell around every screen. STOP is drawn last, so it stays above dialogs. */
+export function ConsoleScreen({ header, dialog, children }: ConsoleScreenProps): ReactNode {
+  const padding = useScreenPadding();
+  const isFocused = useIsFocused();
+  const hasSession = useAppStore('session', (state) => state.ip !== undefined);
+  const hasChoiceDialog = useAppStore('dialogs', (state) => state.dialog !== undefined);
+  const visibleDialog = hasChoiceDialog && isFocused ? <ChoiceDialog /> : dialog;
+
+  return (
+    <View style={styles.screen}>
+      <View
+        aria-hidden={Boolean(visibleDialog)}
+        collapsable={false}
+        style={[styles.content, padding]}
+      >
+        {header && (
+          <View style={[styles.header, hasSession && styles.headerWithStop]}>{header}</View>
+        )}
+        {children}
+      </View>
+      {visibleDialog}
+      {hasSession && (
+        <StopButton
+          style={[styles.stop, { top: padding.paddingTop, right: padding.paddingRight }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.screenBackground },
+  content: { flex: 1, gap: sizes.headerGap },
+  header: {
+    // A long message extends over the content below.
+    zIndex: 1,
+    height: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: sizes.gap,
+  },
+  headerWithStop: { marginRight: sizes.stopButtonWidth + sizes.gap },
+  stop: { position: 'absolute' },
+});

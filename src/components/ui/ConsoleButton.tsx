@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, DISABLED_OPACITY, type fontSizes, sizes } from '@/theme';
+
+import type { IconName } from './iconPaths';
+import { PixelIcon } from './PixelIcon';
+import { PixelText } from './PixelText';
+import { Spinner } from './Spinner';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const VARIANT_COLORS = {
+  primary: { face: colors.primaryButton, edge: colors.primaryButtonShadow },
+  secondary: { face: colors.secondaryButton, edge: colors.secondaryButtonShadow },
+  stop: { face: colors.stopButton, edge: colors.stopButtonShadow },
+  warning: { face: colors.warning, edge: colors.warningShadow },
+};
+
+const BORDER_RADII = { round: 999, square: 10 };
+
+export interface ConsoleButtonProps extends TouchableProps {
+  label?: string;
+  labelSize?: keyof typeof fontSizes;
+  icon?: IconName;
+  variant?: keyof typeof VARIANT_COLORS;
+  shape?: keyof typeof BORDER_RADII;
+  /** Shows a spinner in place of the icon. */
+  isPending?: boolean;
+  children?: ReactNode;
+}
+
+/** A plastic button on the console's shell. */
+export function ConsoleButton({
+  label,
+  labelSize = 'large',
+  icon,
+  variant = 'secondary',
+  shape = 'round',
+  isPending = false,
+  children,
+  style,
+  ...touchableProps
+}: ConsoleButtonProps): ReactNode {
+  const { face, edge } = VARIANT_COLORS[variant];
+  const contentColor = variant === 'warning' ? colors.lcdText : colors.buttonText;
+  const borderRadius = BORDER_RADII[shape];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isPending}
+      needsOffscreenAlphaCompositing
+      style={[styles.button, touchableProps.disabled && styles.disabled, style]}
+      {...touchableProps}
+    >
+      {(isPressed) => (
+        <>
+          <View style={[styles.edge, { backgroundColor: edge, borderRadius }]} />
+          <View
+            style={[
+              styles.face,
+              { backgroundColor: face, borderRadius },
+              isPressed && styles.pressed,
+            ]}
+          >
+            {isPending && <Spinner color={contentColor} />}
+            {!isPending && icon && <PixelIcon name={icon} color={contentColor} />}
+            {label !== undefined && (
+              <PixelText size={labelSize} color={contentColor} style={styles.label}>
+                {label}
+              </PixelText>
+            )}
+            {children}
+          </View>
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: sizes.touchTarget,
+    height: sizes.touchTarget,
+    paddingBottom: sizes.buttonDepth,
+  },
+  disabled: { opacity: DISABLED_OPACITY },
+  edge: { position: 'absolute', top: sizes.buttonDepth, right: 0, bottom: 0, left: 0 },
+  face: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingHorizontal: 8,
+  },
+  pressed: { transform: [{ translateY: sizes.buttonDepth }] },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

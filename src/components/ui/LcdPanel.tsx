@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { colors } from '@/theme';
+
+interface LcdPanelProps {
+  style?: StyleProp<ViewStyle>;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The green display in its dark bezel. It fills the free space of its parent. */
+export function LcdPanel({ style, contentStyle, children }: LcdPanelProps): ReactNode {
+  return (
+    <View style={[styles.bezel, style]}>
+      <View style={[styles.display, contentStyle]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bezel: {
+    flex: 1,
+    padding: 7,
+    backgroundColor: colors.panelBorder,
+    borderRadius: 10,
+    borderBottomRightRadius: 24,
+  },
+  display: {
+    flex: 1,
+    padding: 6,
+    backgroundColor: colors.lcdBackground,
+    borderColor: colors.lcdShadow,
+    borderTopWidth: 2,
+    borderLeftWidth: 2,
+    borderRadius: 3,
+    borderBottomRightRadius: 17,
+  },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { colors, sizes } from '@/theme';
+
+import { PixelIcon } from './PixelIcon';
+import { PixelText } from './PixelText';
+import { Touchable } from './Touchable';
+
+interface SettingsRowProps {
+  title: string;
+  description?: string;
+  /** Makes the whole row a button with a chevron. */
+  onPress?: () => void;
+  /** The row's controls. */
+  children?: ReactNode;
+}
+
+export function SettingsRow({
+  title,
+  description,
+  onPress,
+  children,
+}: SettingsRowProps): ReactNode {
+  function renderContent(isPressed: boolean): ReactNode {
+    return (
+      <View style={[styles.row, isPressed && styles.pressed]}>
+        <View style={styles.text}>
+          <PixelText size="large">{title}</PixelText>
+          {description ? <PixelText size="small">{description}</PixelText> : null}
+        </View>
+        {children}
+        {onPress && <PixelIcon name="chevronRight" />}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      {onPress ? (
+        <Touchable
+          aria-label={title}
+          accessibilityHint={description}
+          onPress={onPress}
+          style={styles.button}
+        >
+          {renderContent}
+        </Touchable>
+      ) : (
+        renderContent(false)
+      )}
+      {/* iOS draws a dotted border only when all four sides have it. */}
+      <Svg width="100%" height={2}>
+        <Line
+          x2="100%"
+          y1={1}
+          y2={1}
+          stroke={colors.lcdMutedText}
+          strokeWidth={2}
+          strokeDasharray="2 2"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, maxHeight: 88 },
+  button: { flexGrow: 1 },
+  row: { flexGrow: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: sizes.gap },
+  pressed: { backgroundColor: colors.lcdButton },
+  text: { flex: 1 },
+});

@@ -1,0 +1,117 @@
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
+
+import { clamp, roundToStep } from '@/lib/math';
+import { colors, DISABLED_OPACITY, sizes } from '@/theme';
+
+const THUMB_WIDTH = 16;
+const ACCESSIBILITY_STEP = 5;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface ValueSliderProps {
+  /** The accessible name. The caller shows the visible label and value. */
+  label: string;
+  value: number;
+  valueText?: string;
+  min: number;
+  max: number;
+  step?: number;
+  appearance?: 'shell' | 'lcd';
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** Called for each position of a drag. */
+  onChange: (value: number) => void;
+  /** Called with the final value on release. */
+  onCommit?: (value: number) => void;
+  /** Called instead of `onCommit` when the system cancels the touch. */
+  onCancel?: () => void;
+}
+
+export function ValueSlider({
+  label,
+  value,
+  valueText,
+  min,
+  max,
+  step = 1,
+  appearance = 'lcd',
+  disabled = false,
+  style,
+  onChange,
+  onCommit,
+  onCancel,
+}: ValueSliderProps): ReactNode {
+  const [width, setWidth] = useState(0);
+
+  function getValueAt(x: number): number {
+    const ratio = (x - THUMB_WIDTH / 2) / Math.max(width - THUMB_WIDTH, 1);
+    return clamp(roundToStep(min + ratio * (max - min), step), min, max);
+  }
+
+  function adjustValue(delta: number): void {
+    if (disabled) return;
+    const adjustedValue = clamp(value + delta, min, max);
+    onChange(adjustedValue);
+    onCommit?.(adjustedValue);
+  }
+
+  const pan = Gesture.Pan()
+    .withTestId(`slider-${label}`)
+    .enabled(!disabled)
+    .minDistance(0)
+    .runOnJS(true)
+    .onBegin(({ x }) => onChange(getValueAt(x)))
+    .onUpdate(({ x }) => onChange(getValueAt(x)))
+    // A tap without movement ends as FAILED and still sets the value.
+    .onFinalize(({ x, state }) =>
+      state === State.CANCELLED ? onCancel?.() : onCommit?.(getValueAt(x)),
+    );
+
+  const isLcd = appearance === 'lcd';
+  const thumbLeft = `${((value - min) / (max - min)) * 100}%` as const;
+  return (
+    <GestureDetector gesture={pan}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-disabled={disabled}
+        // The native accessibility value holds integers only.
+        aria-valuemin={Math.round(min)}
+        aria-valuemax={Math.round(max)}
+        aria-valuenow={Math.round(value)}
+        aria-valuetext={valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          adjustValue(
+            nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP,
+          )
+        }
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={[styles.slider, disabled && styles.disabled, style]}
+      >
+        <View style={isLcd ? styles.lcdTrack : styles.shellTrack} />
+        <View style={styles.thumbRange}>
+          <View style={[styles.thumb, !isLcd && styles.shellThumb, { left: thumbLeft }]} />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { height: sizes.touchTarget, justifyContent: 'center' },
+  disabled: { opacity: DISABLED_OPACITY },
+  lcdTrack: { height: 10, borderColor: colors.lcdText, borderWidth: sizes.lcdLineWidth },
+  shellTrack: { height: 8, borderRadius: 4, backgroundColor: colors.drivePadCenter },
+  thumbRange: { position: 'absolute', left: 0, right: THUMB_WIDTH },
+  thumb: { width: THUMB_WIDTH, height: 24, backgroundColor: colors.lcdText },
+  shellThumb: {
+    height: 26,
+    backgroundColor: colors.primaryButton,
+    borderBottomColor: colors.primaryButtonShadow,
+    borderBottomWidth: 3,
+    borderRadius: 4,
+  },
+});

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { Gesture, type PanGesture, State } from 'react-native-gesture-handler';
+
+import type { DriveStore, PadSide } from '@/store/driveStore';
+
+import { useAppStores } from './useAppStore';
+
+function createPadGesture(drive: DriveStore, side: PadSide): PanGesture {
+  const { pressPad, releasePad, interruptDriving } = drive.getState();
+  return Gesture.Pan()
+    .withTestId(`drive-pad-${side}`)
+    .minDistance(0)
+    .runOnJS(true)
+    .onBegin(() => pressPad(side))
+    .onFinalize(({ state }) => {
+      if (state === State.CANCELLED) interruptDriving();
+      releasePad(side);
+    });
+}
+
+/** Returns one gesture for each drive pad. Several fingers on one pad count as one. */
+export function usePadGestures(): Record<PadSide, PanGesture> {
+  const { drive } = useAppStores();
+  return useMemo(() => {
+    const left = createPadGesture(drive, 'left');
+    const right = createPadGesture(drive, 'right');
+    left.simultaneousWithExternalGesture(right);
+    right.simultaneousWithExternalGesture(left);
+    return { left, right };
+  }, [drive]);
+}

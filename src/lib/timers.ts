@@ -1,0 +1,34 @@
+export interface Watchdog {
+  /** Starts the timeout again from now. */
+  restart: () => void;
+  stop: () => void;
+}
+
+/** Returns a stopped timer that calls `onTimeout` `timeoutMs` after its last restart. */
+export function createWatchdog(timeoutMs: number, onTimeout: () => void): Watchdog {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  return {
+    restart() {
+      clearTimeout(timer);
+      timer = setTimeout(onTimeout, timeoutMs);
+    },
+    stop() {
+      clearTimeout(timer);
+    },
+  };
+}
+
+/** Resolves after `durationMs`, or as soon as `signal` aborts. */
+export function waitForDuration(durationMs: number, signal: AbortSignal): Promise<void> {
+  if (signal.aborted || durationMs <= 0) return Promise.resolve();
+  return new Promise((resolve) => {
+    const timer = setTimeout(finishWaiting, durationMs);
+    signal.addEventListener('abort', finishWaiting);
+
+    function finishWaiting(): void {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', finishWaiting);
+      resolve();
+    }
+  });
+}

@@ -1,0 +1,100 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { JointAngles } from '@/lib/joints/jointLimits';
+import { type Playback, type Sequence, startPlayback } from '@/lib/playback/player';
+import type { Utterance } from '@/lib/robot/robotClient';
+import type { ActionButton, SlotKind } from '@/lib/slots/buttons';
+
+import type { DriveStore } from './driveStore';
+import type { MessageStore } from './messageStore';
+import type { PowerStore } from './powerStore';
+import type { SessionStore } from './sessionStore';
+
+/** What is playing. Typed speech has no slot, and a pose sent from Joint Map has no name either. */
+interface PlaybackItem {
+  kind: SlotKind | 'pose';
+  slot?: number;
+  name?: string;
+}
+
+interface PlaybackState {
+  runningItem: PlaybackItem | undefined;
+  /** Each play function cancels the running item, and resolves when its own item ends. */
+  playSpeech: (speech: Utterance & { name: string; slot?: number }) => Promise<void>;
+  playAction: (action: Omit<ActionButton, 'updatedAt'>) => Promise<void>;
+  playPose: (angles: JointAngles, durationSec: number) => Promise<void>;
+  cancelPlayback: () => void;
+}
+
+export type PlaybackStore = StoreApi<PlaybackState>;
+
+interface Dependencies {
+  session: SessionStore;
+  power: PowerStore;
+  drive: DriveStore;
+  messages: MessageStore;
+}
+
+/** The one player behind the Remote grids, Say, Test, Play and Send. */
+export function createPlaybackStore(dependencies: Dependencies): PlaybackStore {
+  const { session, power, drive, messages } = dependencies;
+  const { showError } = messages.getState();
+  let playback: Playback | undefined;
+
+  const store = createStore<PlaybackState>(() => ({
+    runningItem: undefined,
+    playSpeech: ({ slot, name, text, animated }) =>
+      playItem({ kind: 'speech', slot, name }, { utterance: { text, animated }, poses: [] }),
+    playAction({ slot, name, speechText, ...motion }) {
+      // Automatic gestures would compete with the poses for the arms.
+      const utterance = speechText.trim() ? { text: speechText, animated: false } : undefined;
+      return playItem({ kind: 'action', slot, name }, { utterance, ...motion });
+    },
+    playPose: (angles, durationSec) =>
+      playItem({ kind: 'pose' }, { poses: [{ angles, durationSec }] }),
+    cancelPlayback,
+  }));
+
+  async function playItem(item: PlaybackItem, sequence: Sequence): Promise<void> {
+    const { client } = session.getState();
+    const hasPoses = sequence.poses.length > 0;
+    if (!client || (hasPoses && drive.getState().isDriving)) return;
+    cancelPlayback();
+    store.setState({ runningItem: item });
+    const isRunning = (): boolean => store.getState().runningItem === item;
+    try {
+      if (hasPoses && !power.getState().canMoveJoints()) {
+        const isAwake = await power.getState().ensureAwake();
+        if (!isAwake || !isRunning()) return;
+      }
+      playback = startPlayback(client, sequence);
+      await playback.completion;
+    } catch (error) {
+      if (isRunning()) showError(error);
+    } finally {
+      if (isRunning()) cancelPlayback();
+    }
+  }
+
+  function cancelPoses(): void {
+    playback?.cancelPoses().catch(showError);
+  }
+
+  function cancelPlayback(): void {
+    cancelPoses();
+    playback?.cancelSpeech().catch(showError);
+    playback = undefined;
+    store.setState({ runningItem: undefined });
+  }
+
+  function enforcePreconditions(): void {
+    if (!session.getState().client) cancelPlayback();
+    else if (drive.getState().isDriving || !power.getState().canMoveJoints()) cancelPoses();
+  }
+
+  session.subscribe(enforcePreconditions);
+  power.subscribe(enforcePreconditions);
+  drive.subscribe(enforcePreconditions);
+
+  return store;
+}

@@ -1,0 +1,105 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createJointStepper, type JointStep, type JointStepper } from '@/lib/posture/jointStepper';
+import type { AppServices } from '@/lib/services';
+import { createWatchdog } from '@/lib/timers';
+
+import type { MessageStore } from './messageStore';
+import type { PowerStore } from './powerStore';
+import type { SessionStore } from './sessionStore';
+
+const FLASH_DURATION_MS = 600;
+
+/** Left and right are the robot's. A positive HeadPitch looks down; a positive HipPitch leans back. */
+const POSTURE_STEPS = {
+  faceUp: { jointName: 'HeadPitch', deltaDeg: -10 },
+  faceDown: { jointName: 'HeadPitch', deltaDeg: 10 },
+  faceLeft: { jointName: 'HeadYaw', deltaDeg: 10 },
+  faceRight: { jointName: 'HeadYaw', deltaDeg: -10 },
+  leanForward: { jointName: 'HipPitch', deltaDeg: -5 },
+  leanBack: { jointName: 'HipPitch', deltaDeg: 5 },
+} satisfies Record<string, JointStep>;
+
+const CENTERED_JOINTS = {
+  face: ['HeadYaw', 'HeadPitch'],
+  waist: ['HipPitch', 'HipRoll'],
+} as const;
+
+export type PostureStepName = keyof typeof POSTURE_STEPS;
+
+interface PostureState {
+  /** The step whose button flashes because it reached a joint limit. */
+  clampedStepName: PostureStepName | undefined;
+  stepPosture: (stepName: PostureStepName) => Promise<void>;
+  centerPosture: (bodyPart: keyof typeof CENTERED_JOINTS) => Promise<void>;
+  /** Discards unsent steps and the last targets. */
+  cancelSteps: () => void;
+}
+
+export type PostureStore = StoreApi<PostureState>;
+
+interface Dependencies {
+  services: AppServices;
+  session: SessionStore;
+  power: PowerStore;
+  messages: MessageStore;
+}
+
+/** Runs the face and waist buttons. */
+export function createPostureStore(dependencies: Dependencies): PostureStore {
+  const { services, session, power, messages } = dependencies;
+  let stepper: JointStepper | undefined;
+
+  const store = createStore<PostureState>(() => ({
+    clampedStepName: undefined,
+    stepPosture: (stepName) =>
+      moveJoints(({ stepJoint }) => stepJoint(POSTURE_STEPS[stepName], () => showLimit(stepName))),
+    centerPosture(bodyPart) {
+      cancelSteps();
+      return moveJoints(({ centerJoints }) => centerJoints(CENTERED_JOINTS[bodyPart]));
+    },
+    cancelSteps,
+  }));
+  const flashTimer = createWatchdog(FLASH_DURATION_MS, endFlash);
+
+  async function moveJoints(runMove: (stepper: JointStepper) => Promise<void>): Promise<void> {
+    const { client } = session.getState();
+    if (!client) return;
+    if (!power.getState().canMoveJoints()) {
+      // Waking resets the posture, so the press is not repeated afterwards.
+      await power.getState().ensureAwake();
+      return;
+    }
+    stepper ??= createJointStepper(client);
+    try {
+      await runMove(stepper);
+    } catch (error) {
+      cancelSteps();
+      messages.getState().showError(error);
+    }
+  }
+
+  function showLimit(stepName: PostureStepName): void {
+    store.setState({ clampedStepName: stepName });
+    flashTimer.restart();
+    services.haptics.playFeedback('jointLimit').catch(services.reporter.reportError);
+  }
+
+  function endFlash(): void {
+    flashTimer.stop();
+    store.setState({ clampedStepName: undefined });
+  }
+
+  function cancelSteps(): void {
+    stepper?.cancelSteps();
+    stepper = undefined;
+    endFlash();
+  }
+
+  session.subscribe((state, previousState) => {
+    if (state.client !== previousState.client) cancelSteps();
+  });
+  power.subscribe(cancelSteps);
+
+  return store;
+}

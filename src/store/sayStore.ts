@@ -1,0 +1,74 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Utterance } from '@/lib/robot/robotClient';
+import { SLOT_NUMBERS } from '@/lib/slots/buttons';
+import { type DraftErrorCode, validateSpeechDraft } from '@/lib/slots/drafts';
+
+import type { SlotStore } from './authoring/slotStore';
+import type { MessageStore } from './messageStore';
+import type { PlaybackStore } from './playbackStore';
+
+const MAX_HISTORY_LENGTH = 10;
+
+interface SayState {
+  /** The form's content, which remains when the sheet closes. */
+  draft: Utterance;
+  /** Newest first, with each text once. Memory only. */
+  history: Utterance[];
+  updateDraft: (changes: Partial<Utterance>) => void;
+  /** Speaks the draft and moves it to the history. */
+  speakDraft: () => Promise<void>;
+  repeatUtterance: (utterance: Utterance) => Promise<void>;
+  /** Saves `utterance` to the first empty speech slot. */
+  saveUtterance: (utterance: Utterance) => Promise<void>;
+}
+
+export type SayStore = StoreApi<SayState>;
+
+interface Dependencies {
+  playback: PlaybackStore;
+  slots: SlotStore;
+  messages: MessageStore;
+}
+
+/** Typed speech has the rules of a speech button, so any utterance can be saved as one. */
+export function getUtteranceError(utterance: Utterance): DraftErrorCode | undefined {
+  return validateSpeechDraft(1, { ...utterance, name: '' }).errors.text;
+}
+
+export function createSayStore({ playback, slots, messages }: Dependencies): SayStore {
+  let lastSave = Promise.resolve();
+
+  async function saveToEmptySlot(utterance: Utterance): Promise<void> {
+    const { speechButtons, unreadableSlots, saveSpeechButton } = slots.getState();
+    const emptySlot = SLOT_NUMBERS.find(
+      (slot) => !speechButtons[slot] && !unreadableSlots.speech.includes(slot),
+    );
+    if (emptySlot === undefined) messages.getState().showFailure({ key: 'say.noEmptySlot' });
+    else await saveSpeechButton(emptySlot, { ...utterance, name: '' });
+  }
+
+  return createStore<SayState>((set, get) => ({
+    draft: { text: '', animated: false },
+    history: [],
+    updateDraft: (changes) => set({ draft: { ...get().draft, ...changes } }),
+    async speakDraft() {
+      const { draft, history, repeatUtterance } = get();
+      if (getUtteranceError(draft)) return;
+      const utterance = { ...draft, text: draft.text.trim() };
+      const otherUtterances = history.filter(({ text }) => text !== utterance.text);
+      set({
+        draft: { ...draft, text: '' },
+        history: [utterance, ...otherUtterances].slice(0, MAX_HISTORY_LENGTH),
+      });
+      await repeatUtterance(utterance);
+    },
+    repeatUtterance: (utterance) =>
+      playback.getState().playSpeech({ ...utterance, name: utterance.text }),
+    saveUtterance(utterance) {
+      // A slot counts as empty until its write resolves, so concurrent saves would share one.
+      lastSave = lastSave.then(() => saveToEmptySlot(utterance));
+      return lastSave;
+    },
+  }));
+}

@@ -1,0 +1,35 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { MessageStore } from './messageStore';
+import type { SessionStore } from './sessionStore';
+
+interface VolumeState {
+  /** The requested volume, until the robot confirms or fails it. */
+  pendingVolume: number | undefined;
+  setVolume: (volume: number) => Promise<void>;
+}
+
+export type VolumeStore = StoreApi<VolumeState>;
+
+interface Dependencies {
+  session: SessionStore;
+  messages: MessageStore;
+}
+
+export function createVolumeStore({ session, messages }: Dependencies): VolumeStore {
+  return createStore<VolumeState>((set, get) => ({
+    pendingVolume: undefined,
+    async setVolume(volume) {
+      const { client } = session.getState();
+      if (!client) return;
+      set({ pendingVolume: volume });
+      try {
+        await client.setVolume(volume);
+        await client.getState();
+      } catch (error) {
+        messages.getState().showError(error);
+      }
+      if (get().pendingVolume === volume) set({ pendingVolume: undefined });
+    },
+  }));
+}
