@@ -8,7 +8,7 @@ import {
   type GatewayConnection,
   type NaoqiService,
 } from './gatewayConnection';
-import { convertToJpeg, type Yuv422Image } from './jpegConversion';
+import { convertToJpeg, getBase64Length, type Yuv422Image } from './jpegConversion';
 
 /** NAOqi derives each handle from this name by appending a suffix. */
 const SUBSCRIBER_NAME = 'TiltPad';
@@ -26,8 +26,6 @@ const SUBSCRIBE_ARGUMENTS = [
 
 const IMAGE_WIDTH = 640;
 const IMAGE_HEIGHT = 480;
-/** Two bytes per pixel, and four characters per three bytes. */
-const IMAGE_BASE64_LENGTH = (IMAGE_WIDTH * IMAGE_HEIGHT * 2 * 4) / 3;
 /** The transfer takes 6.7 s at 1 Mbit/s. */
 const IMAGE_TIMEOUT_MS = 15_000;
 
@@ -40,7 +38,7 @@ const imageSchema = z
     z.literal(YUV422_COLOR_SPACE),
     z.number(),
     z.number(),
-    z.string().length(IMAGE_BASE64_LENGTH),
+    z.string().length(getBase64Length(IMAGE_WIDTH, IMAGE_HEIGHT)),
   ])
   .rest(z.unknown())
   .transform((fields): Yuv422Image => ({ width: fields[0], height: fields[1], pixels: fields[6] }));

@@ -3,7 +3,11 @@ import { Buffer as BufferPolyfill } from 'buffer';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { encode } from 'jpeg-js';
 
+import { joinJpegStrips } from './jpegStrips';
+
 const JPEG_QUALITY = 80;
+/** A multiple of 8 rows for whole JPEG blocks, and of 3 for whole base64 groups. */
+const STRIP_HEIGHT = 48;
 
 // The jpeg-js encoder reads the global `Buffer`, which Hermes does not define.
 Object.assign(globalThis, { Buffer: BufferPolyfill });
@@ -15,13 +19,25 @@ export interface Yuv422Image {
   pixels: string;
 }
 
-/** Resolves with a base64 JPEG. Pending touches, such as STOP, are handled between the stages. */
+/**
+ * Resolves with a base64 JPEG. The encoder is synchronous and would hold back a STOP tap for the
+ * whole frame, so the frame is encoded in strips and pending events are handled between them.
+ */
 export async function convertToJpeg({ width, height, pixels }: Yuv422Image): Promise<string> {
-  const yuv = toByteArray(pixels);
-  await yieldToEventLoop();
-  const rgba = convertToRgba(yuv);
-  await yieldToEventLoop();
-  return fromByteArray(encode({ width, height, data: rgba }, JPEG_QUALITY).data);
+  const stripLength = getBase64Length(width, STRIP_HEIGHT);
+  const strips: Uint8Array[] = [];
+  for (let offset = 0; offset < pixels.length; offset += stripLength) {
+    await yieldToEventLoop();
+    const rgba = convertToRgba(toByteArray(pixels.slice(offset, offset + stripLength)));
+    strips.push(encode({ width, height: rgba.length / 4 / width, data: rgba }, JPEG_QUALITY).data);
+  }
+  const blocksPerStrip = Math.ceil(width / 8) * (STRIP_HEIGHT / 8);
+  return fromByteArray(joinJpegStrips(strips, blocksPerStrip, height));
+}
+
+/** YUV422 has two bytes per pixel, and base64 four characters per three bytes. */
+export function getBase64Length(width: number, height: number): number {
+  return Math.ceil((width * height * 2) / 3) * 4;
 }
 
 function yieldToEventLoop(): Promise<void> {
