@@ -1,0 +1,67 @@
+import {
+  advanceTime,
+  connectClient,
+  connectToPepper,
+  createPepper,
+  PEPPER_IP,
+} from '../../../../test/naoqi/inMemoryPepper';
+
+test('reads the first state in two round trips after the socket opens', async () => {
+  createPepper({ oneWayDelayMs: 50, volume: 35 });
+  const startedAtMs = Date.now();
+
+  const { initialState } = await connectClient();
+
+  expect(initialState.volume).toBe(35);
+  // The handshake and the WebSocket upgrade take one round trip each.
+  expect(Date.now() - startedAtMs).toBe(400);
+});
+
+test.each(['juliette', 'Juliette', 'PEPPER'])('accepts the body type %s', async (bodyType) => {
+  const { client } = await connectToPepper({ bodyType });
+
+  expect(client.protocolType).toBe('naoqi');
+});
+
+test.each([
+  [{ bodyType: 'nao' }, 'unsupportedRobot'],
+  [{ requiresLogin: true }, 'unauthorized'],
+])('rejects a robot with %j as %s and leaves no socket open', async (options, code) => {
+  const { network } = createPepper(options);
+
+  await expect(connectClient()).rejects.toMatchObject({ code });
+
+  expect(network.openSockets.size).toBe(0);
+});
+
+test('rejects a web server that is not a gateway', async () => {
+  const { gateway } = createPepper();
+  gateway.handleHandshake = () => ({ status: 200, body: '<html>Router login</html>' });
+
+  await expect(connectClient()).rejects.toMatchObject({ code: 'unreachable' });
+});
+
+test.each([10, 50, 90, 130])(
+  'leaves no socket or timer after an abort at %d ms',
+  async (delayMs) => {
+    const { network } = createPepper();
+    const controller = new AbortController();
+    setTimeout(() => controller.abort(), delayMs);
+
+    await expect(connectClient(controller.signal)).rejects.toMatchObject({ name: 'RobotError' });
+    await advanceTime(100);
+
+    expect(network.openSockets.size).toBe(0);
+    expect(jest.getTimerCount()).toBe(0);
+  },
+);
+
+test("keeps the address in a network error out of the rejection's message", async () => {
+  createPepper();
+  globalThis.fetch = () => Promise.reject(new Error(`Failed to connect to /${PEPPER_IP}:80`));
+
+  await expect(connectClient()).rejects.toMatchObject({
+    code: 'unreachable',
+    message: expect.not.stringContaining(PEPPER_IP),
+  });
+});
