@@ -1,0 +1,105 @@
+import { createEmitter, type Unsubscribe } from '@/lib/emitter';
+import type { JointAngles } from '@/lib/joints/jointLimits';
+import { STAND_POSTURE } from '@/lib/joints/postures';
+import { toRadians } from '@/lib/math';
+import type { RobotState } from '@/lib/robot/robotClient';
+
+import { createCamera, type Camera } from '../camera/camera';
+import type { Viewpoint } from '../camera/projection';
+import { createBase, type Base } from './base';
+import { createCommandLog, type CommandLog } from './commandLog';
+import { createJoints, type Joints } from './joints';
+import { createPower, type Power, type PowerSettings } from './power';
+import { createSpeech, type Speech } from './speech';
+import { DEFAULT_STATUS, getBlockReason, type RobotStatus } from './status';
+import { TEST_TIMINGS } from './timings';
+
+/** Outside `JOINT_LIMITS`, as on a real Pepper. */
+const REST_POSTURE: JointAngles = { ...STAND_POSTURE, HeadPitch: 36.5, HipPitch: -59.5 };
+
+export type RobotOptions = Partial<RobotStatus & PowerSettings>;
+
+/** One robot in memory, in the app's units and independent of the wire protocol. */
+export interface SimulatedRobot {
+  base: Base;
+  joints: Joints;
+  speech: Speech;
+  power: Power;
+  camera: Camera;
+  commandLog: CommandLog;
+  getStatus: () => RobotStatus;
+  /** Takes effect instantly. A blocked base stops, and a change of `awake` sets the posture. */
+  updateStatus: (changes: Partial<RobotStatus>) => void;
+  getState: () => RobotState;
+  subscribeToState: (listener: (state: RobotState) => void) => Unsubscribe;
+  /** Cancels every running move, utterance and transition, which leaves no timer. */
+  cancelTasks: () => void;
+}
+
+function getPosture(awake: boolean): JointAngles {
+  return awake ? STAND_POSTURE : REST_POSTURE;
+}
+
+export function createSimulatedRobot(options: RobotOptions = {}): SimulatedRobot {
+  const settings: PowerSettings = { ...TEST_TIMINGS, restsWhenLifeDisabled: false, ...options };
+  let status: RobotStatus = { ...DEFAULT_STATUS, ...options };
+  const stateEmitter = createEmitter<RobotState>();
+  const base = createBase(canMoveBase);
+  const joints = createJoints(getPosture(status.awake));
+  const speech = createSpeech(settings, emitState);
+  const power = createPower(settings, updateStatus);
+
+  function canMoveBase(): boolean {
+    return getBlockReason(status) === undefined;
+  }
+
+  function getState(): RobotState {
+    const { autonomousLife, volume, awake, batteryPercent } = status;
+    const speaking = speech.getUtterance() !== undefined;
+    return { autonomousLife, volume, awake, speaking, batteryPercent };
+  }
+
+  function emitState(): void {
+    stateEmitter.emit(getState());
+  }
+
+  function updateStatus(changes: Partial<RobotStatus>): void {
+    const wasAwake = status.awake;
+    status = { ...status, ...changes };
+    if (!canMoveBase()) base.stopMove();
+    if (status.awake !== wasAwake) joints.setAngles(getPosture(status.awake));
+    emitState();
+  }
+
+  function getViewpoint(): Viewpoint {
+    const { xM, yM, headingRad } = base.getPosition();
+    const { HeadYaw, HeadPitch, HipPitch } = joints.getAngles();
+    return {
+      xM,
+      yM,
+      yawRad: headingRad + toRadians(HeadYaw),
+      pitchRad: toRadians(HeadPitch - HipPitch),
+    };
+  }
+
+  function cancelTasks(): void {
+    base.stopMove();
+    joints.stopMove();
+    speech.stopSpeech();
+    power.cancelTransitions();
+  }
+
+  return {
+    base,
+    joints,
+    speech,
+    power,
+    camera: createCamera(getViewpoint),
+    commandLog: createCommandLog(),
+    getStatus: () => status,
+    updateStatus,
+    getState,
+    subscribeToState: stateEmitter.subscribe,
+    cancelTasks,
+  };
+}

@@ -1,0 +1,120 @@
+import type { Socket } from 'socket.io-client';
+import type { ZodType } from 'zod';
+
+import { COMMAND_TIMEOUT_MS } from '../robotClient';
+import { RobotError } from '../robotError';
+import { acknowledgementSchema } from './payloadSchemas';
+
+/** Both send functions emit before they return, and reject with a `RobotError`. */
+export interface CommandChannel {
+  /** Resolves on the acknowledgement. */
+  sendCommand: (event: string, payload?: object) => Promise<void>;
+  /** Resolves when both the acknowledgement and `replyEvent` have arrived, in either order. */
+  sendQuery: <Reply>(event: string, replyEvent: string, schema: ZodType<Reply>) => Promise<Reply>;
+  /** Rejects pending and later commands. */
+  closeChannel: () => void;
+  isOpen: () => boolean;
+}
+
+export function createInvalidReplyError(event: string): RobotError {
+  return new RobotError('invalidReply', `Invalid payload for event=${event}`);
+}
+
+function createDisconnectedError(event: string): RobotError {
+  return new RobotError('disconnected', `Connection closed before a reply to event=${event}`);
+}
+
+function getAcknowledgementError(event: string, acknowledgement: unknown): RobotError | undefined {
+  const result = acknowledgementSchema.safeParse(acknowledgement);
+  if (!result.success) return createInvalidReplyError(event);
+  const refusalText = result.data?.error;
+  if (typeof refusalText !== 'string') return undefined;
+  return new RobotError('refused', `Robot refused event=${event}`, refusalText || undefined);
+}
+
+export function createCommandChannel(socket: Socket): CommandChannel {
+  const closeListeners = new Set<() => void>();
+  let isOpen = true;
+
+  /** Bounds the exchange that `startRequest` begins by the timeout and by the connection. */
+  function runRequest<Result>(
+    event: string,
+    startRequest: (resolve: (result: Result) => void, reject: (error: RobotError) => void) => void,
+  ): Promise<Result> {
+    if (!isOpen) return Promise.reject(createDisconnectedError(event));
+    let timer: ReturnType<typeof setTimeout>;
+    let handleClose: () => void;
+    return new Promise<Result>((resolve, reject) => {
+      timer = setTimeout(() => {
+        const message = `No reply to event=${event} within timeoutMs=${COMMAND_TIMEOUT_MS}`;
+        reject(new RobotError('timeout', message));
+      }, COMMAND_TIMEOUT_MS);
+      handleClose = () => reject(createDisconnectedError(event));
+      closeListeners.add(handleClose);
+      startRequest(resolve, reject);
+    }).finally(() => {
+      clearTimeout(timer);
+      closeListeners.delete(handleClose);
+    });
+  }
+
+  function emitCommand(
+    event: string,
+    args: object[],
+    onAccept: () => void,
+    onError: (error: RobotError) => void,
+  ): void {
+    socket.emit(event, ...args, (acknowledgement: unknown) => {
+      const error = getAcknowledgementError(event, acknowledgement);
+      if (error) onError(error);
+      else onAccept();
+    });
+  }
+
+  function sendCommand(event: string, payload?: object): Promise<void> {
+    return runRequest<void>(event, (resolve, reject) =>
+      emitCommand(event, payload ? [payload] : [], resolve, reject),
+    );
+  }
+
+  function sendQuery<Reply>(
+    event: string,
+    replyEvent: string,
+    schema: ZodType<Reply>,
+  ): Promise<Reply> {
+    let removeReplyListener: (() => void) | undefined;
+    return runRequest<Reply>(event, (resolve, reject) => {
+      let isAccepted = false;
+      // The newest one counts: an older one can be the late reply to a query that timed out.
+      let latestReply: { payload: unknown } | undefined;
+
+      function settleIfComplete(): void {
+        if (!isAccepted || !latestReply) return;
+        const result = schema.safeParse(latestReply.payload);
+        if (result.success) resolve(result.data);
+        else reject(createInvalidReplyError(replyEvent));
+      }
+
+      function handleReply(payload: unknown): void {
+        latestReply = { payload };
+        settleIfComplete();
+      }
+
+      function handleAccept(): void {
+        isAccepted = true;
+        settleIfComplete();
+      }
+
+      socket.on(replyEvent, handleReply);
+      removeReplyListener = () => socket.off(replyEvent, handleReply);
+      emitCommand(event, [], handleAccept, reject);
+    }).finally(() => removeReplyListener?.());
+  }
+
+  function closeChannel(): void {
+    isOpen = false;
+    closeListeners.forEach((handleClose) => handleClose());
+  }
+
+  return { sendCommand, sendQuery, closeChannel, isOpen: () => isOpen };
+}
