@@ -1,6 +1,8 @@
 import type { ProtocolType } from '@/lib/robot/robotClient';
 
 import { createCommandFaults, type CommandFaults } from './commandFaults';
+import type { GatewayOptions } from './gateway/gatewayOptions';
+import { startGatewayServer } from './gateway/gatewayServer';
 import { startLinkProxy, type LinkFaults } from './linkProxy';
 import type { Command, CommandName, CommandRecord } from './robot/commandLog';
 import {
@@ -10,7 +12,7 @@ import {
 } from './robot/simulatedRobot';
 import { startSocketIoServer, type SocketIoServerOptions } from './socketio/socketIoServer';
 
-export interface SimulatorOptions extends RobotOptions, SocketIoServerOptions {
+export interface SimulatorOptions extends RobotOptions, SocketIoServerOptions, GatewayOptions {
   /** Defaults to 'socketio'. */
   protocolType?: ProtocolType;
   /** Defaults to an ephemeral port. */
@@ -34,11 +36,11 @@ export interface Simulator {
 }
 
 export async function startSimulator(options: SimulatorOptions = {}): Promise<Simulator> {
-  const { protocolType = 'socketio', port, host, isMinimal, ...robotOptions } = options;
-  if (protocolType !== 'socketio') throw new Error(`No server for protocolType=${protocolType}`);
-  const robot = createSimulatedRobot(robotOptions);
+  const { protocolType = 'socketio', port, host } = options;
+  const robot = createSimulatedRobot(options);
   const commandFaults = createCommandFaults();
-  const server = await startSocketIoServer(robot, commandFaults, { isMinimal });
+  const startServer = protocolType === 'naoqi' ? startGatewayServer : startSocketIoServer;
+  const server = await startServer(robot, commandFaults, options);
   const proxy = await startLinkProxy({ targetPort: server.port, port, host }).catch(
     async (error: unknown) => {
       await server.close();

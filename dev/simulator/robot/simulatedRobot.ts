@@ -11,7 +11,7 @@ import { createCommandLog, type CommandLog } from './commandLog';
 import { createJoints, type Joints } from './joints';
 import { createPower, type Power, type PowerSettings } from './power';
 import { createSpeech, type Speech } from './speech';
-import { DEFAULT_STATUS, getBlockReason, type RobotStatus } from './status';
+import { createStatus, getBlockReason, type RobotStatus } from './status';
 import { TEST_TIMINGS } from './timings';
 
 /** Outside `JOINT_LIMITS`, as on a real Pepper. */
@@ -42,7 +42,7 @@ function getPosture(awake: boolean): JointAngles {
 
 export function createSimulatedRobot(options: RobotOptions = {}): SimulatedRobot {
   const settings: PowerSettings = { ...TEST_TIMINGS, restsWhenLifeDisabled: false, ...options };
-  let status: RobotStatus = { ...DEFAULT_STATUS, ...options };
+  let status = createStatus(options);
   const stateEmitter = createEmitter<RobotState>();
   const base = createBase(canMoveBase);
   const joints = createJoints(getPosture(status.awake));

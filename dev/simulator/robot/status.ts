@@ -8,7 +8,7 @@ export interface RobotStatus {
   isChargingFlapOpen: boolean;
 }
 
-export const DEFAULT_STATUS: RobotStatus = {
+const DEFAULT_STATUS: RobotStatus = {
   awake: true,
   autonomousLife: true,
   volume: 50,
@@ -16,6 +16,12 @@ export const DEFAULT_STATUS: RobotStatus = {
   hasObstacle: false,
   isChargingFlapOpen: false,
 };
+
+/** Ignores the properties of `overrides` that are not part of the status. */
+export function createStatus(overrides: Partial<RobotStatus>): RobotStatus {
+  const entries = Object.entries(overrides).filter(([key]) => key in DEFAULT_STATUS);
+  return { ...DEFAULT_STATUS, ...Object.fromEntries(entries) };
+}
 
 export type BlockReason = 'asleep' | 'chargingFlapOpen' | 'obstacle';
 

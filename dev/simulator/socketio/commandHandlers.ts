@@ -7,7 +7,7 @@ import type { SimulatedRobot } from '../robot/simulatedRobot';
 import { getBlockReason, type BlockReason } from '../robot/status';
 
 /** The wheels stop this long after the last `drive`. */
-export const DRIVE_WATCHDOG_MS = 500;
+const DRIVE_WATCHDOG_MS = 500;
 
 const BLOCK_REASON_TEXTS: Record<BlockReason, string> = {
   asleep: 'The robot is asleep.',

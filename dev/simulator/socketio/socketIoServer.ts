@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { Server, type Socket } from 'socket.io';
 
 import { DEFAULT_REFUSAL_TEXT, type CommandFaults } from '../commandFaults';
+import { createTimerGroup } from '../gateway/timerGroup';
 import type { ProtocolServer } from '../protocolServer';
 import { COMMAND_NAMES, type CommandName } from '../robot/commandLog';
 import type { SimulatedRobot } from '../robot/simulatedRobot';
@@ -28,21 +29,13 @@ function serveSocket(
   isMinimal: boolean,
 ): void {
   const handlers = createCommandHandlers(robot, isMinimal);
-  const delayTimers = new Set<ReturnType<typeof setTimeout>>();
+  const delayTimers = createTimerGroup();
 
   function sendResult({ refusalText, replyEvent }: CommandResult, acknowledge?: Acknowledge): void {
     if (refusalText !== undefined) return acknowledge?.({ error: refusalText });
     if (isMinimal) acknowledge?.();
     if (replyEvent) socket.emit(replyEvent.name, replyEvent.payload);
     if (!isMinimal) acknowledge?.({});
-  }
-
-  function scheduleCommand(runCommand: () => void, delayMs: number): void {
-    const timer = setTimeout(() => {
-      delayTimers.delete(timer);
-      runCommand();
-    }, delayMs);
-    delayTimers.add(timer);
   }
 
   function receiveCommand(name: CommandName, args: unknown[]): void {
@@ -56,7 +49,7 @@ function serveSocket(
       case undefined:
         return runCommand();
       case 'delay':
-        return scheduleCommand(runCommand, fault.delayMs);
+        return delayTimers.runAfter(fault.delayMs, runCommand);
       case 'refuse':
         return sendResult({ refusalText: fault.refusalText ?? DEFAULT_REFUSAL_TEXT }, acknowledge);
       case 'malformed':
@@ -70,7 +63,7 @@ function serveSocket(
     socket.on(name, (...args: unknown[]) => receiveCommand(name, args));
   }
   socket.on('disconnect', () => {
-    delayTimers.forEach((timer) => clearTimeout(timer));
+    delayTimers.clearTimers();
     robot.base.stopMove();
   });
   if (!isMinimal) {
