@@ -10,6 +10,7 @@ function createNodeProject(displayName, testMatch) {
     testMatch,
     testPathIgnorePatterns: ['<rootDir>/src/device/'],
     testEnvironment: 'node',
+    setupFiles: ['<rootDir>/test/setup/networkGlobals.ts'],
     moduleNameMapper,
     transform: { '\\.[jt]s$': createBabelTransform({ name: 'babel-jest', isServer: true }) },
   };
@@ -22,14 +23,15 @@ function createNativeProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/acceptance/**/*.test.tsx', '<rootDir>/src/device/**/*.test.ts'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
-    moduleNameMapper: {
-      ...moduleNameMapper,
-      // expo-router/testing-library installs this mock, which freezes the carousel.
-      '^react-native-reanimated/mock$': 'react-native-reanimated',
-    },
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/setup/networkGlobals.ts',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/screenTests.ts'],
+    moduleNameMapper,
     transform: {
-      '\\.[jt]sx?$': createBabelTransform(caller),
+      'node_modules/.+\\.[jt]sx?$': createBabelTransform(caller),
+      '\\.[jt]sx?$': createBabelTransform({ ...caller, supportsReactCompiler: true }),
     },
   };
 }

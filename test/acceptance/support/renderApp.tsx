@@ -1,0 +1,74 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+
+import { AppProviders } from '@/components/shell/AppProviders';
+import { createI18n } from '@/i18n';
+import { createRobotConnector } from '@/lib/robot/connectRobot';
+import type { ActionButton, SpeechButton } from '@/lib/slots/buttons';
+import { writeSlot } from '@/lib/slots/slotStorage';
+import { createAppStores } from '@/store/appStores';
+
+import { type SimulatorOptions, startSimulator } from '../../../dev/simulator/startSimulator';
+import { createFakeServices, type FakeServices } from '../../fakes/fakeServices';
+import { routeContext } from './routeContext';
+import { connectToAddress } from './userActions';
+
+export const ROBOT_IP = '192.168.1.40';
+
+interface AppOptions {
+  location?: string;
+  simulator?: SimulatorOptions;
+  /** Replaces single fake services. Pass an earlier app's `storage` to simulate a restart. */
+  services?: Partial<FakeServices>;
+  speechButtons?: SpeechButton[];
+  actionButtons?: ActionButton[];
+}
+
+const teardowns: (() => Promise<void>)[] = [];
+
+afterEach(async () => {
+  for (const teardown of teardowns.splice(0)) await teardown();
+});
+
+/** Mounts the real routes and stores. Every typed address reaches a simulator on loopback. */
+export async function renderApp(options: AppOptions = {}) {
+  const simulator = await startSimulator(options.simulator);
+  const connectToPort = createRobotConnector({
+    socketIoPort: simulator.port,
+    gatewayPort: simulator.port,
+  });
+  const connectRobot = jest.fn((_ip, signal) => connectToPort('127.0.0.1', signal));
+  const services = { ...createFakeServices(connectRobot), ...options.services };
+  for (const button of options.speechButtons ?? []) {
+    await writeSlot(services.storage, 'speech', button.slot, button);
+  }
+  for (const button of options.actionButtons ?? []) {
+    await writeSlot(services.storage, 'action', button.slot, button);
+  }
+
+  const i18n = createI18n();
+  const stores = createAppStores(services, i18n);
+  teardowns.push(() =>
+    act(async () => {
+      stores.session.getState().disconnect();
+      await simulator.close();
+      stores.messages.getState().dismissMessage();
+    }),
+  );
+  const { unmount } = render(
+    <AppProviders services={services} stores={stores} i18n={i18n}>
+      <ExpoRoot context={routeContext} location={options.location ?? '/'} />
+    </AppProviders>,
+  );
+  await act(async () => {});
+  await screen.findAllByRole('button');
+  return { simulator, services, stores, unmount };
+}
+
+/** Like `renderApp`, then connects through the Connect screen and waits for Remote. */
+export async function renderConnectedApp(options: AppOptions = {}) {
+  const app = await renderApp(options);
+  await connectToAddress(ROBOT_IP);
+  await screen.findByLabelText('Left drive pad');
+  return app;
+}
