@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { STATUS_SUFFIXES } from '@/components/setup/SlotTabs';
 import { ConsoleDialog } from '@/components/ui/ConsoleDialog';
 import { LcdButton, type LcdButtonProps } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
 import { useActionDraft } from '@/hooks/useDrafts';
+import { useSlotStatus } from '@/hooks/useSlotStatus';
 import { MAX_POSE_COUNT, SLOT_NUMBERS } from '@/lib/slots/buttons';
 import { getNextOrder, POSE_ORDERS } from '@/lib/slots/poseList';
 import type { PosePosition } from '@/store/authoring/poseEditorStore';
@@ -77,13 +79,15 @@ interface SlotOptionProps {
 
 function SlotOption({ slot, isChecked, onSelect }: SlotOptionProps): ReactNode {
   const { t } = useTranslation();
-  const { poses, speechText } = useActionDraft(slot);
+  const { poses } = useActionDraft(slot);
+  const status = useSlotStatus('action', slot);
   return (
     <TargetOption
       aria-label={t('authoring.setup.slotTab', { slot })}
-      label={String(slot)}
+      accessibilityHint={t(`authoring.setup.status.${status}`)}
+      label={`${slot}${STATUS_SUFFIXES[status]}`}
       isChecked={isChecked}
-      isOccupied={poses.length > 0 || speechText !== ''}
+      isOccupied={status !== 'empty'}
       onPress={() => {
         if (!isChecked) onSelect({ slot, order: getNextOrder(poses) });
       }}

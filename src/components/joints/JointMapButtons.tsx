@@ -24,7 +24,7 @@ export function JointMapButtons({ onCapture }: { onCapture: () => void }): React
       <ConsoleButton label={t('authoring.jointMap.mirror')} onPress={requestMirror} />
       <ConsoleButton
         label={t('authoring.jointMap.read')}
-        labelSize="body"
+        labelSize="small"
         disabled={!isConnected}
         isPending={isReading}
         onPress={readFromRobot}

@@ -4,7 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { LcdTextField } from '@/components/ui/LcdTextField';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useScreenClass } from '@/hooks/useScreenClass';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH, type SlotKind } from '@/lib/slots/buttons';
+
+/** At these sizes a name of 12 full-width characters fits its field. */
+const TEXT_SIZES = {
+  speech: { smallPhone: 'large', phone: 'large', tablet: 'title' },
+  action: { smallPhone: 'small', phone: 'body', tablet: 'title' },
+} as const;
 
 interface DraftTextFieldsProps {
   kind: SlotKind;
@@ -26,6 +33,7 @@ export function DraftTextFields({
 }: DraftTextFieldsProps): ReactNode {
   const { t } = useTranslation();
   const errors = useAppStore(`${kind}Editor`, (state) => (isOpen ? state.errors : undefined));
+  const textSize = TEXT_SIZES[kind][useScreenClass()];
   return (
     <>
       <LcdTextField
@@ -36,6 +44,7 @@ export function DraftTextFields({
         lengthLimit={MAX_NAME_LENGTH}
         errorMessage={errors?.name && t(`authoring.errors.${errors.name}`)}
         errorPosition="label"
+        textSize={textSize}
         returnKeyType="done"
       />
       <LcdTextField
@@ -46,7 +55,7 @@ export function DraftTextFields({
         lengthLimit={MAX_TEXT_LENGTH}
         errorMessage={errors?.text && t(`authoring.errors.${errors.text}`)}
         errorPosition="label"
-        textSize={kind === 'speech' ? 'large' : 'body'}
+        textSize={textSize}
         multiline
         style={styles.text}
       />

@@ -1,17 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BodyDiagram } from '@/components/joints/BodyDiagram';
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useScreenClass } from '@/hooks/useScreenClass';
 import { findMovedJoints, formatJointAngle } from '@/lib/joints/poseSummary';
 import { STAND_POSTURE } from '@/lib/joints/postures';
 import type { Pose } from '@/lib/slots/buttons';
 
-const MIN_TABLET_HEIGHT = 600;
-const SUMMARY_JOINT_COUNTS = { phone: 1, tablet: 4 };
+const TABLET_SUMMARY_JOINT_COUNT = 4;
+
+/** From the front, a bow looks like standing. */
+const BOW_HIP_PITCH_DEG = -10;
 
 interface PoseCardProps {
   pose: Pose;
@@ -23,12 +26,12 @@ interface PoseCardProps {
 export function PoseCard({ pose, previousPose, isSelected }: PoseCardProps): ReactNode {
   const { t } = useTranslation();
   const selectPose = useAppStore('poseEditor', (state) => state.selectPose);
-  const deviceType = useWindowDimensions().height >= MIN_TABLET_HEIGHT ? 'tablet' : 'phone';
+  const isTablet = useScreenClass() === 'tablet';
 
   const { order, angles } = pose;
   const duration = t('authoring.setup.seconds', { seconds: pose.durationSec.toFixed(1) });
   const jointLines = findMovedJoints(previousPose?.angles ?? STAND_POSTURE, angles)
-    .slice(0, SUMMARY_JOINT_COUNTS[deviceType])
+    .slice(0, isTablet ? TABLET_SUMMARY_JOINT_COUNT : 1)
     .map((name) => `${t(`authoring.joints.${name}`)} ${formatJointAngle(name, angles[name])}`);
   const unchangedText = t(previousPose ? 'authoring.poses.hold' : 'authoring.jointMap.stand');
   const summary = jointLines.length > 0 ? jointLines.join('\n') : unchangedText;
@@ -41,14 +44,15 @@ export function PoseCard({ pose, previousPose, isSelected }: PoseCardProps): Rea
       onPress={() => selectPose(order)}
       style={styles.card}
     >
-      <View style={styles.thumbnail}>
-        <BodyDiagram angles={angles} view="front" />
+      <View style={isTablet ? styles.tabletThumbnail : styles.thumbnail}>
+        <BodyDiagram
+          angles={angles}
+          view={angles.HipPitch <= BOW_HIP_PITCH_DEG ? 'side' : 'front'}
+        />
       </View>
       <View style={styles.text}>
-        <PixelText
-          size={deviceType === 'tablet' ? 'large' : 'small'}
-        >{`${order} · ${duration}`}</PixelText>
-        <PixelText size="small">{summary}</PixelText>
+        <PixelText size={isTablet ? 'title' : 'small'}>{`${order} · ${duration}`}</PixelText>
+        <PixelText size={isTablet ? 'body' : 'small'}>{summary}</PixelText>
       </View>
     </LcdButton>
   );
@@ -56,6 +60,7 @@ export function PoseCard({ pose, previousPose, isSelected }: PoseCardProps): Rea
 
 const styles = StyleSheet.create({
   card: { flex: 1 },
-  thumbnail: { flex: 1, height: '96%', maxHeight: 140 },
+  thumbnail: { flex: 1, alignSelf: 'stretch' },
+  tabletThumbnail: { flex: 2, alignSelf: 'stretch', marginVertical: 12 },
   text: { flex: 3.5 },
 });

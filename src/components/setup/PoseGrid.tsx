@@ -51,9 +51,10 @@ export function PoseGrid({ poses, selectedOrder }: PoseGridProps): ReactNode {
 
   return (
     <View style={styles.grid}>
-      <PixelText size="small">
-        {t('authoring.poses.heading', { poseCount: poses.length, maxPoseCount: MAX_POSE_COUNT })}
-      </PixelText>
+      <View style={styles.heading}>
+        <PixelText size="small">{t('authoring.poses.heading')}</PixelText>
+        <PixelText size="small">{`${poses.length}/${MAX_POSE_COUNT}`}</PixelText>
+      </View>
       <View style={styles.columns}>
         {COLUMNS.map((orders, columnIndex) => (
           <View key={columnIndex} style={styles.column}>
@@ -71,6 +72,7 @@ export function PoseGrid({ poses, selectedOrder }: PoseGridProps): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', justifyContent: 'space-between', paddingLeft: sizes.gap },
   columns: { flex: 1, flexDirection: 'row', gap: 3 },
   column: { flex: 1, gap: 3 },
   cell: { flex: 1 },

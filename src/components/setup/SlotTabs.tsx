@@ -7,7 +7,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useSlotStatus } from '@/hooks/useSlotStatus';
 import { SLOT_NUMBERS, type SlotKind } from '@/lib/slots/buttons';
 
-const STATUS_SUFFIXES = { empty: '', saved: '', unsaved: '*', unreadable: '!' };
+export const STATUS_SUFFIXES = { empty: '', saved: '', unsaved: '*', unreadable: '!' };
 
 export function SlotTabs({ kind }: { kind: SlotKind }): ReactNode {
   return (

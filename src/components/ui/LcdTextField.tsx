@@ -67,6 +67,7 @@ export function LcdTextField({
         style={[
           styles.input,
           { fontSize: fontSizes[textSize] },
+          textSize === 'small' && styles.narrow,
           inputProps.multiline && styles.multiline,
           isFocused && styles.focused,
           errorMessage !== undefined && styles.invalid,
@@ -91,6 +92,7 @@ const styles = StyleSheet.create({
     color: colors.lcdText,
     fontFamily: fonts.text,
   },
+  narrow: { paddingHorizontal: 3 },
   multiline: { flex: 1, paddingVertical: 6, textAlignVertical: 'top' },
   focused: { outlineColor: colors.lcdText, outlineStyle: 'solid', outlineWidth: 1 },
   invalid: { borderColor: colors.lcdErrorText },

@@ -44,7 +44,7 @@ export const authoring = {
     clearMessage: 'The button will be empty. This cannot be undone.',
   },
   poses: {
-    heading: 'Poses {{poseCount}}/{{maxPoseCount}}',
+    heading: 'Poses',
     label: 'Pose {{order}}: {{duration}}, {{summary}}',
     add: 'Add pose',
     emptyHint: 'The robot moves through the poses in order.',
@@ -72,7 +72,7 @@ export const authoring = {
     },
     stand: 'Stand',
     mirror: 'Mirror',
-    mirrorMessage: 'Copy one of the robot’s arms, with its hand, to the other side.',
+    mirrorMessage: 'Copy one arm and hand to the robot’s other side.',
     mirrorRightToLeft: 'Right to left',
     mirrorLeftToRight: 'Left to right',
     read: 'Read from robot',
@@ -81,7 +81,6 @@ export const authoring = {
   },
   capture: {
     title: 'Capture pose',
-    slotHeading: 'Action {{slot}}: {{name}} · Poses {{poseCount}}/{{maxPoseCount}}',
     position: 'Position {{order}}',
     insertHint: 'Position: becomes pose {{order}}',
     replaceHint: 'Position: replaces pose {{order}}',
@@ -130,8 +129,9 @@ export const authoring = {
     errors: {
       readFailed: 'The file could not be opened. Nothing was imported.',
       tooLarge: 'The file is larger than 1 MB. Choose a file exported by TiltPad.',
-      invalidJson: 'The file is damaged or is not UTF-8 JSON. Choose a file exported by TiltPad.',
-      unknownFormat: 'This is not a TiltPad button file. Choose a file exported by TiltPad.',
+      invalidEncoding: 'The file is not UTF-8 text. Save it as UTF-8, or export it again.',
+      invalidJson: 'The file is not valid JSON. Check its commas and quotes, or export it again.',
+      unknownFormat: 'This is not a TiltPad button file: “format” or “version” is not valid.',
       newerVersion: 'The file comes from a newer TiltPad. Update the app to import it.',
       invalidList: 'The file has no “{{field}}” list. Nothing was imported.',
       invalidSlotNumber:

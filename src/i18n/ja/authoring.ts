@@ -46,7 +46,7 @@ export const authoring: typeof englishTexts = {
     clearMessage: 'ボタンは空になります。元には戻せません。',
   },
   poses: {
-    heading: 'ポーズ {{poseCount}}/{{maxPoseCount}}',
+    heading: 'ポーズ',
     label: 'ポーズ{{order}}：{{duration}}、{{summary}}',
     add: 'ポーズを追加',
     emptyHint: 'ロボットはポーズの順番どおりに動きます。',
@@ -77,13 +77,12 @@ export const authoring: typeof englishTexts = {
     mirrorMessage: 'ロボットの片方の腕と手の形を、反対側にコピーします。',
     mirrorRightToLeft: '右から左へ',
     mirrorLeftToRight: '左から右へ',
-    read: '姿勢を取得',
+    read: 'ロボットから取得',
     send: '送信',
     capture: 'CAP',
   },
   capture: {
     title: 'ポーズを取り込む',
-    slotHeading: 'アクション{{slot}}：{{name}}・ポーズ {{poseCount}}/{{maxPoseCount}}',
     position: '{{order}}番目',
     insertHint: '位置：ポーズ{{order}}として追加します',
     replaceHint: '位置：ポーズ{{order}}を置き換えます',
@@ -132,10 +131,9 @@ export const authoring: typeof englishTexts = {
     errors: {
       readFailed: 'ファイルを開けませんでした。何も変更していません。',
       tooLarge: 'ファイルが1 MBを超えています。TiltPadで書き出したファイルを選んでください。',
-      invalidJson:
-        'ファイルが壊れているか、UTF-8のJSONではありません。TiltPadで書き出したファイルを選んでください。',
-      unknownFormat:
-        'ボタンのファイルではありません。TiltPadで書き出したファイルを選んでください。',
+      invalidEncoding: 'UTF-8のテキストではありません。UTF-8で保存するか、書き出し直してください。',
+      invalidJson: '正しいJSONではありません。カンマと引用符を確認するか、書き出し直してください。',
+      unknownFormat: 'TiltPadのファイルではありません。「format」か「version」が正しくありません。',
       newerVersion: '新しいTiltPadで作られたファイルです。アプリを更新してください。',
       invalidList: 'ファイルに「{{field}}」のリストがありません。何も変更していません。',
       invalidSlotNumber:

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { anglesArbitrary, PROPERTY_SEED } from '../../../test/fixtures/buttonArbitraries';
 import { clampJointAngles } from './jointLimits';
 import { computeBodyFrames } from './kinematics';
 import { mirrorArm } from './mirrorArm';
 import { ZERO_POSTURE } from './postures';
+import { anglesArbitrary, PROPERTY_SEED } from '../../../test/fixtures/buttonArbitraries';
 
 /** Off the forearm's axis, so that its position depends on WristYaw. */
 const GRASP_POINT = [69.5, 0, -30.3] as const;

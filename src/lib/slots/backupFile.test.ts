@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import { getBackupFileName, parseBackup, serializeBackup } from './backupFile';
 import { buttonSetArbitrary, PROPERTY_SEED } from '../../../test/fixtures/buttonArbitraries';
 import {
   createActionButton,
   createPoses,
   createSpeechButton,
 } from '../../../test/fixtures/buttons';
-import { getBackupFileName, parseBackup, serializeBackup } from './backupFile';
 
 const SPEECH_BUTTON = createSpeechButton({ slot: 3, text: 'いらっしゃいませ\n"Hi" 👋' });
 const ACTION_BUTTON = createActionButton({ slot: 7 });
@@ -41,10 +41,17 @@ test('restores any set of buttons exactly', () => {
 test.each([
   ['a byte order mark', `\ufeff${BACKUP_TEXT}`],
   ['CRLF line endings', BACKUP_TEXT.replaceAll('\n', '\r\n')],
+  ['a space in its timestamps', BACKUP_TEXT.replaceAll('01T09', '01 09')],
   ['reordered keys', mapObjects((entries) => entries.reverse())],
   ['unknown keys', mapObjects((entries) => [...entries, ['comment', 'for the lobby']])],
 ])('imports a file with %s unchanged', (_, text) => {
   expect(parseBackup(text)).toEqual({ buttonSet: BUTTON_SET });
+});
+
+test('accepts a time zone offset without a colon', () => {
+  expect(parseBackup(editAction({ updatedAt: '2026-05-01T18:00:00+0900' }))).toMatchObject({
+    buttonSet: { actionButtons: { 7: { updatedAt: '2026-05-01T18:00:00+09:00' } } },
+  });
 });
 
 test('sorts poses by their order and closes gaps', () => {
@@ -57,6 +64,11 @@ test('sorts poses by their order and closes gaps', () => {
 
 test.each([
   ['truncated JSON', BACKUP_TEXT.slice(0, -20), { code: 'invalidJson' }],
+  [
+    'Windows-1252 text',
+    Buffer.from('{"name":"Café"}', 'latin1').toString(),
+    { code: 'invalidEncoding' },
+  ],
   ['JSON of another app', '{"version":1}', { code: 'unknownFormat' }],
   ['a newer format', editBackup({ version: 2, speechButtons: {} }), { code: 'newerVersion' }],
   [

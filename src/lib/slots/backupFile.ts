@@ -11,10 +11,13 @@ import {
 const BACKUP_FORMAT = 'tiltpad-buttons';
 const BACKUP_VERSION = 1;
 
+/** What a UTF-8 decoder substitutes for the bytes of another encoding, such as Shift JIS. */
+const REPLACEMENT_CHARACTER = '\ufffd';
+
 export const MAX_BACKUP_SIZE_BYTES = 1_000_000;
 
 export type BackupError =
-  | { code: 'invalidJson' | 'unknownFormat' | 'newerVersion' }
+  | { code: 'invalidEncoding' | 'invalidJson' | 'unknownFormat' | 'newerVersion' }
   | { code: 'invalidList'; field: string }
   | { code: 'invalidSlotNumber'; field: string; entryNumber: number }
   | { code: 'duplicateSlot'; kind: SlotKind; slot: number }
@@ -74,11 +77,16 @@ export function serializeBackup({ speechButtons, actionButtons }: ButtonSet): st
     speechButtons: Object.values(speechButtons).filter(Boolean),
     actionButtons: Object.values(actionButtons).filter(Boolean),
   };
-  return `${JSON.stringify(backup, null, 2)}\n`;
+  // Escaped, so that import does not mistake one in a user's text for a decoding error.
+  return `${JSON.stringify(backup, null, 2).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd')}\n`;
 }
 
 /** Validates the whole file and returns either all its buttons or its first error. */
 export function parseBackup(text: string): BackupParseResult {
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    return { error: { code: 'invalidEncoding' } };
+  }
+
   let backup: unknown;
   try {
     // trim() also removes a byte order mark, which JSON.parse rejects.

@@ -49,7 +49,12 @@ const poseSchema = z.object({
 });
 
 export const slotSchema = z.int().min(1).max(SLOT_NUMBERS.length);
-const timestampSchema = z.iso.datetime({ offset: true });
+
+// Other programs write a space for the T, and an offset without a colon.
+const timestampSchema = z
+  .string()
+  .transform((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true }));
 
 // zod measures strings in code points, as `countCodePoints` does.
 const textSchema = z.string().max(MAX_TEXT_LENGTH);

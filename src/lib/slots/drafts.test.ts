@@ -1,10 +1,10 @@
-import { createActionButton, createSpeechButton } from '../../../test/fixtures/buttons';
 import {
   validateActionDraft,
   validateSpeechDraft,
   type ActionDraft,
   type SpeechDraft,
 } from './drafts';
+import { createActionButton, createSpeechButton } from '../../../test/fixtures/buttons';
 
 function validateSpeech(changes: Partial<SpeechDraft>) {
   return validateSpeechDraft(3, createSpeechButton(changes));

@@ -1,5 +1,5 @@
-import { createActionButton, createSpeechButton } from '../../../test/fixtures/buttons';
 import { planImport } from './importPlan';
+import { createActionButton, createSpeechButton } from '../../../test/fixtures/buttons';
 
 const NO_SLOTS = { speech: [], action: [] };
 const EMPTY_STORAGE = { speechButtons: {}, actionButtons: {}, unreadableSlots: NO_SLOTS };

@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { createJointAngles, JOINT_LIMITS, JOINT_NAMES } from '@/lib/joints/jointLimits';
 import { ZERO_POSTURE } from '@/lib/joints/postures';
 
-import { PROPERTY_SEED } from '../../../test/fixtures/buttonArbitraries';
-import { createPoses } from '../../../test/fixtures/buttons';
 import type { Pose } from './buttons';
 import { deletePose, insertPose, movePose, replacePose, setPoseDuration } from './poseList';
+import { PROPERTY_SEED } from '../../../test/fixtures/buttonArbitraries';
+import { createPoses } from '../../../test/fixtures/buttons';
 
 const CAPTURED_ANGLES = { ...ZERO_POSTURE, HeadYaw: 99 };
 

@@ -5,6 +5,7 @@ import type { ActionButton, SlotKind, SpeechButton } from '@/lib/slots/buttons';
 import { hasSameContent, type DraftErrors, type DraftValidation } from '@/lib/slots/drafts';
 
 import type { DialogStore } from '../dialogStore';
+import type { MessageStore } from '../messageStore';
 import { formatSlotName } from './slotNames';
 import type { SlotStore } from './slotStore';
 
@@ -31,6 +32,7 @@ export type EditorStore<Draft> = StoreApi<EditorState<Draft>>;
 export interface EditorDependencies {
   slots: SlotStore;
   dialogs: DialogStore;
+  messages: MessageStore;
   i18n: I18n;
 }
 
@@ -45,7 +47,7 @@ interface EditorOptions<Draft, Button> {
 const UNEDITED_STATE = { unsavedDraft: undefined, errors: {} };
 
 export function createEditorStore<Draft extends object, Button extends SpeechButton | ActionButton>(
-  { slots, dialogs, i18n }: EditorDependencies,
+  { slots, dialogs, messages, i18n }: EditorDependencies,
   { kind, getStoredDraft, validateDraft, playButton }: EditorOptions<Draft, Button>,
 ): EditorStore<Draft> {
   return createStore<EditorState<Draft>>((set, get) => {
@@ -57,6 +59,12 @@ export function createEditorStore<Draft extends object, Button extends SpeechBut
       const { button, errors } = validateDraft(get().slot, getDraft());
       set({ errors });
       return button;
+    }
+
+    /** Joint Map can also ask to save, and the invalid field is not visible from there. */
+    function showDraftError(): void {
+      const errorCode = get().errors.name ?? get().errors.text;
+      if (errorCode) messages.getState().showFailure({ key: `authoring.errors.${errorCode}` });
     }
 
     return {
@@ -109,7 +117,7 @@ export function createEditorStore<Draft extends object, Button extends SpeechBut
             { id: 'save', label: { key: 'authoring.setup.save' } },
           ],
         });
-        if (choiceId === 'save') await get().saveDraft();
+        if (choiceId === 'save' && !(await get().saveDraft())) showDraftError();
         if (choiceId === 'discard') set(UNEDITED_STATE);
         return !get().unsavedDraft;
       },

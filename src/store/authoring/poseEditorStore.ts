@@ -95,10 +95,11 @@ export function createPoseEditorStore({
     },
   }));
 
-  // Deleting, discarding and clearing can each remove the selected pose.
+  // Deleting, discarding, clearing and importing can each remove the selected pose.
   actionEditor.subscribe((state, previousState) => {
     selectPose(state.slot === previousState.slot ? store.getState().selectedOrder : 1);
   });
+  slots.subscribe(() => selectPose(store.getState().selectedOrder));
 
   return store;
 }

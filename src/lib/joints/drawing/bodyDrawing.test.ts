@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { anglesArbitrary, PROPERTY_SEED } from '../../../../test/fixtures/buttonArbitraries';
 import { JOINT_LIMITS, JOINT_NAMES } from '../jointLimits';
 import { STAND_POSTURE } from '../postures';
-import { computeBounds, createBodyShapes } from './bodyDrawing';
+import { computeBounds, createBodyShapes, REACH_BOUNDS } from './bodyDrawing';
 import { BODY_VIEWS } from './projection';
 
 test.each(JOINT_NAMES)('shows a change of %s in the front view', (jointName) => {
@@ -19,11 +19,14 @@ test('paints the left arm behind the torso and the right arm in front of it from
   expect(groups.indexOf('rightArm')).toBeGreaterThan(groups.indexOf('hips'));
 });
 
-test('keeps any pose inside the bounds', () => {
+test.each([
+  ['its computed bounds', computeBounds],
+  ['REACH_BOUNDS', () => REACH_BOUNDS],
+])('keeps any pose inside %s', (_, getBounds) => {
   fc.assert(
     fc.property(anglesArbitrary, fc.constantFrom(...BODY_VIEWS), (angles, view) => {
       const shapes = createBodyShapes(angles, view);
-      const { x: left, y: top, width, height } = computeBounds(shapes);
+      const { x: left, y: top, width, height } = getBounds(shapes);
 
       const clippedPoints = shapes
         .flatMap((shape) => shape.points)

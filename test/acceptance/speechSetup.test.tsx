@@ -1,0 +1,136 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { getSlotKey, readAllSlots } from '@/lib/slots/slotStorage';
+
+import { createFakeStorage } from '../fakes/fakeStorage';
+import { createSpeechButton } from '../fixtures/buttons';
+import { renderApp, renderConnectedApp } from './support/renderApp';
+import {
+  layOutPager,
+  openSetup,
+  openSlot,
+  swipeToNextPage,
+  waitForOpenPage,
+} from './support/setupActions';
+import { enterText, pressControl } from './support/userActions';
+
+async function renderSpeechSetup(options: Parameters<typeof renderApp>[0] = {}) {
+  const app = await renderApp({ location: '/settings', ...options });
+  await pressControl('Speech Setup');
+  await layOutPager();
+  return app;
+}
+
+async function renderEditedPage() {
+  const app = await renderSpeechSetup();
+  await enterText('Spoken text', 'Draft');
+  return app;
+}
+
+/** Android's back button, or the event that iOS sends for a back gesture that was prevented. */
+async function triggerSystemBack() {
+  await act(async () => {
+    if (Platform.OS === 'android') {
+      DeviceEventEmitter.emit('hardwareBackPress');
+    } else {
+      const [guardedScreen] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
+      fireEvent(guardedScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
+    }
+  });
+}
+
+test('Test speaks the unsaved draft', async () => {
+  const { simulator } = await renderConnectedApp({ speechButtons: [createSpeechButton()] });
+  await openSetup('Speech Setup');
+  await enterText('Spoken text', 'Draft');
+
+  await pressControl('Test');
+
+  await waitFor(() =>
+    expect(simulator.getLastCommand('say')?.payload).toEqual({ text: 'Draft', animated: false }),
+  );
+});
+
+test('Save rejects a name of 13 characters', async () => {
+  const { services } = await renderEditedPage();
+  await enterText('Name', 'Good morning!');
+
+  await pressControl('Save');
+
+  expect(screen.getByText('Name is too long')).toBeOnTheScreen();
+  expect(services.storage.values.size).toBe(0);
+});
+
+test('a failed write shows a message and keeps the draft', async () => {
+  const { services } = await renderEditedPage();
+  services.storage.setWriteFailing(true);
+
+  await pressControl('Save');
+
+  expect(screen.getByText(/^Speech 1 could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Spoken text')).toHaveDisplayValue('Draft');
+});
+
+test('a corrupt slot is reported, and the other slots load', async () => {
+  const storage = createFakeStorage();
+  storage.values.set(getSlotKey('speech', 2), '{"version":1,"val');
+
+  await renderSpeechSetup({ services: { storage }, speechButtons: [createSpeechButton()] });
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hello');
+  await openSlot(2);
+  expect(screen.getByText('Unreadable')).toBeOnTheScreen();
+});
+
+describe('paging', () => {
+  test('a swipe opens the next slot', async () => {
+    await renderSpeechSetup({ speechButtons: [createSpeechButton({ slot: 2 })] });
+
+    await swipeToNextPage();
+
+    await waitFor(() => expect(screen.getByLabelText('Slot 2')).toBeSelected());
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hello');
+  });
+
+  test('mounts at most three pages', async () => {
+    await renderSpeechSetup();
+
+    await openSlot(5);
+
+    await waitFor(() =>
+      expect(screen.getAllByLabelText('Name', { includeHiddenElements: true })).toHaveLength(3),
+    );
+  });
+});
+
+describe('unsaved edits', () => {
+  test.each([
+    ['a swipe', swipeToNextPage],
+    ['a slot tab', () => pressControl('Slot 7')],
+    ['the Back button', () => pressControl('Back')],
+    ['the system back action', triggerSystemBack],
+  ])('%s prompts, and Cancel returns to the edits', async (_, leavePage) => {
+    await renderEditedPage();
+
+    await leavePage();
+    await screen.findByText('Save your changes to Speech 1?');
+    await pressControl('Cancel');
+
+    await waitForOpenPage();
+    expect(screen.getByLabelText('Spoken text')).toHaveDisplayValue('Draft');
+  });
+
+  test.each([
+    ['Save', 'Draft'],
+    ['Discard', undefined],
+  ])('%s in the prompt leaves the screen with the stored text %s', async (choice, expectedText) => {
+    const { services } = await renderEditedPage();
+
+    await pressControl('Back');
+    await pressControl(choice);
+
+    expect(await screen.findByLabelText('Action Setup')).toBeOnTheScreen();
+    expect((await readAllSlots(services.storage)).speechButtons[1]?.text).toBe(expectedText);
+  });
+});
