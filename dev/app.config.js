@@ -6,5 +6,6 @@ module.exports = {
   scheme,
   orientation,
   platforms: [...platforms, 'web'],
+  web: { favicon: '../assets/images/icon.png' },
   experiments: { reactCompiler: experiments.reactCompiler },
 };

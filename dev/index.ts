@@ -1,20 +1,36 @@
 import { Platform } from 'react-native';
 
 import { createDeviceServices } from '@/device/deviceServices';
-import { createRobotConnector, DEFAULT_ROBOT_PORTS } from '@/lib/robot/connectRobot';
-import type { Reporter } from '@/lib/services';
+import {
+  createRobotConnector,
+  DEFAULT_ROBOT_PORTS,
+  type RobotPorts,
+} from '@/lib/robot/connectRobot';
+import type { AppServices, Reporter } from '@/lib/services';
 import { registerApp } from '@/registerApp';
 
 import { createBrowserServices } from './browser/browserServices';
+import { enableKeyboardPads } from './browser/keyboardPads';
 
 /** The simulator cannot listen on a Pepper's port 80 without root. */
 const SIMULATOR_GATEWAY_PORT = 8002;
 
+declare global {
+  /** A browser test sets this before the bundle loads. */
+  var devOverrides: { ports?: RobotPorts; services?: Partial<AppServices> } | undefined;
+}
+
 const gatewayPort = Number(process.env.EXPO_PUBLIC_GATEWAY_PORT ?? SIMULATOR_GATEWAY_PORT);
+const ports = globalThis.devOverrides?.ports ?? { ...DEFAULT_ROBOT_PORTS, gatewayPort };
 const consoleReporter: Reporter = { reportError: (error) => console.error(error) };
-const createServices = Platform.OS === 'web' ? createBrowserServices : createDeviceServices;
+const isBrowser = Platform.OS === 'web';
+
+if (isBrowser) {
+  enableKeyboardPads();
+}
 
 registerApp({
-  ...createServices(consoleReporter),
-  connectRobot: createRobotConnector({ ...DEFAULT_ROBOT_PORTS, gatewayPort }),
+  ...(isBrowser ? createBrowserServices(consoleReporter) : createDeviceServices(consoleReporter)),
+  connectRobot: createRobotConnector(ports),
+  ...globalThis.devOverrides?.services,
 });
