@@ -38,7 +38,7 @@ export function connectSocketIoRobot(
         resolve({ client, initialState });
       }),
       client.subscribeToErrors(failAttempt),
-      client.subscribeToClose(() => failAttempt(createUnreachableError('closed'))),
+      client.subscribeToClose(handleClose),
     ];
 
     function endAttempt(): void {
@@ -54,6 +54,10 @@ export function connectSocketIoRobot(
       reject(error);
     }
 
+    function handleClose(): void {
+      failAttempt(createUnreachableError('closed'));
+    }
+
     function handleAbort(): void {
       failAttempt(createUnreachableError('aborted'));
     }
@@ -61,6 +65,8 @@ export function connectSocketIoRobot(
     signal.addEventListener('abort', handleAbort);
     // The library's error is left out because it can contain the address or the robot's text.
     socket.once('connect_error', () => failAttempt(createUnreachableError('connect_error')));
+    // A WebSocket that closes before the Engine.IO handshake causes no `connect_error`.
+    socket.io.engine.once('close', handleClose);
     socket.once('connect', () => {
       client.getState().catch((error: RobotError) => {
         // A slow robot can still deliver its state until `signal` aborts.

@@ -8,10 +8,16 @@ import { createCommandChannel, createInvalidReplyError } from './commandChannel'
 import { imageSchema, jointsSchema, stateSchema } from './payloadSchemas';
 
 function closeSocket(socket: Socket): void {
-  // A Node.js Socket.IO server discards events that arrive together with the packet that
-  // `disconnect` sends, such as the last `stop`. Closing the transport delivers them.
-  if (socket.connected) socket.io.engine.close();
-  else socket.disconnect();
+  const { engine } = socket.io;
+  if (socket.connected) {
+    // A Node.js server discards the events that arrive together with the packet that
+    // `socket.disconnect` sends, such as the last `stop`. Closing the engine delivers them.
+    engine.close();
+  } else {
+    socket.disconnect();
+    // `disconnect` waits for a handshake in progress, which a silent host never completes.
+    engine.transport.close();
+  }
 }
 
 export function createSocketIoClient(socket: Socket): RobotClient {
