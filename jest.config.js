@@ -26,6 +26,7 @@ function createNativeProject(platform) {
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/setup/networkGlobals.ts',
+      '<rootDir>/test/setup/devToolsHook.ts',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/setup/screenTests.ts'],
     moduleNameMapper,

@@ -85,7 +85,7 @@ export function createDriveStore(dependencies: Dependencies): DriveStore {
     const { client } = session.getState();
     const heldPads = { ...store.getState().heldPads, [side]: true };
     store.setState({ heldPads });
-    if (!client || !canDrive() || store.getState().requiresRelease) return;
+    if (!client || !canDrive() || store.getState().requiresRelease) return interruptDriving();
     store.setState({ failureMessage: undefined });
     tiltReader.startReading();
     if (heldPads.left && heldPads.right && !activeDrive) startDriving(client);

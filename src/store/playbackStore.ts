@@ -88,8 +88,10 @@ export function createPlaybackStore(dependencies: Dependencies): PlaybackStore {
   }
 
   function enforcePreconditions(): void {
-    if (!session.getState().client) cancelPlayback();
-    else if (drive.getState().isDriving || !power.getState().canMoveJoints()) cancelPoses();
+    const { isDriving } = drive.getState();
+    // An item without a playback is still waiting for the robot to wake.
+    if (!session.getState().client || (isDriving && !playback)) cancelPlayback();
+    else if (isDriving || !power.getState().canMoveJoints()) cancelPoses();
   }
 
   session.subscribe(enforcePreconditions);

@@ -109,12 +109,10 @@ export const authoring = {
   },
   backup: {
     export: 'Export',
-    exportTitle: 'Export buttons',
     exportDescription: 'Share all 20 slots as a file',
     exportFailed: 'The file could not be shared. Try again.',
     exportIncomplete: 'The file leaves out {{slotNames}}, which could not be read.',
     import: 'Import',
-    importTitle: 'Import buttons',
     importDescription: 'Load all 20 slots from a file',
     confirmTitle: 'Import these buttons?',
     confirmMessage: '{{changes}}\nThis cannot be undone.',

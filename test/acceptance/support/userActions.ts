@@ -85,3 +85,11 @@ export async function emitAppStateEvent(type: 'change' | 'blur', appState?: stri
 export async function waitForElapsedTime(durationMs: number) {
   await act(() => new Promise((resolve) => setTimeout(resolve, durationMs)));
 }
+
+/** Taps a button on Remote while a pad is held, which reaches it as a gesture. */
+export async function tapWithAnotherFinger(name: string) {
+  expect(getByGestureTestId(`tap-${name}`).config.enabled).toBe(true);
+  await emitGestureState(`tap-${name}`, State.UNDETERMINED, State.BEGAN);
+  await emitGestureState(`tap-${name}`, State.BEGAN, State.ACTIVE);
+  await emitGestureState(`tap-${name}`, State.ACTIVE, State.END);
+}
