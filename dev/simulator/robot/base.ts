@@ -68,7 +68,10 @@ export function createBase(canMove: () => boolean): Base {
       return;
     }
     const task = startTimedTask(durationMs, (isCompleted) => {
-      startPosition = getPosition();
+      // A timer can fire slightly before `durationMs` has elapsed on the clock.
+      startPosition = isCompleted
+        ? advancePosition(startPosition, velocity, durationMs / 1000)
+        : getPosition();
       move = undefined;
       onEnd?.(isCompleted);
     });

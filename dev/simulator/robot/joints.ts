@@ -53,8 +53,7 @@ export function createJoints(initialAngles: JointAngles): Joints {
   }
 
   function stopMove(jointNames: readonly JointName[] = JOINT_NAMES): void {
-    // Filtered first, so that a move which an end listener starts is not stopped.
-    jointNames.filter((jointName) => moves.has(jointName)).forEach(stopJoint);
+    jointNames.forEach(stopJoint);
   }
 
   function applyTargets(task: TimedTask): void {
@@ -66,7 +65,9 @@ export function createJoints(initialAngles: JointAngles): Joints {
   }
 
   function startMove(angles: Partial<JointAngles>, durationMs: number, onEnd?: EndListener): void {
-    stopMove(getJointNames(angles));
+    const jointNames = getJointNames(angles);
+    if (jointNames.length === 0) return onEnd?.(true);
+    stopMove(jointNames);
     const startedAtMs = performance.now();
     const task = startTimedTask(durationMs, (isCompleted) => {
       applyTargets(task);

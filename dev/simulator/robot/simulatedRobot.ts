@@ -4,8 +4,6 @@ import { STAND_POSTURE } from '@/lib/joints/postures';
 import { toRadians } from '@/lib/math';
 import type { RobotState } from '@/lib/robot/robotClient';
 
-import { createCamera, type Camera } from '../camera/camera';
-import type { Viewpoint } from '../camera/projection';
 import { createBase, type Base } from './base';
 import { createCommandLog, type CommandLog } from './commandLog';
 import { createJoints, type Joints } from './joints';
@@ -13,6 +11,8 @@ import { createPower, type Power, type PowerSettings } from './power';
 import { createSpeech, type Speech } from './speech';
 import { createStatus, getBlockReason, type RobotStatus } from './status';
 import { TEST_TIMINGS } from './timings';
+import { createCamera, type Camera } from '../camera/camera';
+import type { Viewpoint } from '../camera/projection';
 
 /** Outside `JOINT_LIMITS`, as on a real Pepper. */
 const REST_POSTURE: JointAngles = { ...STAND_POSTURE, HeadPitch: 36.5, HipPitch: -59.5 };
