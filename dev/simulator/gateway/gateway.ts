@@ -11,8 +11,8 @@ import {
   type SessionSocket,
 } from './gatewaySession';
 import { createServiceDirectory } from './serviceDirectory';
-import { createTimerGroup } from './timerGroup';
 import type { SimulatedRobot } from '../robot/simulatedRobot';
+import { createTimerGroup } from '../timerGroup';
 
 const HANDSHAKE_PATH_PATTERN = /^\/libs\/qimessaging\/(1\.0|2)\/socket\.io\/1\/(\?|$)/;
 const MAX_CALL_RECORD_COUNT = 1000;

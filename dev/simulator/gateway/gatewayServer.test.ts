@@ -1,5 +1,3 @@
-import { WebSocket } from 'ws';
-
 import { createRobotConnector } from '@/lib/robot/connectRobot';
 
 import type { GatewayOptions } from './gatewayOptions';
@@ -8,9 +6,6 @@ import { createCommandFaults } from '../commandFaults';
 import type { ProtocolServer } from '../protocolServer';
 import { createSimulatedRobot } from '../robot/simulatedRobot';
 import { LOOPBACK_HOST } from '../tcpServer';
-
-// Node 20 has no global WebSocket.
-Object.assign(globalThis, { WebSocket });
 
 let server: ProtocolServer;
 

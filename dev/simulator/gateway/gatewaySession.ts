@@ -4,8 +4,8 @@ import { DEFAULT_REFUSAL_TEXT, type CommandFault, type CommandFaults } from '../
 import type { Invocation, ServiceMethods } from './naoqiMethod';
 import { formatResultFrame, parseCallFrame, type CallRequest } from './serverFrames';
 import type { ServiceDirectory } from './serviceDirectory';
-import type { TimerGroup } from './timerGroup';
 import type { CommandLog } from '../robot/commandLog';
+import type { TimerGroup } from '../timerGroup';
 
 const HEARTBEAT_INTERVAL_MS = 12_000;
 const MAX_UNANSWERED_HEARTBEAT_COUNT = 2;

@@ -1,6 +1,7 @@
 import type { GatewayOptions } from './gatewayOptions';
 import type { ServiceMethods } from './naoqiMethod';
 import type { SimulatedRobot } from '../robot/simulatedRobot';
+import type { TimerGroup } from '../timerGroup';
 import { createDriveMethods } from './services/driveMethods';
 import { createJointMethods } from './services/jointMethods';
 import { createSpeechServices } from './services/speechServices';
@@ -12,7 +13,6 @@ import {
   createPowerMethods,
 } from './services/statusServices';
 import { createVideoService } from './services/videoService';
-import type { TimerGroup } from './timerGroup';
 
 /** The NAOqi services of one robot, shared by all sessions. */
 export interface ServiceDirectory {

@@ -3,12 +3,12 @@ import { createServer } from 'node:http';
 import { Server, type Socket } from 'socket.io';
 
 import { DEFAULT_REFUSAL_TEXT, type CommandFaults } from '../commandFaults';
-import { createTimerGroup } from '../gateway/timerGroup';
 import type { ProtocolServer } from '../protocolServer';
 import { COMMAND_NAMES, type CommandName } from '../robot/commandLog';
 import type { SimulatedRobot } from '../robot/simulatedRobot';
 import { startListening } from '../tcpServer';
 import { createCommandHandlers, executeCommand, type CommandResult } from './commandHandlers';
+import { createTimerGroup } from '../timerGroup';
 
 const MALFORMED_ACKNOWLEDGEMENT = ['malformed'];
 

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import type { Utterance } from '@/lib/robot/robotClient';
 
 import type { Speech } from '../../robot/speech';
+import type { TimerGroup } from '../../timerGroup';
 import { defineMethod, NO_ARGUMENTS, type Invocation, type ServiceMethods } from '../naoqiMethod';
-import type { TimerGroup } from '../timerGroup';
 
 const animatedSaySchema = z.tuple([z.string(), z.object({ bodyLanguageMode: z.string() })]);
 
