@@ -34,8 +34,8 @@ export default function JointMapScreen(): ReactNode {
   }
 
   async function confirmCapture(position: PosePosition): Promise<void> {
-    if (!(await capturePose(position, isRecapture(position)))) return;
     setTarget(undefined);
+    if (!(await capturePose(position, isRecapture(position)))) return;
     // Returns to Action Setup if it is in the stack, and otherwise replaces this screen with it.
     router.dismissTo('/action-setup');
   }

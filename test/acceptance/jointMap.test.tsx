@@ -1,16 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { BodyViews } from '@/components/joints/BodyViews';
-import { JointSliderRow } from '@/components/joints/JointSliderRow';
 import { STAND_POSTURE } from '@/lib/joints/postures';
 
 import { renderApp, renderConnectedApp } from './support/renderApp';
+import { recordRenders } from './support/renderRecorder';
 import { openJointMap } from './support/setupActions';
 import { dragSlider, pressControl } from './support/userActions';
-
-function getAllElements(root = screen.UNSAFE_root) {
-  return root.findAll(() => true);
-}
 
 test('has 16 sliders at 0 without a robot', async () => {
   await renderApp({ location: '/joint-map' });
@@ -29,21 +24,11 @@ test('has 16 sliders at 0 without a robot', async () => {
 test('dragging a slider renders only its row and the diagram', async () => {
   await renderApp({ location: '/joint-map' });
   await pressControl('Right arm');
-  const previousProps = new Map(getAllElements().map((element) => [element, element.props]));
 
-  await dragSlider('R shoulder pitch', 0.2);
+  const renderedNames = await recordRenders(() => dragSlider('R shoulder pitch', 0.2));
 
-  // A render gives new props objects to the elements that it updates.
-  const updatedElements = getAllElements().filter(
-    (element) => element.props !== previousProps.get(element),
-  );
-  const rowElements = getAllElements(screen.UNSAFE_getAllByType(JointSliderRow)[0]);
-  const diagramElements = getAllElements(screen.UNSAFE_getByType(BodyViews));
-  const updatedRegions = updatedElements.map((element) => {
-    if (rowElements.includes(element)) return 'row';
-    return diagramElements.includes(element) ? 'diagram' : 'other';
-  });
-  expect(new Set(updatedRegions)).toEqual(new Set(['row', 'diagram']));
+  // ValueSlider renders once by itself, for the layout event that precedes the drag.
+  expect(renderedNames).toEqual(['ValueSlider', 'BodyViews', 'JointSliderRow']);
 });
 
 test('Mirror copies the chosen arm to the other', async () => {

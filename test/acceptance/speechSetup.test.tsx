@@ -122,9 +122,9 @@ describe('unsaved edits', () => {
   });
 
   test.each([
-    ['Save', 'Draft'],
-    ['Discard', undefined],
-  ])('%s in the prompt leaves the screen with the stored text %s', async (choice, expectedText) => {
+    ['Save', 'stores', 'Draft'],
+    ['Discard', 'does not store', undefined],
+  ])('%s in the prompt %s the edits and leaves the screen', async (choice, _, expectedText) => {
     const { services } = await renderEditedPage();
 
     await pressControl('Back');

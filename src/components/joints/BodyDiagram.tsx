@@ -27,7 +27,7 @@ export function BodyDiagram({
   bounds,
   highlightedGroup,
 }: BodyDiagramProps): ReactNode {
-  const shapes = createBodyShapes(angles, view);
+  const shapes = createBodyShapes(angles, view, highlightedGroup);
   const { x, y, width, height } = bounds ?? computeBounds(shapes);
   return (
     <Svg

@@ -12,3 +12,5 @@ export const JOINT_GROUPS: Record<JointGroupName, readonly JointName[]> = {
   hands: ['RHand', 'LHand'],
   hips: ['HipRoll', 'HipPitch'],
 };
+
+export const ARM_GROUPS = { L: 'leftArm', R: 'rightArm' } as const;

@@ -55,6 +55,15 @@ test('refuses a file over 1 MB without reading it', async () => {
   expect(file.readText).not.toHaveBeenCalled();
 });
 
+test('opens one picker for a double tap', async () => {
+  const { backup, services } = await loadOfflineStores();
+  const pickFile = jest.spyOn(services.fileTransfer, 'pickFile');
+
+  await Promise.all([backup.getState().importButtons(), backup.getState().importButtons()]);
+
+  expect(pickFile).toHaveBeenCalledTimes(1);
+});
+
 test('shows no message when the picker is cancelled', async () => {
   const { backup, getMessageText } = await loadOfflineStores();
 

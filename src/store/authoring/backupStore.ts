@@ -19,7 +19,6 @@ import { formatSlotName, formatSlotNames } from './slotNames';
 import type { SlotStore } from './slotStore';
 
 interface BackupState {
-  isTransferring: boolean;
   exportButtons: () => Promise<void>;
   importButtons: () => Promise<void>;
 }
@@ -37,23 +36,18 @@ interface Dependencies {
 export function createBackupStore(dependencies: Dependencies): BackupStore {
   const { services, slots, dialogs, messages, i18n } = dependencies;
   const { showMessage, showFailure } = messages.getState();
-
-  const store = createStore<BackupState>(() => ({
-    isTransferring: false,
-    exportButtons: () => runTransfer(shareBackup, { key: 'authoring.backup.exportFailed' }),
-    importButtons: () => runTransfer(importBackup, { key: 'authoring.backup.errors.readFailed' }),
-  }));
+  let isTransferring = false;
 
   /** The share sheet and the file picker each reject a second request while they are open. */
   async function runTransfer(transfer: () => Promise<void>, failure: LocalizedText): Promise<void> {
-    if (store.getState().isTransferring) return;
-    store.setState({ isTransferring: true });
+    if (isTransferring) return;
+    isTransferring = true;
     try {
       await transfer();
     } catch {
       showFailure(failure);
     } finally {
-      store.setState({ isTransferring: false });
+      isTransferring = false;
     }
   }
 
@@ -104,5 +98,8 @@ export function createBackupStore(dependencies: Dependencies): BackupStore {
     if (isConfirmed) await slots.getState().replaceAllSlots(buttonSet);
   }
 
-  return store;
+  return createStore<BackupState>(() => ({
+    exportButtons: () => runTransfer(shareBackup, { key: 'authoring.backup.exportFailed' }),
+    importButtons: () => runTransfer(importBackup, { key: 'authoring.backup.errors.readFailed' }),
+  }));
 }

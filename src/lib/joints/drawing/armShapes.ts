@@ -1,6 +1,7 @@
 import { toRadians } from '@/lib/math';
 
 import { getOrigin } from '../frames';
+import { ARM_GROUPS } from '../jointGroups';
 import { SIDE_SIGNS, type ArmFrames, type ArmSide } from '../kinematics';
 import {
   createSuperellipse,
@@ -42,7 +43,7 @@ export function createArmShapes(
     {
       type: 'limb',
       points: [shoulderPoint, elbowPoint, palmPoint],
-      group: side === 'L' ? 'leftArm' : 'rightArm',
+      group: ARM_GROUPS[side],
     },
     ...[thumbTip, ...fingerTips].map((tip): BodyShape => ({
       type: 'line',

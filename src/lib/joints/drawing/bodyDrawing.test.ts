@@ -19,6 +19,12 @@ test('paints the left arm behind the torso and the right arm in front of it from
   expect(groups.indexOf('rightArm')).toBeGreaterThan(groups.indexOf('hips'));
 });
 
+test('paints a highlighted arm in front of the torso', () => {
+  const groups = createBodyShapes(STAND_POSTURE, 'side', 'leftArm').map((shape) => shape.group);
+
+  expect(groups.indexOf('leftArm')).toBeGreaterThan(groups.indexOf('hips'));
+});
+
 test.each([
   ['its computed bounds', computeBounds],
   ['REACH_BOUNDS', () => REACH_BOUNDS],

@@ -1,4 +1,5 @@
 import { getOrigin, type Frame } from '../frames';
+import { ARM_GROUPS, type JointGroupName } from '../jointGroups';
 import type { JointAngles } from '../jointLimits';
 import { computeBodyFrames, type ArmSide } from '../kinematics';
 import { createArmShapes } from './armShapes';
@@ -23,8 +24,15 @@ export interface Bounds {
 /** Contains every pose in both views. */
 export const REACH_BOUNDS: Bounds = { x: -760, y: -1500, width: 1520, height: 1540 };
 
-/** Returns the robot's shapes in painting order, farthest first. */
-export function createBodyShapes(angles: JointAngles, view: BodyView): BodyShape[] {
+/**
+ * Returns the robot's shapes in painting order, farthest first. A highlighted arm comes last, so
+ * that the torso never hides the arm that is being edited.
+ */
+export function createBodyShapes(
+  angles: JointAngles,
+  view: BodyView,
+  highlightedGroup?: JointGroupName,
+): BodyShape[] {
   const frames = computeBodyFrames(angles);
 
   function getMeanDepth(first: Frame, second: Frame): number {
@@ -34,7 +42,8 @@ export function createBodyShapes(angles: JointAngles, view: BodyView): BodyShape
   function createArmLayer(side: ArmSide) {
     const arm = frames.arms[side];
     return {
-      depth: getMeanDepth(arm.shoulder, arm.wrist),
+      depth:
+        ARM_GROUPS[side] === highlightedGroup ? Infinity : getMeanDepth(arm.shoulder, arm.wrist),
       shapes: createArmShapes(arm, side, angles[`${side}Hand`], view),
     };
   }
