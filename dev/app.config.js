@@ -1,4 +1,4 @@
-const { name, slug, scheme, orientation, platforms, experiments } = require('../app.json').expo;
+const { name, slug, scheme, orientation, platforms, experiments } = require('../app.config');
 
 module.exports = {
   name,

@@ -11,9 +11,7 @@ import { registerApp } from '@/registerApp';
 
 import { createBrowserServices } from './browser/browserServices';
 import { enableKeyboardPads } from './browser/keyboardPads';
-
-/** The simulator cannot listen on a Pepper's port 80 without root. */
-const SIMULATOR_GATEWAY_PORT = 8002;
+import { SIMULATOR_GATEWAY_PORT } from './simulator/ports';
 
 declare global {
   /** A browser test sets this before the bundle loads. */

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { expo } from '../app.json';
+import appConfig from '../app.config';
 import { launchChromium } from './launchChromium';
 
 const IMAGE_DIRECTORY = path.join(__dirname, '../assets/images');
@@ -15,7 +15,7 @@ const IMAGES = [
     name: 'icon',
     source: 'logo',
     scale: 0.94,
-    background: expo.android.adaptiveIcon.backgroundColor,
+    background: appConfig.android?.adaptiveIcon?.backgroundColor,
   },
   { name: 'adaptive-foreground', source: 'logo', scale: ADAPTIVE_SCALE },
   { name: 'adaptive-monochrome', source: 'logo-monochrome', scale: ADAPTIVE_SCALE },

@@ -3,6 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import concurrently from 'concurrently';
 
+import { STATUS_PAGE_PORT } from './simulator/ports';
+
 const METRO_PORT = Number(process.env.RCT_METRO_PORT ?? 8081);
 const PREVIEW_URL = `http://localhost:${METRO_PORT}`;
 const POLL_INTERVAL_MS = 1000;
@@ -34,12 +36,18 @@ function printInstructions(): void {
   Browser   Open ${PREVIEW_URL} and connect to 127.0.0.1
             Hold Space for both pads and tilt with the arrow keys.
   Phone     Open the development build and connect to ${phoneAddress}
+  Robot     Watch the simulator at http://127.0.0.1:${STATUS_PAGE_PORT}
 `);
 }
 
 const { result } = concurrently(
   ['tsx dev/simulator/main.ts {@}', `expo start dev --dev-client --offline --port ${METRO_PORT}`],
-  { raw: true, killOthersOn: ['success', 'failure'], additionalArguments: process.argv.slice(2) },
+  {
+    raw: true,
+    killOthersOn: ['success', 'failure'],
+    successCondition: 'first',
+    additionalArguments: process.argv.slice(2),
+  },
 );
 // A command that fails has already printed its error.
 result.then(
