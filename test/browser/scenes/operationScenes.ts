@@ -1,0 +1,128 @@
+import { LONGEST_TEXT } from './buttonSets';
+
+const REFUSAL = { type: 'refuse', refusalText: 'The left shoulder motor is too hot to move.' };
+
+const IPHONE_ON_MOBILE_DATA = `{ networkStatus: {
+  requiresLocalNetworkPermission: true,
+  getNetworkInfo: async () => ({ hasWifi: true, isCellularDefaultRoute: true }),
+} }`;
+const PHONE_WITHOUT_SENSOR = `{ tiltSensor: {
+  isAvailable: async () => false,
+  subscribeToTilt: () => () => {},
+} }`;
+
+export const OPERATION_SCENE_GROUPS = [
+  {
+    title: 'Connect',
+    options: { servicesScript: IPHONE_ON_MOBILE_DATA },
+    async showScenes(app, captureScene) {
+      await captureScene('connect');
+      await app.submitAddress('127.0.0.300');
+      await captureScene('connect-invalid');
+      app.simulator.faults.cutLink();
+      await app.submitAddress();
+      await captureScene('connect-pending');
+      await app.waitForText('errors.unreachable');
+      await captureScene('connect-error');
+    },
+  },
+  {
+    title: 'Remote',
+    options: { robot: { speechMsPerCharacter: Infinity } },
+    async showScenes(app, captureScene) {
+      await app.connectToRobot();
+      await captureScene('remote-ready');
+      await app.touchControl('remote.pad.left');
+      await app.touchControl('remote.pad.right');
+      await app.setTilt({ pitchDeg: 20, rollDeg: 0 });
+      await app.waitForText('drive.direction.forward');
+      await captureScene('remote');
+      await app.releaseControl('remote.pad.right');
+      await app.releaseControl('remote.pad.left');
+      await app.pressButtonContaining('remote.slotLabel.speech', { slot: 1, name: '' });
+      await captureScene('remote-playing');
+      app.simulator.faults.setFault('setJoints', REFUSAL);
+      await app.pressButton('remote.faceCenter');
+      await app.waitForText('errors.refusedWithReason', { reason: REFUSAL.refusalText });
+      await captureScene('remote-error');
+      app.simulator.robot.updateStatus({ awake: false, batteryPercent: 15, volume: 100 });
+      await app.waitForText('drive.blocked.asleep.title');
+      await captureScene('remote-asleep');
+      app.simulator.faults.closeConnections();
+      await app.waitForText('remote.reconnect');
+      await captureScene('remote-disconnected');
+      await app.pressButton('settings.open');
+      await captureScene('settings-disconnected');
+    },
+  },
+  {
+    title: 'Remote on a fresh install without a sensor',
+    options: {
+      buttons: undefined,
+      recentAddresses: [],
+      servicesScript: PHONE_WITHOUT_SENSOR,
+      robot: { batteryPercent: 100, volume: 100 },
+    },
+    async showScenes(app, captureScene) {
+      await captureScene('connect-empty');
+      await app.connectToRobot();
+      await captureScene('remote-empty');
+    },
+  },
+  {
+    title: 'Camera',
+    async showScenes(app, captureScene) {
+      await app.connectToRobot();
+      await app.pressButton('remote.image');
+      await app.getControl('img', 'camera.frame').first().waitFor();
+      await captureScene('camera');
+      app.simulator.faults.setFault('getImage', REFUSAL);
+      await app.pressButton('camera.refresh');
+      await app.waitForText('camera.unavailable');
+      await captureScene('camera-error');
+      app.simulator.faults.setFault('getImage', { type: 'drop' });
+      await app.pressButton('camera.retry');
+      await captureScene('camera-pending');
+    },
+  },
+  {
+    title: 'Say',
+    async showScenes(app, captureScene) {
+      const textField = app.getControl('textbox', 'authoring.setup.spokenText');
+      await app.connectToRobot();
+      await app.pressButton('say.open');
+      await captureScene('say-empty');
+      for (const text of ['The next tour starts at two.', 'Nice to meet you!']) {
+        await textField.fill(text);
+        await app.pressButton('say.speak');
+        await app.getControl('button', 'say.saveToSlot', { text }).waitFor();
+      }
+      await textField.fill('The cafe is on the second floor.');
+      await captureScene('say');
+      await textField.fill(LONGEST_TEXT);
+      await app.pressButton('say.speak');
+      await app.pressButton('say.saveToSlot', { text: LONGEST_TEXT });
+      await textField.fill(`${LONGEST_TEXT}!`);
+      await captureScene('say-error');
+    },
+  },
+  {
+    title: 'Settings',
+    options: { robot: { restDurationMs: Infinity } },
+    async showScenes(app, captureScene) {
+      await app.connectToRobot();
+      await app.pressButton('settings.open');
+      await captureScene('settings');
+      await app.pressButton('power.sleep');
+      await captureScene('settings-sleep-dialog');
+      await app.pressButton('power.sleep');
+      await app.waitForText('power.pending.sleep');
+      await captureScene('settings-pending');
+      app.simulator.robot.updateStatus({ awake: false });
+      await app.waitForText('settings.asleep');
+      await captureScene('settings-asleep');
+      await app.pressButton('power.wake');
+      await captureScene('settings-wake-dialog');
+    },
+  },
+];

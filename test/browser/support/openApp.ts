@@ -1,0 +1,114 @@
+import path from 'node:path';
+
+import { createI18n } from '@/i18n';
+import { addRecentConnection } from '@/lib/network/recentConnections';
+import { writeAllSlots } from '@/lib/slots/slotStorage';
+import { serializeValue } from '@/lib/storedValue';
+
+import { VIEWPORTS } from './viewports';
+import { startSimulator } from '../../../dev/simulator/startSimulator';
+
+async function createStorageEntries({ buttons, recentAddresses = [], rawStorage = {} }) {
+  const recentConnections = recentAddresses.reduceRight(
+    (connections, ip) => addRecentConnection(connections, ip, new Date()),
+    [],
+  );
+  const entries = [['tiltpad.recentConnections', serializeValue(recentConnections)]];
+  if (buttons) {
+    await writeAllSlots({ multiSet: async (slotEntries) => entries.push(...slotEntries) }, buttons);
+  }
+  return [...entries, ...Object.entries(rawStorage)];
+}
+
+/** Safe-area insets arrive after a CSS transition, and onLayout results two frames later. */
+const WAIT_FOR_LAYOUT_SCRIPT = `(async () => {
+  const transitions = document.getAnimations().filter((item) => item instanceof CSSTransition);
+  await Promise.allSettled(transitions.map((transition) => transition.finished));
+  for (let index = 0; index < 3; index += 1) await new Promise(requestAnimationFrame);
+})()`;
+
+/** Opens the dev entry in a new browser context with its own storage and its own simulator. */
+export async function openApp({ browser, url }, options = {}) {
+  const { language = 'en', deviceScaleFactor = 1, robot, servicesScript = '{}' } = options;
+  const t = createI18n().getFixedT(language);
+  const simulator = await startSimulator(robot);
+  const page = await browser.newPage({ locale: language, hasTouch: true, deviceScaleFactor });
+  const devTools = await page.context().newCDPSession(page);
+  const pageErrors = [];
+  const touchPoints = new Map();
+
+  async function setViewport({ width, height, insets }) {
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize({ width, height });
+    await page.evaluate(WAIT_FOR_LAYOUT_SCRIPT);
+  }
+
+  /** Returns the control whose accessible name is the translation of `key`. */
+  function getControl(role, key, values) {
+    return page.getByRole(role, { name: t(key, values), exact: true });
+  }
+
+  function pressButton(key, values) {
+    return getControl('button', key, values).click();
+  }
+
+  async function submitAddress(address = options.robotAddress ?? '127.0.0.1') {
+    await getControl('textbox', 'connect.addressLabel').fill(address);
+    await pressButton('connect.connect');
+  }
+
+  page.on('pageerror', (error) => pageErrors.push(error.message));
+  page.on('console', (message) => message.type() === 'error' && pageErrors.push(message.text()));
+  const ports = { socketIoPort: simulator.port, gatewayPort: simulator.port };
+  await page.addInitScript(
+    `devOverrides = { ports: ${JSON.stringify(ports)}, services: ${servicesScript} }`,
+  );
+  await page.addInitScript(
+    (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
+    await createStorageEntries(options),
+  );
+  await page.addInitScript({ path: path.join(__dirname, 'layoutAudit.js') });
+  await setViewport(VIEWPORTS.phone);
+  await page.goto(url);
+  await getControl('button', 'connect.connect').waitFor();
+
+  return {
+    page,
+    pageErrors,
+    simulator,
+    setViewport,
+    getControl,
+    pressButton,
+    submitAddress,
+    /** Presses the button whose accessible name contains the translation of `key`. */
+    pressButtonContaining: (key, values) =>
+      page.getByRole('button', { name: t(key, values) }).click(),
+    waitForText: (key, values) =>
+      page.getByText(t(key, values)).filter({ visible: true }).first().waitFor(),
+    setTilt: (tilt) => page.evaluate((value) => globalThis.setDevTilt(value), tilt),
+    async connectToRobot() {
+      await submitAddress();
+      await getControl('button', 'remote.image').waitFor();
+    },
+    async touchControl(key) {
+      const { x, y, width, height } = await getControl('button', key).boundingBox();
+      touchPoints.set(key, { id: touchPoints.size, x: x + width / 2, y: y + height / 2 });
+      await devTools.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: [...touchPoints.values()],
+      });
+    },
+    async releaseControl(key) {
+      // touchEnd lists the points to release, not the remaining ones.
+      await devTools.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [touchPoints.get(key)],
+      });
+      touchPoints.delete(key);
+    },
+    async close() {
+      await page.close();
+      await simulator.close();
+    },
+  };
+}
