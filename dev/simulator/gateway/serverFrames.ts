@@ -54,5 +54,10 @@ export function formatResultFrame(
   }
 
   const event = { args: { idm: callId, result: result ?? undefined }, name };
-  return `5:::${JSON.stringify(event, encodeBytes)}`;
+  return `5:::${joinLines(JSON.stringify(event, encodeBytes, 1))}`;
+}
+
+/** The gateway writes a space after each comma and colon, which adds a quarter to a pixel array. */
+function joinLines(indentedJson: string): string {
+  return indentedJson.replace(/,\n */g, ', ').replace(/\n */g, '');
 }

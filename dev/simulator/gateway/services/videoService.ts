@@ -6,7 +6,7 @@ import { defineMethod, NO_ARGUMENTS, type ServiceMethods } from '../naoqiMethod'
 const MAX_SUBSCRIPTIONS_PER_NAME = 6;
 const VGA_RESOLUTION = 2;
 const YUV422_COLOR_SPACE = 9;
-const YUV422_LAYER_COUNT = 2;
+const RGB_COLOR_SPACE = 11;
 
 const handleSchema = z.tuple([z.string()]);
 /** Name, camera index, resolution, color space and frames per second. */
@@ -14,18 +14,21 @@ const subscribeSchema = z.tuple([
   z.string(),
   z.literal(0),
   z.literal(VGA_RESOLUTION),
-  z.literal(YUV422_COLOR_SPACE),
+  z.literal([YUV422_COLOR_SPACE, RGB_COLOR_SPACE]),
   z.int().min(1).max(30),
 ]);
 
 /** ALVideoDevice. `handles` holds its subscriptions, which outlive a connection. */
 export function createVideoService(camera: Camera, handles: Set<string>): ServiceMethods {
+  const colorSpaces = new Map<string, number>();
+
   /** Returns an empty handle when `name` has no subscription left. */
-  function addSubscription(name: string): string {
+  function addSubscription(name: string, colorSpace: number): string {
     for (let index = 0; index < MAX_SUBSCRIPTIONS_PER_NAME; index++) {
       const handle = `${name}_${index}`;
       if (handles.has(handle)) continue;
       handles.add(handle);
+      colorSpaces.set(handle, colorSpace);
       return handle;
     }
     return '';
@@ -34,14 +37,17 @@ export function createVideoService(camera: Camera, handles: Set<string>): Servic
   function captureImage(handle: string): unknown[] | null {
     if (!handles.has(handle)) return null;
     const { width, height, data } = camera.captureRgba();
+    const colorSpace = colorSpaces.get(handle);
+    const pixels = colorSpace === RGB_COLOR_SPACE ? convertToRgb(data) : convertToYuv422(data);
+    const layerCount = pixels.length / (width * height);
     // The timestamp is 0 s and 0 µs, as on a robot whose clock was never set.
-    return [width, height, YUV422_LAYER_COUNT, YUV422_COLOR_SPACE, 0, 0, convertToYuv422(data)];
+    return [width, height, layerCount, colorSpace, 0, 0, pixels];
   }
 
   return {
     getSubscribers: defineMethod(NO_ARGUMENTS, () => ({ execute: () => [...handles] })),
-    subscribeCamera: defineMethod(subscribeSchema, ([name]) => ({
-      execute: () => addSubscription(name),
+    subscribeCamera: defineMethod(subscribeSchema, ([name, , , colorSpace]) => ({
+      execute: () => addSubscription(name, colorSpace),
     })),
     unsubscribe: defineMethod(handleSchema, ([handle]) => ({
       execute: () => handles.delete(handle),
@@ -51,6 +57,10 @@ export function createVideoService(camera: Camera, handles: Set<string>): Servic
       execute: () => captureImage(handle),
     })),
   };
+}
+
+function convertToRgb(rgba: Uint8Array): Uint8ClampedArray {
+  return new Uint8ClampedArray(rgba).filter((_, offset) => offset % 4 !== 3);
 }
 
 /** Applies full-range BT.601, and takes the chroma of each pair from its first pixel. */

@@ -72,7 +72,7 @@ test.each([
 });
 
 test.each([
-  ['a null image', /,"result":\[640.*\]/, ''],
+  ['a null image', /, "result": \[640.*\]/, ''],
   ['an empty handle', /TiltPad_0/, ''],
   ['truncated pixels', /.{4}"\]/, '"]'],
 ])('rejects %s', async (_description, pattern, replacement) => {
@@ -106,7 +106,9 @@ test('rejects when the second connection does not open', async () => {
 
 test("keeps other programs' subscriptions", async () => {
   const { client, network, getCalls } = await connectToPepper();
-  network.rewriteFrame = (frame) => [frame.replace('"result":[]', '"result":["FaceDetection_0"]')];
+  network.rewriteFrame = (frame) => [
+    frame.replace('"result": []', '"result": ["FaceDetection_0"]'),
+  ];
 
   await advanceUntilSettled(client.getImage());
 

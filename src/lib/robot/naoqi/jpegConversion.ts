@@ -10,7 +10,7 @@ const JPEG_QUALITY = 80;
 const STRIP_HEIGHT = 48;
 
 // The jpeg-js encoder reads the global `Buffer`, which Hermes does not define.
-Object.assign(globalThis, { Buffer: BufferPolyfill });
+if (!('Buffer' in globalThis)) Object.assign(globalThis, { Buffer: BufferPolyfill });
 
 export interface Yuv422Image {
   width: number;

@@ -124,7 +124,7 @@ describe('malformed frames', () => {
       truncate: [frame.slice(0, length)],
       insert: [message, frame],
       replaceResult: [
-        frame.replace(/(,"result":.*)?\},"name"/, () => `,"result":${result}},"name"`),
+        frame.replace(/(, "result": .*)?\}, "name"/, () => `, "result": ${result}}, "name"`),
       ],
     }[type];
   }
