@@ -34,11 +34,13 @@ export const AUTHORING_SCENE_GROUPS = [
       await openSetupScreen(app, 'settings.speechSetup');
       await captureScene('speech-setup');
       await app.pressButton('authoring.setup.clear');
+      await app.waitForDialog();
       await captureScene('speech-setup-clear-dialog');
       await app.pressButton('common.cancel');
       await saveInvalidDraft(app);
       await captureScene('speech-setup-error');
       await app.pressButton('common.back');
+      await app.waitForDialog();
       await captureScene('speech-setup-unsaved-dialog');
     },
   },
@@ -52,11 +54,13 @@ export const AUTHORING_SCENE_GROUPS = [
       await saveInvalidDraft(app);
       await captureScene('action-setup-error');
       await app.pressButton('authoring.preview.title');
+      await app.waitForDialog();
       await captureScene('action-setup-preview-dialog');
     },
   },
   {
     title: 'Joint Map',
+    options: { robot: { awake: false } },
     async showScenes(app, captureScene) {
       await openSetupScreen(app, 'settings.actionSetup');
       await app.pressButton('authoring.poses.recapture');
@@ -64,10 +68,11 @@ export const AUTHORING_SCENE_GROUPS = [
       await app.getControl('tab', 'authoring.jointMap.groups.rightArm').click();
       await captureScene('joint-map');
       await app.pressButton('authoring.jointMap.mirror');
+      await app.waitForDialog();
       await captureScene('joint-map-mirror-dialog');
       await app.pressButton('common.cancel');
-      app.simulator.robot.updateStatus({ awake: false });
       await app.pressButton('authoring.jointMap.send');
+      await app.waitForDialog();
       await captureScene('joint-map-wake-dialog');
     },
   },
@@ -76,8 +81,10 @@ export const AUTHORING_SCENE_GROUPS = [
     async showScenes(app, captureScene) {
       await openSetupScreen(app, 'settings.jointMap');
       await app.pressButton('authoring.jointMap.capture');
+      await app.waitForDialog();
       await captureScene('joint-map-capture-dialog');
       await app.pressButton('authoring.capture.confirm');
+      await app.waitForDialog();
       await captureScene('joint-map-replace-dialog');
     },
   },
@@ -91,7 +98,7 @@ export const AUTHORING_SCENE_GROUPS = [
       await app.page.getByRole('alert').waitFor();
       await captureScene('import-error');
       await importFile(app, backupText);
-      await app.waitForText('authoring.backup.confirmTitle');
+      await app.waitForDialog();
       await captureScene('import-dialog');
     },
   },

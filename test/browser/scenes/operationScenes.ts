@@ -32,11 +32,15 @@ export const OPERATION_SCENE_GROUPS = [
     async showScenes(app, captureScene) {
       await app.connectToRobot();
       await captureScene('remote-ready');
+      await app.setTilt({ pitchDeg: 20, rollDeg: 0 });
       await app.touchControl('remote.pad.left');
       await app.touchControl('remote.pad.right');
-      await app.setTilt({ pitchDeg: 20, rollDeg: 0 });
       await app.waitForText('drive.direction.forward');
       await captureScene('remote');
+      await app.touchControl('common.stop');
+      await app.releaseControl('common.stop');
+      await app.waitForText('drive.stopped');
+      await captureScene('remote-stopped');
       await app.releaseControl('remote.pad.right');
       await app.releaseControl('remote.pad.left');
       await app.pressButtonContaining('remote.slotLabel.speech', { slot: 1, name: '' });
@@ -114,6 +118,7 @@ export const OPERATION_SCENE_GROUPS = [
       await app.pressButton('settings.open');
       await captureScene('settings');
       await app.pressButton('power.sleep');
+      await app.waitForDialog();
       await captureScene('settings-sleep-dialog');
       await app.pressButton('power.sleep');
       await app.waitForText('power.pending.sleep');
@@ -122,7 +127,16 @@ export const OPERATION_SCENE_GROUPS = [
       await app.waitForText('settings.asleep');
       await captureScene('settings-asleep');
       await app.pressButton('power.wake');
+      await app.waitForDialog();
       await captureScene('settings-wake-dialog');
+      await app.pressButton('common.cancel');
+      app.simulator.robot.updateStatus({ awake: true });
+      await app.getControl('radio', 'settings.speedMode.slow').click();
+      await app.pressButton('common.back');
+      await app.waitForText('drive.readyHint');
+      await app.setTilt({ pitchDeg: 30, rollDeg: 30 });
+      await app.touchControl('remote.pad.left');
+      await captureScene('remote-slow-one-pad');
     },
   },
 ];

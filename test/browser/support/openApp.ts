@@ -85,6 +85,7 @@ export async function openApp({ browser, url }, options = {}) {
       page.getByRole('button', { name: t(key, values) }).click(),
     waitForText: (key, values) =>
       page.getByText(t(key, values)).filter({ visible: true }).first().waitFor(),
+    waitForDialog: () => page.getByRole('dialog').waitFor(),
     setTilt: (tilt) => page.evaluate((value) => globalThis.setDevTilt(value), tilt),
     async connectToRobot() {
       await submitAddress();
