@@ -1,7 +1,7 @@
 import { serializeBackup } from '@/lib/slots/backupFile';
 import { getSlotKey } from '@/lib/slots/slotStorage';
 
-import { LONGEST_TEXT, SAMPLE_BUTTONS } from './buttonSets';
+import { FULL_BUTTONS, LONGEST_TEXT, SAMPLE_BUTTONS } from './buttonSets';
 
 async function openSetupScreen(app, rowKey) {
   await app.connectToRobot();
@@ -78,6 +78,7 @@ export const AUTHORING_SCENE_GROUPS = [
   },
   {
     title: 'Pose capture',
+    options: { buttons: FULL_BUTTONS },
     async showScenes(app, captureScene) {
       await openSetupScreen(app, 'settings.jointMap');
       await app.pressButton('authoring.jointMap.capture');
@@ -90,6 +91,7 @@ export const AUTHORING_SCENE_GROUPS = [
   },
   {
     title: 'Import',
+    options: { buttons: FULL_BUTTONS },
     async showScenes(app, captureScene) {
       const backupText = serializeBackup(SAMPLE_BUTTONS.ja);
       await app.connectToRobot();

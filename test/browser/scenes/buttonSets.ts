@@ -43,7 +43,10 @@ export const FULL_BUTTONS = createButtonSet({
   actionNames: fullNames,
   text: LONGEST_TEXT,
   delaySec: 10,
-  poses: createPoses(6, 5),
+  poses: createPoses(6, 5).map((pose, index) => ({
+    ...pose,
+    angles: { ...STAND_POSTURE, RShoulderPitch: index % 2 === 0 ? -119.5 : 119.5 },
+  })),
 });
 
 /** Typical content, for the images in the docs. */

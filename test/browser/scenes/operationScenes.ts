@@ -136,6 +136,7 @@ export const OPERATION_SCENE_GROUPS = [
       await app.waitForText('drive.readyHint');
       await app.setTilt({ pitchDeg: 30, rollDeg: 30 });
       await app.touchControl('remote.pad.left');
+      await app.waitForText('drive.onePadHint');
       await captureScene('remote-slow-one-pad');
     },
   },
