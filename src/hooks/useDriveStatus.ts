@@ -9,6 +9,8 @@ interface DriveStatus {
   hint: string;
   /** False while the texts explain why the robot cannot drive. */
   canDrive: boolean;
+  /** Whether there is room for the speed, beside the texts. */
+  hasReadout?: boolean;
 }
 
 /** Returns the two lines of Remote's status strip. */
@@ -33,9 +35,11 @@ export function useDriveStatus(): DriveStatus {
       title: t(`drive.direction.${direction}`),
       hint: t('drive.drivingHint'),
       canDrive: true,
+      hasReadout: true,
     };
   }
   const isPadHeld = drive.heldPads.left || drive.heldPads.right;
   const hint = t(isPadHeld ? 'drive.onePadHint' : 'drive.readyHint');
-  return { title: playingTitle ?? t('drive.ready'), hint, canDrive: true };
+  if (playingTitle && !isPadHeld) return { title: playingTitle, hint, canDrive: true };
+  return { title: playingTitle ?? t('drive.ready'), hint, canDrive: true, hasReadout: true };
 }

@@ -29,6 +29,7 @@ export function createCameraStore({ session, messages }: Dependencies): CameraSt
       const { client } = session.getState();
       if (!client) return get().rejectFrame();
       if (get().status === 'loading') return;
+      if (get().status === 'failed') messages.getState().dismissMessage();
       set({ status: 'loading', frame: undefined });
       try {
         set({ status: 'ready', frame: await client.getImage() });

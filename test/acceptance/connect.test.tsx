@@ -141,3 +141,12 @@ test.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+test.each(['/remote', '/unknown'])(
+  'a link to %s opens Connect without a session',
+  async (location) => {
+    await renderApp({ location });
+
+    expect(screen.getByLabelText('Robot IP address')).toBeOnTheScreen();
+  },
+);

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LcdPanel } from '@/components/ui/LcdPanel';
 import { useAppStore } from '@/hooks/useAppStore';
 import { usePadGestures } from '@/hooks/usePadGestures';
+import { useScreenClass } from '@/hooks/useScreenClass';
 import { sizes } from '@/theme';
 
 import { DrivePad } from './DrivePad';
@@ -12,16 +13,14 @@ import { ReconnectBanner } from './ReconnectBanner';
 import { SlotGrid } from './SlotGrid';
 import { StatusStrip } from './StatusStrip';
 
-const MIN_TABLET_HEIGHT = 600;
 const PHONE_LAYOUT = { buttonSize: sizes.touchTarget, padSize: 120, nameSize: 'small' } as const;
 const TABLET_LAYOUT = { buttonSize: 68, padSize: 196, nameSize: 'large' } as const;
 
 export function RemoteConsole(): ReactNode {
   const isConnected = useAppStore('session', (state) => state.status === 'connected');
   const gestures = usePadGestures();
-  const { height } = useWindowDimensions();
   const { buttonSize, padSize, nameSize } =
-    height < MIN_TABLET_HEIGHT ? PHONE_LAYOUT : TABLET_LAYOUT;
+    useScreenClass() === 'tablet' ? TABLET_LAYOUT : PHONE_LAYOUT;
   const columnStyle = [styles.column, { width: buttonSize * 3 }];
 
   return (

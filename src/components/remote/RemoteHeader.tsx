@@ -1,24 +1,22 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { ConnectionIndicator } from '@/components/shell/ConnectionIndicator';
 import { HeaderContent } from '@/components/shell/HeaderContent';
 import { SettingsButton } from '@/components/shell/SettingsButton';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useScreenClass } from '@/hooks/useScreenClass';
 
 import { HealthIndicators } from './HealthIndicators';
 import { VolumeControl } from './VolumeControl';
 
-/** Below this width the volume slider needs the space of the buttons' icons. */
-const MIN_WIDTH_FOR_ICONS = 760;
-
 export function RemoteHeader(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  // On a small phone the volume slider needs the space of the icons.
+  const hasIcons = useScreenClass() !== 'smallPhone';
   const isConnected = useAppStore('session', (state) => state.status === 'connected');
 
   return (

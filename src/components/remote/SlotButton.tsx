@@ -60,5 +60,5 @@ export function SlotButton({ kind, slot, nameSize, disabled }: SlotButtonProps):
 const styles = StyleSheet.create({
   button: { flex: 1 },
   content: { paddingHorizontal: 0 },
-  name: { flexShrink: 1, textAlign: 'center' },
+  name: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 });

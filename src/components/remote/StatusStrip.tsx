@@ -13,7 +13,7 @@ import { TiltIndicator } from './TiltIndicator';
 
 export function StatusStrip(): ReactNode {
   const { t } = useTranslation();
-  const { title, hint, canDrive } = useDriveStatus();
+  const { title, hint, canDrive, hasReadout } = useDriveStatus();
   const tilt = useAppStore('drive', (state) => state.tilt);
   const speedMode = useAppStore('preferences', (state) => state.speedMode);
   const { linear, turn } = computeVelocity(tilt, speedMode);
@@ -29,7 +29,7 @@ export function StatusStrip(): ReactNode {
           {hint}
         </PixelText>
       </View>
-      {canDrive && (
+      {hasReadout && (
         <View style={styles.readout}>
           <PixelText size="small">{`${linear.toFixed(2)} m/s`}</PixelText>
           <PixelText size="small">{`${turn.toFixed(2)} rad/s`}</PixelText>

@@ -33,7 +33,7 @@ export function PowerRows(): ReactNode {
       >
         <LcdSwitch
           label={t('settings.autonomousLife')}
-          value={robotState?.autonomousLife ?? false}
+          value={robotState?.autonomousLife}
           disabled={disabled}
           isPending={isLifePending}
           onChange={setAutonomousLife}

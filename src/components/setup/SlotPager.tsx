@@ -15,6 +15,9 @@ const PAGE_ANIMATION = { type: 'timing', duration: 200 } as const;
 /** Without `loop`, the carousel mounts `renderWindowSize - 1` pages on each side: three in all. */
 const RENDER_WINDOW_SIZE = 2;
 
+/** A swipe ends on the page nearest to where its release velocity would carry it in this time. */
+const SWIPE_MOMENTUM_SEC = 0.2;
+
 /** Shorter or vertical movements remain taps and scrolls. */
 const SWIPE_THRESHOLD = 12;
 
@@ -59,6 +62,9 @@ export function SlotPager({ kind, Page }: SlotPagerProps): ReactNode {
       defaultIndex={initialIndex}
       loop={false}
       renderWindowSize={RENDER_WINDOW_SIZE}
+      // The default mode returns to the same page when the finger stops before it lifts.
+      snapMode="nearest"
+      snapMomentum={SWIPE_MOMENTUM_SEC}
       animation={PAGE_ANIMATION}
       onConfigurePanGesture={configureSwipe}
       onSnapToItem={handleSnap}

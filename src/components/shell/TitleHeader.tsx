@@ -38,5 +38,5 @@ export function TitleHeader({ title, isSheet = false }: TitleHeaderProps): React
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  title: { flex: 1, textTransform: 'uppercase' },
 });

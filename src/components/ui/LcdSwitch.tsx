@@ -11,7 +11,8 @@ import { Touchable } from './Touchable';
 interface LcdSwitchProps {
   /** The accessible name. The caller shows the visible label. */
   label: string;
-  value: boolean;
+  /** Undefined marks neither side. */
+  value: boolean | undefined;
   onChange: (value: boolean) => void;
   disabled?: boolean;
   /** Shows a spinner on the side that the switch is about to take. */
@@ -30,7 +31,7 @@ export function LcdSwitch({
     <Touchable
       role="switch"
       aria-label={label}
-      aria-checked={value}
+      aria-checked={value ?? false}
       aria-busy={isPending}
       disabled={disabled}
       onPress={() => onChange(!value)}

@@ -96,7 +96,7 @@ export const operation = {
     slowLinkWarning: 'The Wi-Fi link is slow. The robot may react late.',
   },
   camera: {
-    title: 'CAMERA',
+    title: 'Camera',
     frame: 'What the robot sees',
     takenAt: 'Taken at {{time}}',
     refresh: 'Refresh',
@@ -105,7 +105,7 @@ export const operation = {
   },
   say: {
     open: 'Say',
-    title: 'SAY',
+    title: 'Say',
     speak: 'Speak',
     history: 'Recent',
     historyHint: 'What you say appears here. Tap it to say it again.',
@@ -137,7 +137,7 @@ export const operation = {
   },
   settings: {
     open: 'Settings',
-    title: 'SETTINGS',
+    title: 'Settings',
     robotSection: 'ROBOT',
     buttonSection: 'BUTTONS',
     notConnected: 'No robot connected',

@@ -36,7 +36,7 @@ export async function openSlot(slot: number) {
 }
 
 export async function swipeToNextPage() {
-  const swipe = { translationX: -0.6 * PAGE_WIDTH, velocityX: -500 };
+  const swipe = { translationX: -0.6 * PAGE_WIDTH, velocityX: 0 };
   await act(async () => {
     fireGestureHandler(getByGestureTestId('rnrc-gesture-handler'), [
       { state: State.BEGAN, translationX: 0 },
