@@ -23,7 +23,7 @@ export async function connectToAddress(address: string) {
 }
 
 /** Emits one native state change. `fireGestureHandler` cannot leave a gesture in progress. */
-export async function emitGestureState(testId: string, oldState: State, state: State, data = {}) {
+async function emitGestureState(testId: string, oldState: State, state: State, data = {}) {
   const { handlerTag } = getByGestureTestId(testId);
   await act(async () => {
     DeviceEventEmitter.emit('onGestureHandlerStateChange', {
@@ -79,11 +79,6 @@ export async function emitAppStateEvent(type: 'change' | 'blur', appState?: stri
       if (listenerType === type && !isRemoved) listener(appState);
     });
   });
-}
-
-/** Lets real time pass, to show that something does not happen. */
-export async function waitForElapsedTime(durationMs: number) {
-  await act(() => new Promise((resolve) => setTimeout(resolve, durationMs)));
 }
 
 /** Taps a button on Remote while a pad is held, which reaches it as a gesture. */
