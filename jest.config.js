@@ -1,5 +1,13 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
+/** Packages that ship Flow, JSX, TypeScript or ES modules. */
+const UNCOMPILED_PACKAGE_PREFIXES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  'yoga-layout',
+];
+
 function createBabelTransform(caller) {
   return ['babel-jest', { presets: ['babel-preset-expo'], caller }];
 }
@@ -30,6 +38,7 @@ function createNativeProject(platform) {
     ],
     setupFilesAfterEnv: ['<rootDir>/test/setup/screenTests.ts'],
     moduleNameMapper,
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
     transform: {
       'node_modules/.+\\.[jt]sx?$': createBabelTransform(caller),
       '\\.[jt]sx?$': createBabelTransform({ ...caller, supportsReactCompiler: true }),

@@ -8,11 +8,12 @@ import { TitleHeader } from '@/components/shell/TitleHeader';
 import { ButtonColumn } from '@/components/ui/ButtonColumn';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import { sizes } from '@/theme';
 
 export default function CameraSheet(): ReactNode {
   const { t } = useTranslation();
-  const isConnected = useAppStore('session', (state) => state.status === 'connected');
+  const isConnected = useIsConnected();
   const status = useAppStore('camera', (state) => state.status);
   const fetchFrame = useAppStore('camera', (state) => state.fetchFrame);
 

@@ -6,12 +6,16 @@ import { RemoteHeader } from '@/components/remote/RemoteHeader';
 import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
 import { IsGestureHeldContext } from '@/components/ui/Touchable';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useRemoteFocus } from '@/hooks/useRemoteFocus';
 
 export default function RemoteScreen(): ReactNode {
   const hasSession = useAppStore('session', (state) => state.ip !== undefined);
   const isPadHeld = useAppStore('drive', ({ heldPads }) => heldPads.left || heldPads.right);
+  const requestDisconnect = useAppStore('connectForm', (state) => state.requestDisconnect);
   useRemoteFocus();
+  // An edge swipe beside a pad is Android's back gesture, which would leave the app.
+  useHardwareBack(requestDisconnect);
   if (!hasSession) return <Redirect href="/" />;
 
   return (

@@ -6,7 +6,7 @@ import {
   OrientationLock,
 } from 'expo-screen-orientation';
 import { Accelerometer, DeviceMotion, type DeviceSensor } from 'expo-sensors';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { DisplayRotationDeg } from '@/lib/tilt/computeTilt';
 import { toUpVector } from '@/lib/tilt/upVector';
@@ -54,6 +54,17 @@ async function lockIosRotation(): Promise<DisplayRotationDeg> {
 async function lockAndroidRotation(): Promise<DisplayRotationDeg> {
   await lockPlatformAsync({ screenOrientationConstantAndroid: ANDROID_ORIENTATION_LOCKED });
   return (await readNextSample(DeviceMotion)).orientation;
+}
+
+/**
+ * Once DeviceMotion has been used, Android restarts its five sensors on each return to the
+ * foreground, even without a listener. Adding and removing one stops them again.
+ */
+export function registerMotionSensorCleanup(): void {
+  if (Platform.OS !== 'android') return;
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void readNextSample(DeviceMotion);
+  });
 }
 
 /** Stops the screen from rotating and resolves with the rotation that it keeps. */

@@ -5,7 +5,7 @@ const STACK_FRAME_PATTERN = /^\s+at /;
 /** Matches the codes of native modules, such as ERR_SHARING_IN_PROGRESS. */
 const ERROR_CODE_PATTERN = /^E(RR)?_[A-Z_]+$/;
 
-function describeError(error: Error): string {
+function formatRedactedMessage(error: Error): string {
   if (error instanceof RobotError) {
     return `${error.name} code=${error.code}`;
   }
@@ -30,7 +30,7 @@ export function redactError(thrownValue: unknown): Error {
   if (!(thrownValue instanceof Error)) {
     return new Error(`Thrown value of type=${typeof thrownValue} is not an Error`);
   }
-  const redactedError = new Error(describeError(thrownValue));
+  const redactedError = new Error(formatRedactedMessage(thrownValue));
   redactedError.stack = [String(redactedError), ...getStackFrames(thrownValue)].join('\n');
   return redactedError;
 }

@@ -6,7 +6,11 @@ import type { Tilt, TiltSensor } from '@/lib/services';
 import { computeTilt, type DisplayRotationDeg } from '@/lib/tilt/computeTilt';
 import { applyLowPassFilter, type DeviceVector, toUpVector } from '@/lib/tilt/upVector';
 
-import { lockDisplayRotation, unlockDisplayRotation } from './displayRotation';
+import {
+  lockDisplayRotation,
+  registerMotionSensorCleanup,
+  unlockDisplayRotation,
+} from './displayRotation';
 
 const SAMPLE_INTERVAL_MS = 20;
 
@@ -19,6 +23,7 @@ interface RotationLock {
 export function createTiltSensor(): TiltSensor {
   const lockCompletions = createEmitter();
   let currentLock: RotationLock | undefined;
+  registerMotionSensorCleanup();
 
   function subscribeToTilt(listener: (tilt: Tilt) => void): Unsubscribe {
     let filtered: { up: DeviceVector; timestampSec: number } | undefined;

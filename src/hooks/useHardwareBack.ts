@@ -1,14 +1,20 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While mounted, Android's back button calls `onBack` instead of leaving the screen. */
-export function useHardwareBack(onBack: () => void): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+/**
+ * While the caller's screen is focused, Android's back button calls `onBack` instead of leaving it.
+ * The latest subscriber takes precedence.
+ */
+export function useHardwareBack(onBack: () => unknown): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
 }

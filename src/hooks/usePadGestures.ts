@@ -7,15 +7,21 @@ import { useAppStores } from './useAppStore';
 
 function createPadGesture(drive: DriveStore, side: PadSide): PanGesture {
   const { pressPad, releasePad, interruptDriving } = drive.getState();
-  return Gesture.Pan()
-    .withTestId(`drive-pad-${side}`)
-    .minDistance(0)
-    .runOnJS(true)
-    .onBegin(() => pressPad(side))
-    .onFinalize(({ state }) => {
-      if (state === State.CANCELLED) interruptDriving();
-      releasePad(side);
-    });
+  return (
+    Gesture.Pan()
+      .withTestId(`drive-pad-${side}`)
+      .minDistance(0)
+      .runOnJS(true)
+      .onBegin(() => pressPad(side))
+      // A second release path: for a thumb that never moved, iOS finalizes only on a later reset.
+      .onTouchesUp(({ numberOfTouches }) => {
+        if (numberOfTouches === 0) releasePad(side);
+      })
+      .onFinalize(({ state }) => {
+        if (state === State.CANCELLED) interruptDriving();
+        releasePad(side);
+      })
+  );
 }
 
 /** Returns one gesture for each drive pad. Several fingers on one pad count as one. */

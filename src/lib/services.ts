@@ -11,7 +11,7 @@ export interface Tilt {
 
 export interface TiltSensor {
   isAvailable: () => Promise<boolean>;
-  /** Emits low-pass filtered samples continuously, faster than 10 Hz. */
+  /** Emits low-pass filtered samples, faster than 10 Hz, while the orientation is locked. */
   subscribeToTilt: (listener: (tilt: Tilt) => void) => Unsubscribe;
   /**
    * Reads the current landscape side and locks the screen to it. No sample is emitted until the

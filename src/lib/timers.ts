@@ -1,18 +1,18 @@
 export interface Watchdog {
   /** Starts the timeout again from now. */
-  restart: () => void;
-  stop: () => void;
+  restartTimer: () => void;
+  stopTimer: () => void;
 }
 
 /** Returns a stopped timer that calls `onTimeout` `timeoutMs` after its last restart. */
 export function createWatchdog(timeoutMs: number, onTimeout: () => void): Watchdog {
   let timer: ReturnType<typeof setTimeout> | undefined;
   return {
-    restart() {
+    restartTimer() {
       clearTimeout(timer);
       timer = setTimeout(onTimeout, timeoutMs);
     },
-    stop() {
+    stopTimer() {
       clearTimeout(timer);
     },
   };

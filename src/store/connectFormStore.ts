@@ -9,6 +9,7 @@ import {
 import type { AppServices, NetworkInfo } from '@/lib/services';
 import { readValue, serializeValue } from '@/lib/storedValue';
 
+import type { DialogStore } from './dialogStore';
 import type { LifecycleStore } from './lifecycleStore';
 import type { SessionStore } from './sessionStore';
 
@@ -24,6 +25,8 @@ interface ConnectFormState {
   setAddress: (address: string) => void;
   submitAddress: () => Promise<void>;
   reconnect: () => Promise<void>;
+  /** Disconnects if the operator confirms. */
+  requestDisconnect: () => Promise<void>;
 }
 
 export type ConnectFormStore = StoreApi<ConnectFormState>;
@@ -32,11 +35,12 @@ interface Dependencies {
   services: AppServices;
   session: SessionStore;
   lifecycle: LifecycleStore;
+  dialogs: DialogStore;
 }
 
 /** Turns the typed address into a connection attempt, and remembers the ones that succeed. */
 export function createConnectFormStore(dependencies: Dependencies): ConnectFormStore {
-  const { services, session, lifecycle } = dependencies;
+  const { services, session, lifecycle, dialogs } = dependencies;
   const { networkStatus, reporter, storage } = services;
   let permissionRetryIp: string | undefined;
 
@@ -63,6 +67,13 @@ export function createConnectFormStore(dependencies: Dependencies): ConnectFormS
     async reconnect() {
       const { ip } = session.getState();
       if (ip !== undefined) await connectToIp(ip);
+    },
+    async requestDisconnect() {
+      const isConfirmed = await dialogs.getState().requestConfirmation({
+        title: { key: 'remote.disconnectPrompt' },
+        confirmLabel: { key: 'settings.disconnect' },
+      });
+      if (isConfirmed) session.getState().disconnect();
     },
   }));
 

@@ -61,14 +61,14 @@ test('measures a forward pitch and any roll from level', async () => {
   expect(getPayloads('sendDriveCommand')).toEqual([{ linear: 0.175, turn: -0.25 }]);
 });
 
-test('locks the screen orientation until both pads are lifted', async () => {
-  const { services, drive, holdBothPads } = await createConnectedStores();
-  holdBothPads();
+test('locks the screen orientation from the first press until Remote loses focus', async () => {
+  const { services, drive, lifecycle } = await createConnectedStores();
 
+  drive.getState().pressPad('left');
   drive.getState().releasePad('left');
   expect(services.tiltSensor.isOrientationLocked()).toBe(true);
 
-  drive.getState().releasePad('right');
+  lifecycle.getState().setRemoteFocused(false);
   expect(services.tiltSensor.isOrientationLocked()).toBe(false);
 });
 
@@ -125,4 +125,13 @@ test('does not drive while Autonomous Life is changing', async () => {
   holdBothPads();
 
   expect(getCallNames()).toEqual(['setAutonomousLife']);
+});
+
+test('keeps driving when speech fails', async () => {
+  const { robot, drive, holdBothPads } = await createConnectedStores();
+  holdBothPads();
+
+  robot.reportError('refused', 'speech');
+
+  expect(drive.getState().isDriving).toBe(true);
 });

@@ -65,3 +65,15 @@ test('centring discards a step that still waits for its measurement', async () =
 
   expect(getPayloads('setJoints')).toEqual([{ HeadYaw: 0, HeadPitch: 0 }]);
 });
+
+test('an unanswered step is pending until it times out', async () => {
+  const { robot, posture } = await createConnectedStores();
+  robot.replyMode = 'stall';
+
+  posture.getState().stepPosture('faceUp');
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(posture.getState().pendingButtonName).toBe('faceUp');
+
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(posture.getState().pendingButtonName).toBeUndefined();
+});

@@ -9,6 +9,8 @@ import type { PowerStore } from './powerStore';
 import type { SessionStore } from './sessionStore';
 
 const FLASH_DURATION_MS = 600;
+/** A quicker reply would only make the button flicker. */
+const PENDING_DELAY_MS = 300;
 
 /** Left and right are the robot's. A positive HeadPitch looks down; a positive HipPitch leans back. */
 const POSTURE_STEPS = {
@@ -26,12 +28,16 @@ const CENTERED_JOINTS = {
 } as const;
 
 export type PostureStepName = keyof typeof POSTURE_STEPS;
+type BodyPart = keyof typeof CENTERED_JOINTS;
+type PostureButtonName = PostureStepName | BodyPart;
 
 interface PostureState {
   /** The step whose button flashes because it reached a joint limit. */
   clampedStepName: PostureStepName | undefined;
+  /** The button whose move the robot is slow to accept. */
+  pendingButtonName: PostureButtonName | undefined;
   stepPosture: (stepName: PostureStepName) => Promise<void>;
-  centerPosture: (bodyPart: keyof typeof CENTERED_JOINTS) => Promise<void>;
+  centerPosture: (bodyPart: BodyPart) => Promise<void>;
   /** Discards unsent steps and the last targets. */
   cancelSteps: () => void;
 }
@@ -52,17 +58,23 @@ export function createPostureStore(dependencies: Dependencies): PostureStore {
 
   const store = createStore<PostureState>(() => ({
     clampedStepName: undefined,
+    pendingButtonName: undefined,
     stepPosture: (stepName) =>
-      moveJoints(({ stepJoint }) => stepJoint(POSTURE_STEPS[stepName], () => showLimit(stepName))),
+      moveJoints(stepName, ({ stepJoint }) =>
+        stepJoint(POSTURE_STEPS[stepName], () => showLimit(stepName)),
+      ),
     centerPosture(bodyPart) {
       cancelSteps();
-      return moveJoints(({ centerJoints }) => centerJoints(CENTERED_JOINTS[bodyPart]));
+      return moveJoints(bodyPart, ({ centerJoints }) => centerJoints(CENTERED_JOINTS[bodyPart]));
     },
     cancelSteps,
   }));
   const flashTimer = createWatchdog(FLASH_DURATION_MS, endFlash);
 
-  async function moveJoints(runMove: (stepper: JointStepper) => Promise<void>): Promise<void> {
+  async function moveJoints(
+    buttonName: PostureButtonName,
+    runMove: (stepper: JointStepper) => Promise<void>,
+  ): Promise<void> {
     const { client } = session.getState();
     if (!client) return;
     if (!power.getState().canMoveJoints()) {
@@ -71,22 +83,28 @@ export function createPostureStore(dependencies: Dependencies): PostureStore {
       return;
     }
     stepper ??= createJointStepper(client);
+    const pendingTimer = setTimeout(
+      () => store.setState({ pendingButtonName: buttonName }),
+      PENDING_DELAY_MS,
+    );
     try {
       await runMove(stepper);
     } catch (error) {
       cancelSteps();
       messages.getState().showError(error);
     }
+    clearTimeout(pendingTimer);
+    store.setState({ pendingButtonName: undefined });
   }
 
   function showLimit(stepName: PostureStepName): void {
     store.setState({ clampedStepName: stepName });
-    flashTimer.restart();
+    flashTimer.restartTimer();
     services.haptics.playFeedback('jointLimit').catch(services.reporter.reportError);
   }
 
   function endFlash(): void {
-    flashTimer.stop();
+    flashTimer.stopTimer();
     store.setState({ clampedStepName: undefined });
   }
 

@@ -37,3 +37,12 @@ test('a link loss ends the pending change', async () => {
 
   expect(power.getState().pendingChange).toBeUndefined();
 });
+
+test('a speech failure does not end the pending change', async () => {
+  const { robot, power } = await startLifeChange();
+
+  robot.reportError('refused', 'speech');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(power.getState().pendingChange).toBe('lifeOff');
+});

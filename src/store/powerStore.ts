@@ -71,7 +71,9 @@ export function createPowerStore({ session, dialogs, messages }: Dependencies): 
       const { sendCommand, isConfirmed } = POWER_COMMANDS[change];
       changeController = new AbortController();
       const { signal } = changeController;
-      const unsubscribeFromErrors = client.subscribeToErrors(cancelChange);
+      const unsubscribeFromErrors = client.subscribeToErrors((_error, activity) => {
+        if (activity === 'power') cancelChange();
+      });
       set({ pendingChange: change });
       try {
         await sendCommand(client);

@@ -2,8 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { describeError } from '@/i18n/describeError';
 import type { Unsubscribe } from '@/lib/emitter';
+import type { RobotActivity } from '@/lib/robot/robotClient';
 import type { RobotError } from '@/lib/robot/robotError';
 
+import type { DialogStore } from './dialogStore';
 import type { DriveStore } from './driveStore';
 import type { LifecycleStore } from './lifecycleStore';
 import type { MessageStore } from './messageStore';
@@ -12,7 +14,7 @@ import type { PostureStore } from './postureStore';
 import type { SessionStore } from './sessionStore';
 
 interface SafetyState {
-  /** Halts wheels, joints, speech and playback, whoever started them. */
+  /** Halts driving, joint moves, speech and playback. Autonomous life stays as it is. */
   stopRobot: () => void;
 }
 
@@ -21,6 +23,7 @@ export type SafetyStore = StoreApi<SafetyState>;
 interface Dependencies {
   session: SessionStore;
   lifecycle: LifecycleStore;
+  dialogs: DialogStore;
   drive: DriveStore;
   playback: PlaybackStore;
   posture: PostureStore;
@@ -29,7 +32,7 @@ interface Dependencies {
 
 /** Handles the events that end several activities: STOP, backgrounding and late robot errors. */
 export function createSafetyStore(dependencies: Dependencies): SafetyStore {
-  const { session, lifecycle, drive, playback, posture, messages } = dependencies;
+  const { session, lifecycle, dialogs, drive, playback, posture, messages } = dependencies;
   const { showError } = messages.getState();
   let unsubscribeFromErrors: Unsubscribe | undefined;
 
@@ -45,21 +48,24 @@ export function createSafetyStore(dependencies: Dependencies): SafetyStore {
     session.getState().client?.stopSpeech().catch(showError);
   }
 
-  function handleLateError(error: RobotError): void {
-    if (drive.getState().isDriving) {
-      // No pose runs while driving, and a blocked robot should finish its sentence.
+  function handleLateError(error: RobotError, activity?: RobotActivity): void {
+    if (activity === 'drive' && drive.getState().isDriving) {
       drive.getState().interruptDriving(describeError(error));
-    } else {
-      playback.getState().cancelPlayback();
-      posture.getState().cancelSteps();
-      showError(error);
+      return;
     }
+    if (activity === 'speech' || activity === 'joints') playback.getState().cancelPlayback();
+    if (activity === 'joints') posture.getState().cancelSteps();
+    showError(error);
   }
 
   session.subscribe(({ client }, previousState) => {
     if (client === previousState.client) return;
     unsubscribeFromErrors?.();
     unsubscribeFromErrors = client?.subscribeToErrors(handleLateError);
+  });
+  // A dialog hides the pads and the status strip.
+  dialogs.subscribe(({ dialog }) => {
+    if (dialog) drive.getState().interruptDriving();
   });
   lifecycle.subscribe(({ isAppActive }, previousState) => {
     if (previousState.isAppActive && !isAppActive) stopActivities();

@@ -25,7 +25,6 @@ export function createVolumeStore({ session, messages }: Dependencies): VolumeSt
       set({ pendingVolume: volume });
       try {
         await client.setVolume(volume);
-        await client.getState();
       } catch (error) {
         messages.getState().showError(error);
       }

@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 
 import { RobotError } from '@/lib/robot/robotError';
 
@@ -8,8 +10,11 @@ import {
   connectToAddress,
   emitAppStateEvent,
   enterText,
+  pressAndroidBack,
   pressControl,
 } from './support/userActions';
+
+jest.mock('expo-keep-awake');
 
 const UNREACHABLE_TEXT = 'Robot not reachable — same Wi-Fi?';
 const UNREACHABLE_ERROR = new RobotError('unreachable', 'The test refused the connection');
@@ -150,3 +155,34 @@ test.each(['/remote', '/unknown'])(
     expect(screen.getByLabelText('Robot IP address')).toBeOnTheScreen();
   },
 );
+
+test('keeps the screen awake only once connected', async () => {
+  jest.mocked(useKeepAwake).mockClear();
+  await renderApp();
+  expect(useKeepAwake).not.toHaveBeenCalled();
+
+  await connectToAddress(ROBOT_IP);
+  await screen.findByText('Connected');
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+if (Platform.OS === 'android') {
+  test('back on Remote disconnects after a confirmation', async () => {
+    await renderConnectedApp();
+
+    await pressAndroidBack();
+    await pressControl('Disconnect');
+
+    expect(await screen.findByLabelText('Robot IP address')).toBeOnTheScreen();
+  });
+
+  test('back closes an open dialog and stays on the screen', async () => {
+    await renderConnectedApp();
+    await pressAndroidBack();
+
+    await pressAndroidBack();
+
+    expect(screen.getByLabelText('Left drive pad')).toBeEnabled();
+  });
+}

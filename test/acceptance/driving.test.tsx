@@ -8,6 +8,7 @@ import {
   cancelPad,
   holdBothPads,
   holdPad,
+  liftFinger,
   pressControl,
   releasePad,
   tapWithAnotherFinger,
@@ -29,6 +30,14 @@ test('a phone without a motion sensor shows a notice and disables the pads', asy
 
   expect(screen.getByText('No motion sensor')).toBeOnTheScreen();
   expect(screen.getByLabelText('Left drive pad')).toBeDisabled();
+});
+
+test('lifting one of two fingers from a pad keeps driving', async () => {
+  await renderDrivingApp();
+
+  await liftFinger('left', 1);
+
+  expect(screen.getByText('Let go to stop')).toBeOnTheScreen();
 });
 
 test('a cancelled touch asks for both thumbs to be lifted', async () => {

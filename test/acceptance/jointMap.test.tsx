@@ -28,7 +28,8 @@ test('dragging a slider renders only its row and the diagram', async () => {
   const renderedNames = await recordRenders(() => dragSlider('R shoulder pitch', 0.2));
 
   // ValueSlider renders once by itself, for the layout event that precedes the drag.
-  expect(renderedNames).toEqual(['ValueSlider', 'BodyViews', 'JointSliderRow']);
+  const namesPerPosition = ['BodyViews', 'JointSliderRow'];
+  expect(renderedNames).toEqual(['ValueSlider', ...namesPerPosition, ...namesPerPosition]);
 });
 
 test('Mirror copies the chosen arm to the other', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 
 import { createSpeechButton } from '../fixtures/buttons';
 import { renderApp, renderConnectedApp, ROBOT_IP } from './support/renderApp';
@@ -57,6 +58,16 @@ describe('volume', () => {
     await waitFor(() =>
       expect(simulator.getCommands()).toEqual([{ name: 'setVolume', payload: { value: 80 } }]),
     );
+  });
+
+  test('returns to the confirmed value when the touch is cancelled', async () => {
+    await renderConnectedApp();
+    const endTouch = await holdSlider('Volume', 0.8);
+    expect(screen.getByLabelText('Volume')).toHaveAccessibilityValue({ now: 80 });
+
+    await endTouch(State.CANCELLED);
+
+    expect(screen.getByLabelText('Volume')).toHaveAccessibilityValue({ now: 50 });
   });
 
   test('is adjustable with a screen reader', async () => {

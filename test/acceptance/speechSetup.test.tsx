@@ -72,7 +72,7 @@ test('a failed write shows a message and keeps the draft', async () => {
   expect(screen.getByLabelText('Spoken text')).toHaveDisplayValue('Draft');
 });
 
-test('a corrupt slot is reported, and the other slots load', async () => {
+test('a corrupt slot is marked, and the other slots load', async () => {
   const storage = createFakeStorage();
   storage.values.set(getSlotKey('speech', 2), '{"version":1,"val');
 
@@ -83,7 +83,26 @@ test('a corrupt slot is reported, and the other slots load', async () => {
   expect(screen.getByText('Unreadable')).toBeOnTheScreen();
 });
 
+test('a corrupt slot is named at startup', async () => {
+  const storage = createFakeStorage();
+  storage.values.set(getSlotKey('speech', 2), '{');
+
+  await renderApp({ services: { storage } });
+
+  expect(screen.getByText(/^Could not read Speech 2\./)).toBeOnTheScreen();
+});
+
 describe('paging', () => {
+  test('a late text event from the previous page does not edit the open slot', async () => {
+    await renderSpeechSetup({ speechButtons: [createSpeechButton({ slot: 2 })] });
+    const previousField = screen.getByLabelText('Spoken text');
+    await openSlot(2);
+
+    act(() => previousField.props.onChangeText?.('Autocorrected'));
+
+    expect(screen.getByLabelText('Spoken text')).toHaveDisplayValue('Welcome!');
+  });
+
   test('a swipe opens the next slot', async () => {
     await renderSpeechSetup({ speechButtons: [createSpeechButton({ slot: 2 })] });
 

@@ -1,11 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { renderConnectedApp, renderDrivingApp } from './support/renderApp';
 import {
   cancelPad,
   emitAppStateEvent,
+  liftFinger,
+  pressAndroidBack,
   pressControl,
+  touchButton,
   releasePad,
   tapWithAnotherFinger,
 } from './support/userActions';
@@ -20,17 +23,21 @@ afterEach(() => console.error.mockRestore?.());
 const STOP_TRIGGERS = {
   'the left pad is released': () => releasePad('left'),
   'the right pad is released': () => releasePad('right'),
+  'the last finger leaves a pad': () => liftFinger('left', 0),
   'the system cancels a touch': () => cancelPad('left'),
   'the app becomes inactive': () => emitAppStateEvent('change', 'inactive'),
   'the app goes to the background': () => emitAppStateEvent('change', 'background'),
-  ...(Platform.OS === 'android' && { 'the window loses focus': () => emitAppStateEvent('blur') }),
+  ...(Platform.OS === 'android' && {
+    'the window loses focus': () => emitAppStateEvent('blur'),
+    'back opens a dialog': pressAndroidBack,
+  }),
   'the operator leaves Remote': () => tapWithAnotherFinger('Settings'),
   'the app unmounts': ({ unmount }) => unmount(),
   'the robot falls asleep': ({ simulator }) => simulator.robot.updateStatus({ awake: false }),
   'a drive is refused': ({ simulator }) => simulator.faults.setFault('drive', { type: 'refuse' }),
   'a drive is unacknowledged': ({ simulator }) => simulator.faults.cutLink('downlink'),
   'the sensor stalls': ({ services }) => services.tiltSensor.setStalled(true),
-  'STOP is tapped': () => tapWithAnotherFinger('STOP'),
+  'STOP is touched': () => touchButton('STOP'),
   'the session disconnects': ({ stores }) => act(() => stores.session.getState().disconnect()),
   'a screen fails to render': throwRenderError,
 };
@@ -48,7 +55,7 @@ test('STOP ends speech that the robot started by itself, as soon as it is touche
   const { simulator } = await renderConnectedApp({ simulator: { speechMsPerCharacter: Infinity } });
   simulator.robot.speech.startSpeech({ text: 'Hello', animated: false });
 
-  fireEvent(screen.getByLabelText('STOP'), 'pressIn');
+  await touchButton('STOP');
 
   await waitFor(() => expect(simulator.robot.getState().speaking).toBe(false));
 });

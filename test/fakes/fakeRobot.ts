@@ -1,7 +1,12 @@
 import { createEmitter, type Emitter, type Unsubscribe } from '@/lib/emitter';
 import type { JointAngles } from '@/lib/joints/jointLimits';
 import { STAND_POSTURE } from '@/lib/joints/postures';
-import { COMMAND_TIMEOUT_MS, type RobotClient, type RobotState } from '@/lib/robot/robotClient';
+import {
+  COMMAND_TIMEOUT_MS,
+  type RobotActivity,
+  type RobotClient,
+  type RobotState,
+} from '@/lib/robot/robotClient';
 import { RobotError, type RobotErrorCode } from '@/lib/robot/robotError';
 
 export const ROUND_TRIP_MS = 20;
@@ -22,7 +27,7 @@ export interface FakeRobot {
   isClosed: boolean;
   listenerCount: number;
   reportState: (changes?: Partial<RobotState>) => void;
-  reportError: (code: RobotErrorCode) => void;
+  reportError: (code: RobotErrorCode, activity: RobotActivity) => void;
   closeFromRobot: () => void;
 }
 
@@ -33,7 +38,7 @@ interface FakeRobotObservers {
 
 export function createFakeRobot({ onCall, onRejection }: FakeRobotObservers = {}): FakeRobot {
   const states = createEmitter<RobotState>();
-  const errors = createEmitter<RobotError>();
+  const errors = createEmitter<[RobotError, RobotActivity]>();
   const inboundMessages = createEmitter();
   const closes = createEmitter();
   const pendingCommands = new Set<(code: RobotErrorCode) => void>();
@@ -117,7 +122,7 @@ export function createFakeRobot({ onCall, onRejection }: FakeRobotObservers = {}
         takenAt: new Date().toISOString(),
       })),
     subscribeToState: countSubscriptions(states),
-    subscribeToErrors: countSubscriptions(errors),
+    subscribeToErrors: (listener) => countSubscriptions(errors)((failure) => listener(...failure)),
     subscribeToInboundMessages: countSubscriptions(inboundMessages),
     subscribeToClose: countSubscriptions(closes),
     closeConnection() {
@@ -138,8 +143,8 @@ export function createFakeRobot({ onCall, onRejection }: FakeRobotObservers = {}
       robot.state = { ...robot.state, ...changes };
       states.emit(robot.state);
     },
-    reportError: (code) =>
-      errors.emit(new RobotError(code, `The fake robot reported code=${code}`)),
+    reportError: (code, activity) =>
+      errors.emit([new RobotError(code, `The fake robot reported code=${code}`), activity]),
     closeFromRobot() {
       if (robot.isClosed) return;
       client.closeConnection();

@@ -7,7 +7,7 @@ import { createActionButton, createPoses } from '../fixtures/buttons';
 const padSide = fc.constantFrom('left', 'right');
 const noArgument = fc.constant(undefined);
 /** Biased toward the state in which the robot can be driven. */
-const mostlyTrue = fc.constantFrom(true, true, true, false);
+const biasedBoolean = fc.constantFrom(true, true, true, false);
 
 /** Defines one kind of step. `runStep` applies it to both the model and the real stores. */
 function defineStep(name, weight, argumentArbitrary, runStep) {
@@ -88,16 +88,16 @@ const OPERATOR_STEPS = [
     stores.power.getState().requestMotorChange(change);
     stores.dialogs.getState().closeDialog('confirm');
   }),
-  defineStep('closeDialog', 2, mostlyTrue, ({ stores }, isConfirmed) => {
+  defineStep('closeDialog', 2, biasedBoolean, ({ stores }, isConfirmed) => {
     stores.dialogs.getState().closeDialog(isConfirmed ? 'confirm' : undefined);
   }),
-  defineStep('setRemoteFocused', 3, mostlyTrue, ({ model, stores }, isFocused) => {
+  defineStep('setRemoteFocused', 3, biasedBoolean, ({ model, stores }, isFocused) => {
     model.isRemoteFocused = isFocused;
     // The fingers leave with the screen, and no release event arrives.
     if (!isFocused) ['left', 'right'].forEach((side) => model.releasePad(side));
     stores.lifecycle.getState().setRemoteFocused(isFocused);
   }),
-  defineStep('setAppActive', 3, mostlyTrue, ({ model, stores }, isActive) => {
+  defineStep('setAppActive', 3, biasedBoolean, ({ model, stores }, isActive) => {
     if (model.isAppActive && !isActive) model.cancelActivities();
     model.isAppActive = isActive;
     stores.lifecycle.getState().setAppActive(isActive);
@@ -123,11 +123,11 @@ const ENVIRONMENT_STEPS = [
       model.robot.replyMode = replyMode;
     },
   ),
-  defineStep('setSensorRunning', 2, mostlyTrue, ({ model, services }, isRunning) => {
+  defineStep('setSensorRunning', 2, biasedBoolean, ({ model, services }, isRunning) => {
     services.tiltSensor.setStalled(!isRunning);
     model.sensorStallTimeMs = isRunning ? undefined : (model.sensorStallTimeMs ?? Date.now());
   }),
-  defineStep('reportAwake', 4, mostlyTrue, ({ model }, awake) => {
+  defineStep('reportAwake', 4, biasedBoolean, ({ model }, awake) => {
     if (!awake) model.requireRelease();
     model.robot.reportState({ awake });
   }),
@@ -136,7 +136,11 @@ const ENVIRONMENT_STEPS = [
   ),
   defineStep('reportObstacle', 1, noArgument, ({ model }) => {
     if (model.isDriving) model.requireRelease();
-    model.robot.reportError('blockedByObstacle');
+    model.robot.reportError('blockedByObstacle', 'drive');
+  }),
+  defineStep('reportSpeechFailure', 1, noArgument, ({ model }) => {
+    model.sequenceId = undefined;
+    model.robot.reportError('refused', 'speech');
   }),
   defineStep('closeFromRobot', 1, noArgument, ({ model }) => model.robot.closeFromRobot()),
 ];

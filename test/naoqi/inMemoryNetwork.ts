@@ -24,7 +24,7 @@ export function installInMemoryNetwork(gateway: Gateway, oneWayDelayMs: number):
     openSockets: new Set(),
   };
 
-  function transmit(deliver: () => void) {
+  function scheduleDelivery(deliver: () => void) {
     if (!network.isCut) setTimeout(deliver, network.oneWayDelayMs);
   }
 
@@ -35,22 +35,22 @@ export function installInMemoryNetwork(gateway: Gateway, oneWayDelayMs: number):
 
     constructor(url: string) {
       network.openSockets.add(this);
-      transmit(() => {
+      scheduleDelivery(() => {
         this.session = gateway.openSession(new URL(url).pathname, {
-          send: (frame) => transmit(() => this.receiveFrame(frame)),
-          close: () => transmit(() => this.onclose?.()),
+          send: (frame) => scheduleDelivery(() => this.receiveFrame(frame)),
+          close: () => scheduleDelivery(() => this.onclose?.()),
         });
       });
     }
 
     send(frame: string) {
       network.sentFrames.push(frame);
-      transmit(() => this.session?.handleFrame(frame));
+      scheduleDelivery(() => this.session?.handleFrame(frame));
     }
 
     close() {
       network.openSockets.delete(this);
-      transmit(() => this.session?.handleClose());
+      scheduleDelivery(() => this.session?.handleClose());
     }
 
     private receiveFrame(frame: string) {
@@ -62,9 +62,9 @@ export function installInMemoryNetwork(gateway: Gateway, oneWayDelayMs: number):
   function fetchInMemory(url: string, { signal }: { signal: AbortSignal }) {
     return new Promise((resolve, reject) => {
       signal.addEventListener('abort', () => reject(new Error(`Request to ${url} aborted`)));
-      transmit(() => {
+      scheduleDelivery(() => {
         const { status, body } = gateway.handleHandshake(new URL(url).pathname);
-        transmit(() => resolve({ status, text: async () => body }));
+        scheduleDelivery(() => resolve({ status, text: async () => body }));
       });
     });
   }

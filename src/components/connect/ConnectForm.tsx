@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   wordmark: { fontFamily: fonts.display },
   recent: { gap: 2 },
   chips: { flexDirection: 'row', gap: 3 },
-  chip: { flex: 1, maxWidth: '33.3%' },
+  chip: { width: '33.3%', flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ButtonColumn } from '@/components/ui/ButtonColumn';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import { STAND_POSTURE } from '@/lib/joints/postures';
 
 export function JointMapButtons({ onCapture }: { onCapture: () => void }): ReactNode {
@@ -14,7 +15,7 @@ export function JointMapButtons({ onCapture }: { onCapture: () => void }): React
   const sendToRobot = useAppStore('jointMap', (state) => state.sendToRobot);
   const isReading = useAppStore('jointMap', (state) => state.isReading);
   const isSending = useAppStore('playback', (state) => state.runningItem?.kind === 'pose');
-  const isConnected = useAppStore('session', (state) => state.status === 'connected');
+  const isConnected = useIsConnected();
   return (
     <ButtonColumn>
       <ConsoleButton

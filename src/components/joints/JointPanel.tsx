@@ -25,7 +25,6 @@ export function JointPanel(): ReactNode {
             role="tab"
             aria-selected={group === selectedGroup}
             label={t(`authoring.jointMap.groups.${group}`)}
-            contentStyle={styles.tabFace}
             appearance={group === selectedGroup ? 'inverted' : 'raised'}
             onPress={() => selectGroup(group)}
             style={styles.tab}
@@ -48,8 +47,7 @@ export function JointPanel(): ReactNode {
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', gap: 3 },
-  tab: { flex: 1 },
-  tabFace: { paddingHorizontal: 0 },
+  tab: { flex: 1, paddingHorizontal: 0 },
   content: { flex: 1, flexDirection: 'row', gap: sizes.gap, paddingTop: 12, marginBottom: -4 },
   diagrams: { flex: 2, justifyContent: 'center' },
   sliders: { flex: 3, justifyContent: 'space-evenly', paddingRight: 4 },

@@ -16,6 +16,7 @@ interface PostureControlsProps {
 export function FaceControls({ buttonSize, disabled }: PostureControlsProps): ReactNode {
   const { t } = useTranslation();
   const centerPosture = useAppStore('posture', (state) => state.centerPosture);
+  const isCenterPending = useAppStore('posture', (state) => state.pendingButtonName === 'face');
   const buttonProps = { disabled, style: { width: buttonSize, height: buttonSize } };
   return (
     <View style={styles.face}>
@@ -28,10 +29,11 @@ export function FaceControls({ buttonSize, disabled }: PostureControlsProps): Re
         <ConsoleButton
           aria-label={t('remote.faceCenter')}
           variant="primary"
+          isPending={isCenterPending}
           onPress={() => centerPosture('face')}
           {...buttonProps}
         >
-          <View style={styles.centerMarker} />
+          {!isCenterPending && <View style={styles.centerMarker} />}
         </ConsoleButton>
         <StepButton stepName="faceRight" icon="chevronRight" {...buttonProps} />
       </View>
@@ -43,6 +45,7 @@ export function FaceControls({ buttonSize, disabled }: PostureControlsProps): Re
 export function WaistControls({ buttonSize, disabled }: PostureControlsProps): ReactNode {
   const { t } = useTranslation();
   const centerPosture = useAppStore('posture', (state) => state.centerPosture);
+  const isCenterPending = useAppStore('posture', (state) => state.pendingButtonName === 'waist');
   const buttonProps = { disabled, variant: 'secondary', style: { height: buttonSize } } as const;
   return (
     <View>
@@ -54,6 +57,7 @@ export function WaistControls({ buttonSize, disabled }: PostureControlsProps): R
         <ConsoleButton
           aria-label={t('remote.waistCenter')}
           label={t('remote.center')}
+          isPending={isCenterPending}
           onPress={() => centerPosture('waist')}
           {...buttonProps}
         />
@@ -72,6 +76,7 @@ function StepButton({ stepName, ...buttonProps }: StepButtonProps): ReactNode {
   const { t } = useTranslation();
   const stepPosture = useAppStore('posture', (state) => state.stepPosture);
   const isClamped = useAppStore('posture', (state) => state.clampedStepName === stepName);
+  const isPending = useAppStore('posture', (state) => state.pendingButtonName === stepName);
   const flashProps = {
     variant: 'warning',
     icon: 'alert',
@@ -84,6 +89,7 @@ function StepButton({ stepName, ...buttonProps }: StepButtonProps): ReactNode {
       variant="primary"
       onPress={() => stepPosture(stepName)}
       {...buttonProps}
+      {...(isPending && { isPending, label: undefined })}
       {...(isClamped && flashProps)}
     />
   );

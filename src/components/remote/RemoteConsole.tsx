@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LcdPanel } from '@/components/ui/LcdPanel';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import { usePadGestures } from '@/hooks/usePadGestures';
 import { useScreenClass } from '@/hooks/useScreenClass';
 import { sizes } from '@/theme';
@@ -17,7 +17,7 @@ const PHONE_LAYOUT = { buttonSize: sizes.touchTarget, padSize: 120, nameSize: 's
 const TABLET_LAYOUT = { buttonSize: 68, padSize: 196, nameSize: 'large' } as const;
 
 export function RemoteConsole(): ReactNode {
-  const isConnected = useAppStore('session', (state) => state.status === 'connected');
+  const isConnected = useIsConnected();
   const gestures = usePadGestures();
   const { buttonSize, padSize, nameSize } =
     useScreenClass() === 'tablet' ? TABLET_LAYOUT : PHONE_LAYOUT;

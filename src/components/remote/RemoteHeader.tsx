@@ -6,7 +6,7 @@ import { ConnectionIndicator } from '@/components/shell/ConnectionIndicator';
 import { HeaderContent } from '@/components/shell/HeaderContent';
 import { SettingsButton } from '@/components/shell/SettingsButton';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import { useScreenClass } from '@/hooks/useScreenClass';
 
 import { HealthIndicators } from './HealthIndicators';
@@ -17,7 +17,7 @@ export function RemoteHeader(): ReactNode {
   const router = useRouter();
   // On a small phone the volume slider needs the space of the icons.
   const hasIcons = useScreenClass() !== 'smallPhone';
-  const isConnected = useAppStore('session', (state) => state.status === 'connected');
+  const isConnected = useIsConnected();
 
   return (
     <>

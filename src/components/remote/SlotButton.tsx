@@ -42,7 +42,6 @@ export function SlotButton({ kind, slot, nameSize, disabled }: SlotButtonProps):
       disabled={disabled || !button}
       onPress={playButton}
       style={styles.button}
-      contentStyle={styles.content}
     >
       {/* Twelve full-width characters need three unscaled lines on the smallest screen. */}
       <PixelText
@@ -58,7 +57,6 @@ export function SlotButton({ kind, slot, nameSize, disabled }: SlotButtonProps):
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
-  content: { paddingHorizontal: 0 },
+  button: { flex: 1, paddingHorizontal: 0 },
   name: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 });

@@ -22,10 +22,10 @@ export function StatusStrip(): ReactNode {
     <View style={styles.strip}>
       {canDrive ? <TiltIndicator tilt={tilt} /> : <PixelIcon name="alert" />}
       <View accessible aria-live="polite" style={styles.status}>
-        <PixelText size="large" numberOfLines={1}>
+        <PixelText size="large" numberOfLines={1} allowFontScaling={false}>
           {title}
         </PixelText>
-        <PixelText size="small" numberOfLines={2}>
+        <PixelText size="small" numberOfLines={2} allowFontScaling={false}>
           {hint}
         </PixelText>
       </View>

@@ -7,6 +7,7 @@ import { LcdSwitch } from '@/components/ui/LcdSwitch';
 import { LcdTextField } from '@/components/ui/LcdTextField';
 import { PixelText } from '@/components/ui/PixelText';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import { MAX_TEXT_LENGTH } from '@/lib/slots/buttons';
 import { getUtteranceError } from '@/store/sayStore';
 import { sizes } from '@/theme';
@@ -14,7 +15,7 @@ import { sizes } from '@/theme';
 /** One row, so that the field, the switch and Speak all stay visible above the keyboard. */
 export function SayForm(): ReactNode {
   const { t } = useTranslation();
-  const isConnected = useAppStore('session', (state) => state.status === 'connected');
+  const isConnected = useIsConnected();
   const draft = useAppStore('say', (state) => state.draft);
   const updateDraft = useAppStore('say', (state) => state.updateDraft);
   const speakDraft = useAppStore('say', (state) => state.speakDraft);
@@ -30,7 +31,7 @@ export function SayForm(): ReactNode {
         returnKeyType="send"
         submitBehavior="submit"
         onChangeText={(text) => updateDraft({ text })}
-        onSubmitEditing={speakDraft}
+        onSubmitEditing={isConnected ? speakDraft : undefined}
         style={styles.field}
       />
       <View style={styles.controls}>

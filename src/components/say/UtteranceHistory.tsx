@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import type { Utterance } from '@/lib/robot/robotClient';
 import { colors } from '@/theme';
 
@@ -40,7 +41,7 @@ export function UtteranceHistory(): ReactNode {
 function UtteranceRow({ utterance }: { utterance: Utterance }): ReactNode {
   const { t } = useTranslation();
   const { text } = utterance;
-  const isConnected = useAppStore('session', (state) => state.status === 'connected');
+  const isConnected = useIsConnected();
   const isRunning = useAppStore('playback', (state) => state.runningItem?.name === text);
   const repeatUtterance = useAppStore('say', (state) => state.repeatUtterance);
   const saveUtterance = useAppStore('say', (state) => state.saveUtterance);

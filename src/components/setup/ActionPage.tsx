@@ -62,8 +62,9 @@ export function ActionPage({ slot, isOpen }: SlotPageProps): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: 'row', gap: 6 },
-  fields: { flex: 3, gap: 3 },
+  fields: { flex: 1, gap: 3 },
   switchRow: { flexDirection: 'row', alignItems: 'center' },
   switchLabel: { flex: 1 },
-  poses: { flex: 5, minWidth: MIN_POSE_COLUMN_WIDTH, gap: 3 },
+  // Not a flex ratio: when minWidth overrides one, Yoga collapses the other column.
+  poses: { width: '62%', minWidth: MIN_POSE_COLUMN_WIDTH, gap: 3 },
 });

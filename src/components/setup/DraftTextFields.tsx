@@ -34,12 +34,13 @@ export function DraftTextFields({
   const { t } = useTranslation();
   const errors = useAppStore(`${kind}Editor`, (state) => (isOpen ? state.errors : undefined));
   const textSize = TEXT_SIZES[kind][useScreenClass()];
+  // iOS commits an autocorrection on blur, when another slot may already be open.
   return (
     <>
       <LcdTextField
         label={t('authoring.setup.name')}
         value={name}
-        onChangeText={onChangeName}
+        onChangeText={isOpen ? onChangeName : undefined}
         editable={isOpen}
         lengthLimit={MAX_NAME_LENGTH}
         errorMessage={errors?.name && t(`authoring.errors.${errors.name}`)}
@@ -50,7 +51,7 @@ export function DraftTextFields({
       <LcdTextField
         label={t('authoring.setup.spokenText')}
         value={text}
-        onChangeText={onChangeText}
+        onChangeText={isOpen ? onChangeText : undefined}
         editable={isOpen}
         lengthLimit={MAX_TEXT_LENGTH}
         errorMessage={errors?.text && t(`authoring.errors.${errors.text}`)}

@@ -9,6 +9,7 @@ import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { LcdPanel } from '@/components/ui/LcdPanel';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import { useSlotStatus } from '@/hooks/useSlotStatus';
 import { useUnsavedEditGuard } from '@/hooks/useUnsavedEditGuard';
 import type { SlotKind } from '@/lib/slots/buttons';
@@ -19,7 +20,7 @@ import { SlotStatusLabel } from './SlotStatusLabel';
 import { SlotTabs } from './SlotTabs';
 
 /** What an action page needs with 44-point targets. A shorter screen scrolls. */
-const MIN_FORM_HEIGHT = 300;
+const MIN_SETUP_HEIGHT = 300;
 
 interface SetupScreenProps {
   kind: SlotKind;
@@ -35,7 +36,7 @@ export function SetupScreen({ kind, Page, extraButton, dialog }: SetupScreenProp
   const clearSlot = useAppStore(`${kind}Editor`, (state) => state.clearSlot);
   const playDraft = useAppStore(`${kind}Editor`, (state) => state.playDraft);
   const saveDraft = useAppStore(`${kind}Editor`, (state) => state.saveDraft);
-  const isConnected = useAppStore('session', (state) => state.status === 'connected');
+  const isConnected = useIsConnected();
   const isPlaying = useAppStore(
     'playback',
     ({ runningItem }) => runningItem?.kind === kind && runningItem.slot === slot,
@@ -72,6 +73,6 @@ export function SetupScreen({ kind, Page, extraButton, dialog }: SetupScreenProp
 }
 
 const styles = StyleSheet.create({
-  form: { minHeight: MIN_FORM_HEIGHT, flexDirection: 'row', gap: sizes.gap },
+  form: { minHeight: MIN_SETUP_HEIGHT, flexDirection: 'row', gap: sizes.gap },
   display: { gap: 4 },
 });

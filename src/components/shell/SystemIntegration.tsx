@@ -2,13 +2,11 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
-import { useAppLifecycle } from '@/hooks/useAppLifecycle';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useIsConnected } from '@/hooks/useIsConnected';
 
-/** Follows the app state, hides the status bar, and keeps the screen on while connected. */
+/** Hides the status bar, and keeps the screen on while connected. */
 export function SystemIntegration(): ReactNode {
-  const isConnected = useAppStore('session', (state) => state.status === 'connected');
-  useAppLifecycle();
+  const isConnected = useIsConnected();
   return (
     <>
       <StatusBar hidden style="dark" />

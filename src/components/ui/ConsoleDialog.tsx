@@ -12,7 +12,6 @@ import { PixelText } from './PixelText';
 export interface DialogAction {
   label: string;
   onPress: () => void;
-  disabled?: boolean;
 }
 
 interface ConsoleDialogProps {

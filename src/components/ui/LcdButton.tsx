@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, DISABLED_OPACITY, type fontSizes, sizes } from '@/theme';
 
@@ -14,7 +14,6 @@ export interface LcdButtonProps extends TouchableProps {
   icon?: IconName;
   /** `inverted` marks the running or current item, `outlined` a selection, `dotted` an empty one. */
   appearance?: 'raised' | 'inverted' | 'outlined' | 'dotted';
-  contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
@@ -24,7 +23,6 @@ export function LcdButton({
   labelSize = 'large',
   icon,
   appearance = 'raised',
-  contentStyle,
   children,
   style,
   ...touchableProps
@@ -33,30 +31,25 @@ export function LcdButton({
   return (
     <Touchable
       aria-label={label}
-      style={[styles.button, touchableProps.disabled && styles.disabled, style]}
+      style={[styles.button, styles[appearance], touchableProps.disabled && styles.disabled, style]}
+      pressedStyle={styles.pressed}
       {...touchableProps}
     >
-      {(isPressed) => (
-        <View style={[styles.face, styles[appearance], isPressed && styles.pressed, contentStyle]}>
-          {icon && <PixelIcon name={icon} color={contentColor} />}
-          {label !== undefined && (
-            <PixelText size={labelSize} color={contentColor} style={styles.label}>
-              {label}
-            </PixelText>
-          )}
-          {children}
-        </View>
+      {icon && <PixelIcon name={icon} color={contentColor} />}
+      {label !== undefined && (
+        <PixelText size={labelSize} color={contentColor} style={styles.label}>
+          {label}
+        </PixelText>
       )}
+      {children}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, flexDirection: 'row' },
-  disabled: { opacity: DISABLED_OPACITY },
-  face: {
-    flexGrow: 1,
-    flexShrink: 1,
+  button: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -65,6 +58,7 @@ const styles = StyleSheet.create({
     borderColor: colors.lcdText,
     borderWidth: sizes.lcdLineWidth,
   },
+  disabled: { opacity: DISABLED_OPACITY },
   raised: { backgroundColor: colors.lcdButton, borderBottomWidth: sizes.buttonDepth },
   inverted: { backgroundColor: colors.lcdText },
   outlined: { backgroundColor: colors.lcdInput, borderWidth: 4, paddingHorizontal: 4 },

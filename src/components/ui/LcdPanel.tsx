@@ -4,15 +4,14 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors } from '@/theme';
 
 interface LcdPanelProps {
-  style?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The green display in its dark bezel. It fills the free space of its parent. */
-export function LcdPanel({ style, contentStyle, children }: LcdPanelProps): ReactNode {
+export function LcdPanel({ contentStyle, children }: LcdPanelProps): ReactNode {
   return (
-    <View style={[styles.bezel, style]}>
+    <View style={styles.bezel}>
       <View style={[styles.display, contentStyle]}>{children}</View>
     </View>
   );

@@ -7,33 +7,39 @@ const MAX_TAP_DURATION_MS = 5000;
 /** Whether another finger is holding a gesture. Undefined on screens that have no such gesture. */
 export const IsGestureHeldContext = createContext<boolean | undefined>(undefined);
 
-export interface TouchableProps extends Omit<
-  PressableProps,
-  'children' | 'style' | 'onPress' | 'onPressIn'
-> {
+export interface TouchableProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   onPress: () => void;
-  onPressIn?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-interface RenderProps {
-  children: (isPressed: boolean) => ReactNode;
+interface PressFeedbackProps {
+  pressedStyle?: StyleProp<ViewStyle>;
+  children: ReactNode | ((isPressed: boolean) => ReactNode);
 }
 
 /** The base of every button. */
-export function Touchable(props: TouchableProps & RenderProps): ReactNode {
+export function Touchable(props: TouchableProps & PressFeedbackProps): ReactNode {
   const isGestureHeld = use(IsGestureHeldContext);
   if (isGestureHeld === undefined) return <SingleTouchButton {...props} />;
   return <MultiTouchButton {...props} usesTapGesture={isGestureHeld} />;
 }
 
 function SingleTouchButton({
+  isTapPressed = false,
+  style,
+  pressedStyle,
   children,
   ...pressableProps
-}: Partial<TouchableProps> & RenderProps): ReactNode {
+}: Partial<TouchableProps> & PressFeedbackProps & { isTapPressed?: boolean }): ReactNode {
   return (
-    <Pressable role="button" {...pressableProps}>
-      {({ pressed }) => children(pressed)}
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, (pressed || isTapPressed) && pressedStyle]}
+      {...pressableProps}
+    >
+      {({ pressed }) =>
+        typeof children === 'function' ? children(pressed || isTapPressed) : children
+      }
     </Pressable>
   );
 }
@@ -45,28 +51,25 @@ function SingleTouchButton({
 function MultiTouchButton({
   usesTapGesture,
   onPress,
-  onPressIn,
-  children,
-  ...pressableProps
-}: TouchableProps & RenderProps & { usesTapGesture: boolean }): ReactNode {
+  ...buttonProps
+}: TouchableProps & PressFeedbackProps & { usesTapGesture: boolean }): ReactNode {
   const [isTapPressed, setIsTapPressed] = useState(false);
   const tap = Gesture.Tap()
-    .withTestId(`tap-${pressableProps['aria-label']}`)
-    .enabled(usesTapGesture && !pressableProps.disabled)
+    .withTestId(`tap-${buttonProps['aria-label']}`)
+    .enabled(usesTapGesture && !buttonProps.disabled)
     .maxDuration(MAX_TAP_DURATION_MS)
     .runOnJS(true)
-    .onBegin(() => {
-      onPressIn?.();
-      setIsTapPressed(true);
-    })
+    .onBegin(() => setIsTapPressed(true))
     .onStart(() => onPress())
     .onFinalize(() => setIsTapPressed(false));
 
   return (
     <GestureDetector gesture={tap}>
-      <SingleTouchButton {...pressableProps} {...(!usesTapGesture && { onPress, onPressIn })}>
-        {(isPressed) => children(isPressed || isTapPressed)}
-      </SingleTouchButton>
+      <SingleTouchButton
+        {...buttonProps}
+        isTapPressed={isTapPressed}
+        onPress={usesTapGesture ? undefined : onPress}
+      />
     </GestureDetector>
   );
 }

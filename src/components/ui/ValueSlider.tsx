@@ -16,7 +16,6 @@ interface ValueSliderProps {
   valueText?: string;
   min: number;
   max: number;
-  step?: number;
   appearance?: 'shell' | 'lcd';
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -34,7 +33,6 @@ export function ValueSlider({
   valueText,
   min,
   max,
-  step = 1,
   appearance = 'lcd',
   disabled = false,
   style,
@@ -46,7 +44,7 @@ export function ValueSlider({
 
   function getValueAt(x: number): number {
     const ratio = (x - THUMB_WIDTH / 2) / Math.max(width - THUMB_WIDTH, 1);
-    return clamp(roundToStep(min + ratio * (max - min), step), min, max);
+    return clamp(roundToStep(min + ratio * (max - min), 1), min, max);
   }
 
   function adjustValue(delta: number): void {

@@ -42,6 +42,7 @@ export const operation = {
     openSystemSettings: 'Open system settings',
   },
   remote: {
+    disconnectPrompt: 'Disconnect from the robot?',
     reconnect: 'Reconnect',
     volume: 'Volume',
     image: 'Image',

@@ -42,6 +42,7 @@ export const operation = {
     openSystemSettings: '端末の設定を開く',
   },
   remote: {
+    disconnectPrompt: 'ロボットとの接続を切りますか？',
     reconnect: '再接続',
     volume: '音量',
     image: '画像',

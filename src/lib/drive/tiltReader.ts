@@ -33,7 +33,7 @@ export function createTiltReader(sensor: TiltSensor, listeners: TiltReaderListen
 
   function handleSample(sample: Tilt): void {
     if (interval === undefined) return;
-    watchdog.restart();
+    watchdog.restartTimer();
     // A phone is held 30-45° toward the face, which measured from level would be full reverse.
     neutralPitchDeg ??= Math.min(sample.pitchDeg, 0);
     tilt = { pitchDeg: sample.pitchDeg - neutralPitchDeg, rollDeg: sample.rollDeg };
@@ -43,25 +43,26 @@ export function createTiltReader(sensor: TiltSensor, listeners: TiltReaderListen
     setSensorEnabled(isEnabled) {
       if (isEnabled) {
         unsubscribe ??= sensor.subscribeToTilt(handleSample);
-      } else {
-        unsubscribe?.();
+      } else if (unsubscribe) {
+        unsubscribe();
         unsubscribe = undefined;
+        // Not in stopReading: a phone still tilted forward would rotate to the other landscape side.
+        sensor.unlockOrientation().catch(listeners.onOrientationError);
       }
     },
     startReading() {
       if (interval !== undefined) return;
       interval = setInterval(() => listeners.onTilt(tilt), DRIVE_INTERVAL_MS);
-      watchdog.restart();
+      watchdog.restartTimer();
       sensor.lockOrientation().catch(listeners.onOrientationError);
     },
     stopReading() {
       if (interval === undefined) return;
       clearInterval(interval);
-      watchdog.stop();
+      watchdog.stopTimer();
       interval = undefined;
       neutralPitchDeg = undefined;
       tilt = ZERO_TILT;
-      sensor.unlockOrientation().catch(listeners.onOrientationError);
     },
     getTilt: () => tilt,
   };

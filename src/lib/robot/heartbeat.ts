@@ -19,9 +19,9 @@ interface HeartbeatListeners {
 export function startHeartbeat(client: RobotClient, listeners: HeartbeatListeners): () => void {
   let isRunning = true;
   const watchdog = createWatchdog(LINK_TIMEOUT_MS, listeners.onLinkTimeout);
-  const unsubscribe = client.subscribeToInboundMessages(watchdog.restart);
+  const unsubscribe = client.subscribeToInboundMessages(watchdog.restartTimer);
   const interval = setInterval(sendHeartbeat, PING_INTERVAL_MS);
-  watchdog.restart();
+  watchdog.restartTimer();
   sendHeartbeat();
 
   function sendHeartbeat(): void {
@@ -39,7 +39,7 @@ export function startHeartbeat(client: RobotClient, listeners: HeartbeatListener
   return () => {
     isRunning = false;
     clearInterval(interval);
-    watchdog.stop();
+    watchdog.stopTimer();
     unsubscribe();
   };
 }

@@ -9,6 +9,8 @@ export const COMMAND_TIMEOUT_MS = 3000;
 
 export type ProtocolType = 'socketio' | 'naoqi';
 
+export type RobotActivity = 'drive' | 'joints' | 'speech' | 'power';
+
 export interface Velocity {
   /** m/s, positive forward. */
   linear: number;
@@ -52,6 +54,7 @@ export interface RobotClient {
   /** Replaces the current speech. If the robot reports `speaking`, it is true on resolution. */
   startSpeech: (utterance: Utterance) => Promise<void>;
   stopSpeech: () => Promise<void>;
+  /** Resolves after the `subscribeToState` listeners have received the new volume. */
   setVolume: (volume: number) => Promise<void>;
   /** Resolves with the effective duration in seconds, which a velocity limit can lengthen. */
   setJoints: (angles: Partial<JointAngles>, durationSec: number) => Promise<number>;
@@ -65,8 +68,10 @@ export interface RobotClient {
   /** Takes exactly one round trip. */
   sendPing: () => Promise<void>;
   subscribeToState: (listener: (state: RobotState) => void) => Unsubscribe;
-  /** Reports commands that fail after the robot accepted them. */
-  subscribeToErrors: (listener: (error: RobotError) => void) => Unsubscribe;
+  /** Reports commands that fail after acceptance. An invalid event has no `activity`. */
+  subscribeToErrors: (
+    listener: (error: RobotError, activity?: RobotActivity) => void,
+  ) => Unsubscribe;
   /** Reports every message from the robot, as evidence that the link is up. */
   subscribeToInboundMessages: (listener: () => void) => Unsubscribe;
   /** Reports a close by the robot or the network, at most once and not for `closeConnection`. */

@@ -1,12 +1,12 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
+import { AppState } from 'react-native';
 
 import { AppProviders } from '@/components/shell/AppProviders';
-import { createI18n } from '@/i18n';
+import { createApp } from '@/createApp';
 import { createRobotConnector } from '@/lib/robot/connectRobot';
 import type { ActionButton, SpeechButton } from '@/lib/slots/buttons';
 import { writeSlot } from '@/lib/slots/slotStorage';
-import { createAppStores } from '@/store/appStores';
 
 import { routeContext } from './routeContext';
 import { connectToAddress, holdBothPads } from './userActions';
@@ -46,8 +46,9 @@ export async function renderApp(options: AppOptions = {}) {
     await writeSlot(services.storage, 'action', button.slot, button);
   }
 
-  const i18n = createI18n();
-  const stores = createAppStores(services, i18n);
+  // emitAppStateEvent must not reach the listeners of an earlier app.
+  jest.mocked(AppState.addEventListener).mockClear();
+  const { stores, i18n } = createApp(services);
   teardowns.push(() =>
     act(async () => {
       stores.session.getState().disconnect();

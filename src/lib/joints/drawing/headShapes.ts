@@ -29,15 +29,15 @@ const FEATURES = [
 ] as const;
 
 export function createHeadShapes({ head }: BodyFrames, view: BodyView): BodyShape[] {
-  const centreFrame = translateFrame(head, [14, 0, 122]);
-  const centre = getOrigin(centreFrame);
-  const projectedCentre = projectPoint(centre, view);
-  const [topX, topY] = projectPoint(centreFrame([0, 0, 1]), view);
-  const rotationRad = Math.atan2(topX - projectedCentre[0], projectedCentre[1] - topY);
+  const centerFrame = translateFrame(head, [14, 0, 122]);
+  const center = getOrigin(centerFrame);
+  const projectedCenter = projectPoint(center, view);
+  const [topX, topY] = projectPoint(centerFrame([0, 0, 1]), view);
+  const rotationRad = Math.atan2(topX - projectedCenter[0], projectedCenter[1] - topY);
 
   const featureShapes = FEATURES.flatMap(({ type, outline, yawDeg, pitchDeg }): BodyShape[] => {
-    const frame = rotateFrame(rotateFrame(centreFrame, 'z', yawDeg), 'y', pitchDeg);
-    const depthMm = getDepth(frame([FEATURE_RADIUS_MM, 0, 0]), view) - getDepth(centre, view);
+    const frame = rotateFrame(rotateFrame(centerFrame, 'z', yawDeg), 'y', pitchDeg);
+    const depthMm = getDepth(frame([FEATURE_RADIUS_MM, 0, 0]), view) - getDepth(center, view);
     if (depthMm < MIN_FEATURE_DEPTH_MM) {
       return [];
     }
@@ -46,6 +46,6 @@ export function createHeadShapes({ head }: BodyFrames, view: BodyView): BodyShap
     return [{ type, points, group: type === 'marking' ? 'head' : undefined }];
   });
 
-  const points = transformOutline(HEAD_OUTLINE, projectedCentre, rotationRad);
+  const points = transformOutline(HEAD_OUTLINE, projectedCenter, rotationRad);
   return [{ type: 'shell', points, group: 'head' }, ...featureShapes];
 }

@@ -43,9 +43,9 @@ export function createSuperellipse(radiusX: number, radiusY: number, exponent: n
   });
 }
 
-/** Rotates `outline` clockwise by `rotationRad` and moves its origin to `centre`. */
-export function transformOutline(outline: Point[], centre: Point, rotationRad = 0): Point[] {
+/** Rotates `outline` clockwise by `rotationRad` and moves its origin to `center`. */
+export function transformOutline(outline: Point[], center: Point, rotationRad = 0): Point[] {
   const cos = Math.cos(rotationRad);
   const sin = Math.sin(rotationRad);
-  return outline.map(([x, y]) => [centre[0] + x * cos - y * sin, centre[1] + x * sin + y * cos]);
+  return outline.map(([x, y]) => [center[0] + x * cos - y * sin, center[1] + x * sin + y * cos]);
 }

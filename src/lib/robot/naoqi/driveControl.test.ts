@@ -174,3 +174,21 @@ test.each([
 
   expect(errors).toMatchObject([{ code }]);
 });
+
+describe('with a round trip longer than the renewal interval', () => {
+  test('reports a blocked robot', async () => {
+    const { client, errors } = await connectToPepper({ oneWayDelayMs: 200, hasObstacle: true });
+
+    await holdVelocity(client, FULL_SPEED, 1000);
+
+    expect(errors[0]).toMatchObject({ code: 'blockedByObstacle' });
+  });
+
+  test('does not report a replaced goal', async () => {
+    const { client, errors } = await connectToPepper({ oneWayDelayMs: 200 });
+
+    await holdVelocity(client, FULL_SPEED, 3000);
+
+    expect(errors).toEqual([]);
+  });
+});

@@ -40,6 +40,7 @@ export function createDriveControl(
     reportError,
   );
   let latestGoalId = 0;
+  let acceptedGoalId = 0;
   let latestGoalSentAtMs = -Infinity;
   let hasGoalSinceStop = false;
 
@@ -62,16 +63,17 @@ export function createDriveControl(
     reportError(new RobotError(code, `moveTo returned false, flapValue=${flapValue}`));
   }
 
-  function sendGoal(velocity: Velocity): Promise<void> {
+  async function sendGoal(velocity: Velocity): Promise<void> {
     const goalId = ++latestGoalId;
     latestGoalSentAtMs = Date.now();
     hasGoalSinceStop = true;
     const call = motion.startCall('moveTo', createGoalArguments(velocity), GOAL_TIMEOUT_MS);
     void goals.trackCall(call).then(async (result) => {
-      // A goal that a newer one replaced also returns false.
-      if (result === false && goalId === latestGoalId) await reportBlockedGoal();
+      // A goal that a newer one replaced also returns false. One still in transit replaced nothing.
+      if (result === false && goalId >= acceptedGoalId) await reportBlockedGoal();
     });
-    return call.acceptance;
+    await call.acceptance;
+    acceptedGoalId = goalId;
   }
 
   function stopDriving(): Promise<void> {

@@ -38,7 +38,7 @@ export interface JointControl {
   releaseJoints: () => Promise<void>;
 }
 
-/** NAOqi queues moves of the same joint, so a new one is deferred until the old one is killed. */
+/** NAOqi queues moves of the same joint, so a new one is deferred until the running one is killed. */
 export function createJointControl(motion: NaoqiService, reportError: ReportError): JointControl {
   const deferredMoves = new Set<JointTargets>();
   let interpolations: Interpolation[] = [];
@@ -81,11 +81,16 @@ export function createJointControl(motion: NaoqiService, reportError: ReportErro
   }
 
   /** A kill ends the whole interpolation, so its joints outside `newTargets` are resumed. */
-  function preemptInterpolation(old: Interpolation, newTargets: JointTargets): Promise<void> {
-    const wasRunning = !old.callGroup.isStopping();
-    const draining = old.callGroup.drainCalls();
-    const otherTargets = new Map([...old.targets].filter(([name]) => !newTargets.has(name)));
-    const remainingSec = (old.endsAtMs - Date.now()) / 1000;
+  function preemptInterpolation(
+    interpolation: Interpolation,
+    newTargets: JointTargets,
+  ): Promise<void> {
+    const wasRunning = !interpolation.callGroup.isStopping();
+    const draining = interpolation.callGroup.drainCalls();
+    const otherTargets = new Map(
+      [...interpolation.targets].filter(([name]) => !newTargets.has(name)),
+    );
+    const remainingSec = (interpolation.endsAtMs - Date.now()) / 1000;
     if (wasRunning && otherTargets.size > 0 && remainingSec > 0) {
       moveJoints(otherTargets, remainingSec).catch(reportError);
     }
@@ -99,7 +104,9 @@ export function createJointControl(motion: NaoqiService, reportError: ReportErro
     deferredMoves.add(targets);
     let startAngles: JointAngles;
     try {
-      await Promise.all(findConflicts(targets).map((old) => preemptInterpolation(old, targets)));
+      await Promise.all(
+        findConflicts(targets).map((interpolation) => preemptInterpolation(interpolation, targets)),
+      );
       startAngles = await readAngles('commands');
     } finally {
       deferredMoves.delete(targets);

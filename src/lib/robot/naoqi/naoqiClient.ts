@@ -1,8 +1,9 @@
 import { createEmitter } from '@/lib/emitter';
 
-import type { RobotClient, RobotState } from '../robotClient';
+import type { RobotActivity, RobotClient, RobotState } from '../robotClient';
 import { RobotError } from '../robotError';
 import { readBodyType } from './bodyType';
+import type { ReportError } from './callGroup';
 import { createCameraControl } from './cameraControl';
 import { createDriveControl } from './driveControl';
 import type { GatewayConnection } from './gatewayConnection';
@@ -18,23 +19,25 @@ export function createNaoqiClient(
   services: NaoqiServices,
 ): RobotClient {
   const stateEmitter = createEmitter<RobotState>();
-  const errorEmitter = createEmitter<RobotError>();
+  const errorEmitter = createEmitter<{ error: RobotError; activity: RobotActivity }>();
   const closeController = new AbortController();
   connection.subscribeToClose(() => closeController.abort());
 
   // A close fails every pending call. Listeners learn of that through `subscribeToClose` alone.
-  function reportError(error: RobotError): void {
-    if (!connection.isClosed()) errorEmitter.emit(error);
+  function createErrorReporter(activity: RobotActivity): ReportError {
+    return (error) => {
+      if (!connection.isClosed()) errorEmitter.emit({ error, activity });
+    };
   }
 
   function emitState(robotState: RobotState): void {
     if (!connection.isClosed()) stateEmitter.emit(robotState);
   }
 
-  const state = createStateControl(services, emitState, reportError);
-  const drive = createDriveControl(services, reportError);
-  const joints = createJointControl(services.motion, reportError);
-  const speech = createSpeechControl(services, state.setSpeaking, reportError);
+  const state = createStateControl(services, emitState, createErrorReporter('power'));
+  const drive = createDriveControl(services, createErrorReporter('drive'));
+  const joints = createJointControl(services.motion, createErrorReporter('joints'));
+  const speech = createSpeechControl(services, state.setSpeaking, createErrorReporter('speech'));
   const camera = createCameraControl(ip, port, closeController.signal);
 
   return {
@@ -70,7 +73,8 @@ export function createNaoqiClient(
       await readBodyType(services.memory);
     },
     subscribeToState: stateEmitter.subscribe,
-    subscribeToErrors: errorEmitter.subscribe,
+    subscribeToErrors: (listener) =>
+      errorEmitter.subscribe(({ error, activity }) => listener(error, activity)),
     subscribeToInboundMessages: connection.subscribeToFrames,
     subscribeToClose: connection.subscribeToClose,
     closeConnection() {

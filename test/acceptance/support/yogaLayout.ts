@@ -1,0 +1,116 @@
+import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import {
+  Align,
+  Edge,
+  type Errata,
+  FlexDirection,
+  Gutter,
+  Justify,
+  loadYoga,
+  MeasureMode,
+  Overflow,
+  PositionType,
+  Wrap,
+} from 'yoga-layout/load';
+
+const NUMERIC_STYLE_KEYS = [
+  'width',
+  'height',
+  'minWidth',
+  'minHeight',
+  'maxWidth',
+  'maxHeight',
+  'flex',
+  'flexGrow',
+  'flexShrink',
+  'flexBasis',
+  'aspectRatio',
+];
+const ENUM_STYLE_KEYS = {
+  flexDirection: FlexDirection,
+  flexWrap: Wrap,
+  alignItems: Align,
+  alignSelf: Align,
+  justifyContent: Justify,
+  overflow: Overflow,
+};
+const EDGE_NAMES = ['', 'Top', 'Right', 'Bottom', 'Left', 'Horizontal', 'Vertical'];
+
+/** What these components get from native code or from the JavaScript that Jest mocks. */
+const BUILT_IN_STYLES = {
+  RCTScrollView: { flexGrow: 1, flexShrink: 1, overflow: 'scroll' },
+  KeyboardProvider: { flex: 1 },
+};
+
+function toPascalCase(name: string) {
+  return name.replace(/(?:^|-)(\w)/g, (_match, letter) => letter.toUpperCase());
+}
+
+function applyStyle(node, style) {
+  for (const key of NUMERIC_STYLE_KEYS) {
+    if (style[key] !== undefined) node[`set${toPascalCase(key)}`](style[key]);
+  }
+  for (const [key, values] of Object.entries(ENUM_STYLE_KEYS)) {
+    if (style[key]) node[`set${toPascalCase(key)}`](values[toPascalCase(style[key])]);
+  }
+  for (const edgeName of EDGE_NAMES) {
+    const edge = Edge[edgeName || 'All'];
+    node.setPadding(edge, style[`padding${edgeName}`]);
+    node.setMargin(edge, style[`margin${edgeName}`]);
+    node.setBorder(edge, style[`border${edgeName}Width`]);
+    node.setPosition(edge, style[edgeName.toLowerCase()]);
+  }
+  node.setGap(Gutter.Row, style.rowGap ?? style.gap);
+  node.setGap(Gutter.Column, style.columnGap ?? style.gap);
+  if (style.position === 'absolute') node.setPositionType(PositionType.Absolute);
+}
+
+/** Assumes Latin text, whose characters are half as wide as the font size. */
+function createTextMeasurer(text: string, { fontSize, lineHeight }, maxLineCount = Infinity) {
+  const characterWidth = fontSize / 2;
+  return (availableWidth: number, widthMode: MeasureMode) => {
+    const fullWidth = text.length * characterWidth;
+    const width =
+      widthMode === MeasureMode.Undefined ? fullWidth : Math.min(fullWidth, availableWidth);
+    const lineCount = Math.ceil(fullWidth / Math.max(width, characterWidth));
+    return { width, height: lineHeight * Math.min(lineCount, maxLineCount) };
+  };
+}
+
+/** Lays out the rendered screens with Yoga, and returns the size of each text and named view. */
+export async function computeLayout(width: number, height: number, errata: Errata) {
+  const yoga = await loadYoga();
+  const config = yoga.Config.create();
+  config.setErrata(errata);
+  const namedNodes = [];
+
+  function createNode({ type, props, children }, containerStyle?) {
+    const node = yoga.Node.create(config);
+    const style = StyleSheet.flatten([
+      BUILT_IN_STYLES[type],
+      props.style,
+      props.jestAnimatedStyle?.value,
+      containerStyle,
+    ]);
+    applyStyle(node, style);
+    const name = type === 'Text' ? children.join('') : props.accessibilityLabel;
+    if (name) namedNodes.push({ name, node });
+    if (type === 'Text') {
+      node.setMeasureFunc(createTextMeasurer(name, style, props.numberOfLines));
+    } else if (type !== 'RNSVGSvgView') {
+      children?.forEach((child, index) =>
+        node.insertChild(createNode(child, props.contentContainerStyle), index),
+      );
+    }
+    return node;
+  }
+
+  const root = createNode({ type: 'Window', props: {}, children: [screen.toJSON()].flat() });
+  root.calculateLayout(width, height);
+  return namedNodes.map(({ name, node }) => ({
+    name,
+    width: node.getComputedWidth(),
+    height: node.getComputedHeight(),
+  }));
+}
