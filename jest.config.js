@@ -49,6 +49,8 @@ function createNativeProject(platform) {
 module.exports = {
   // The first screen test of a run transforms every route.
   testTimeout: 60_000,
+  // Many tests wait for real timeouts, so even two cores keep three workers busy.
+  maxWorkers: 3,
   projects: [
     createNodeProject('unit', [
       '<rootDir>/{src,dev,bench}/**/*.test.ts',

@@ -23,9 +23,8 @@ test('has 16 sliders at 0 without a robot', async () => {
 
 test('dragging a slider renders only its row and the diagram', async () => {
   await renderApp({ location: '/joint-map' });
-  await pressControl('Right arm');
 
-  const renderedNames = await recordRenders(() => dragSlider('R shoulder pitch', 0.2));
+  const renderedNames = await recordRenders(() => dragSlider('Head yaw', 0.2));
 
   // ValueSlider renders once by itself, for the layout event that precedes the drag.
   const namesPerPosition = ['BodyViews', 'JointSliderRow'];

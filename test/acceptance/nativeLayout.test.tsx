@@ -62,6 +62,9 @@ test.each(Object.entries(SCREEN_OPENERS))(
     ]);
 
     expect(phoneLayout).toEqual(standardLayout);
-    expect(phoneLayout.filter(({ width, height }) => width === 0 || height === 0)).toEqual([]);
+    expect(phoneLayout.sizes.filter(({ width, height }) => width === 0 || height === 0)).toEqual(
+      [],
+    );
+    expect(phoneLayout.maxUnusedWidth).toBeLessThanOrEqual(1);
   },
 );

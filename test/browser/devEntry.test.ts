@@ -54,6 +54,25 @@ describe('input', () => {
     await waitForCommand({ name: 'stop' });
   });
 
+  test('a third touch point on STOP stops', async () => {
+    await driveWithTwoTouchPoints();
+    await waitForCommand(FORWARD_COMMAND);
+
+    await app.touchControl('common.stop');
+
+    await waitForCommand({ name: 'stop' });
+  });
+
+  test('a button acts once while a pad is held', async () => {
+    await app.touchControl('remote.pad.right');
+
+    await app.touchControl('remote.faceLeft');
+    await app.releaseControl('remote.faceLeft');
+
+    await waitUntil(() => expect(app.simulator.robot.joints.getAngles().HeadYaw).toBe(10));
+    expect(app.simulator.getCommands('setJoints')).toHaveLength(1);
+  });
+
   test('Space and an arrow key drive until Space is released', async () => {
     await app.page.keyboard.down('Space');
     await app.page.keyboard.down('ArrowRight');

@@ -66,8 +66,8 @@ export function SpeechPage({ slot, isOpen }: SlotPageProps): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: 'row', gap: 12 },
-  fields: { flex: 2, gap: 6 },
-  gestures: { flex: 1, minWidth: 164, gap: 6, paddingTop: 6 },
+  fields: { flex: 1, gap: 6 },
+  gestures: { width: '33%', minWidth: 164, gap: 6, paddingTop: 6 },
   diagram: { flex: 1 },
   hint: { textAlign: 'center' },
   switchRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },

@@ -61,6 +61,7 @@ function applyStyle(node, style) {
     node.setBorder(edge, style[`border${edgeName}Width`]);
     node.setPosition(edge, style[edgeName.toLowerCase()]);
   }
+  node.setFlexGrow(style.flexGrow ?? style.flex);
   node.setGap(Gutter.Row, style.rowGap ?? style.gap);
   node.setGap(Gutter.Column, style.columnGap ?? style.gap);
   if (style.position === 'absolute') node.setPositionType(PositionType.Absolute);
@@ -78,12 +79,32 @@ function createTextMeasurer(text: string, { fontSize, lineHeight }, maxLineCount
   };
 }
 
-/** Lays out the rendered screens with Yoga, and returns the size of each text and named view. */
+/** Returns the width that a row leaves empty although one of its children can grow without limit. */
+function measureUnusedWidth(node) {
+  const children = Array.from({ length: node.getChildCount() }, (_, index) =>
+    node.getChild(index),
+  ).filter((child) => child.getPositionType() !== PositionType.Absolute);
+  const canFill = children.some((child) => child.getFlexGrow() > 0 && !child.getMaxWidth().value);
+  if (node.getFlexDirection() !== FlexDirection.Row || !canFill) return 0;
+  const lastChild = children.at(-1);
+  const contentEnd =
+    lastChild.getComputedLeft() +
+    lastChild.getComputedWidth() +
+    lastChild.getComputedMargin(Edge.Right);
+  return (
+    node.getComputedWidth() -
+    node.getComputedPadding(Edge.Right) -
+    node.getComputedBorder(Edge.Right) -
+    contentEnd
+  );
+}
+
+/** Lays out the rendered screens with Yoga. `sizes` lists each text and each named view. */
 export async function computeLayout(width: number, height: number, errata: Errata) {
   const yoga = await loadYoga();
   const config = yoga.Config.create();
   config.setErrata(errata);
-  const namedNodes = [];
+  const nodes = [];
 
   function createNode({ type, props, children }, containerStyle?) {
     const node = yoga.Node.create(config);
@@ -95,7 +116,7 @@ export async function computeLayout(width: number, height: number, errata: Errat
     ]);
     applyStyle(node, style);
     const name = type === 'Text' ? children.join('') : props.accessibilityLabel;
-    if (name) namedNodes.push({ name, node });
+    nodes.push({ name, node });
     if (type === 'Text') {
       node.setMeasureFunc(createTextMeasurer(name, style, props.numberOfLines));
     } else if (type !== 'RNSVGSvgView') {
@@ -108,9 +129,14 @@ export async function computeLayout(width: number, height: number, errata: Errat
 
   const root = createNode({ type: 'Window', props: {}, children: [screen.toJSON()].flat() });
   root.calculateLayout(width, height);
-  return namedNodes.map(({ name, node }) => ({
-    name,
-    width: node.getComputedWidth(),
-    height: node.getComputedHeight(),
-  }));
+  return {
+    sizes: nodes
+      .filter(({ name }) => name)
+      .map(({ name, node }) => ({
+        name,
+        width: node.getComputedWidth(),
+        height: node.getComputedHeight(),
+      })),
+    maxUnusedWidth: Math.max(...nodes.map(({ node }) => measureUnusedWidth(node))),
+  };
 }
