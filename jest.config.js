@@ -25,7 +25,7 @@ function createNodeProject(displayName, testMatch) {
 }
 
 function createNativeProject(platform) {
-  const caller = { name: 'metro', bundler: 'metro', platform };
+  const caller = { name: 'metro', bundler: 'metro', engine: 'hermes', platform };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -51,6 +51,7 @@ module.exports = {
   testTimeout: 60_000,
   // Many tests wait for real timeouts, so even two cores keep three workers busy.
   maxWorkers: 3,
+  testSequencer: '<rootDir>/test/setup/testSequencer.js',
   projects: [
     createNodeProject('unit', [
       '<rootDir>/{src,dev,bench}/**/*.test.ts',

@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   fields: { flex: 1, gap: 3 },
   switchRow: { flexDirection: 'row', alignItems: 'center' },
   switchLabel: { flex: 1 },
-  // Not a flex ratio: when minWidth overrides one, Yoga collapses the other column.
+  // Not a flex ratio: Yoga would add the flex share to minWidth and leave the fields no room.
   poses: { width: '62%', minWidth: MIN_POSE_COLUMN_WIDTH, gap: 3 },
 });
