@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { Errata } from 'yoga-layout/load';
 
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { RobotError } from '@/lib/robot/robotError';
 
 import { createActionButton } from '../fixtures/buttons';
@@ -68,3 +69,22 @@ test.each(Object.entries(SCREEN_OPENERS))(
     expect(phoneLayout.unequalFlexRowCount).toBe(0);
   },
 );
+
+function findNearestScrollView(element) {
+  return element.type === 'RCTScrollView' ? element : findNearestScrollView(element.parent);
+}
+
+test.each([
+  ['/', 'Robot IP address'],
+  ['/say', 'Spoken text'],
+  ['/speech-setup', 'Spoken text'],
+  ['/action-setup', 'Spoken text'],
+])('on %s, the scroll view nearest to "%s" follows the keyboard', async (location, label) => {
+  await renderApp({ location });
+  if (location.endsWith('setup')) await layOutPager();
+
+  const scrollView = findNearestScrollView(screen.getByLabelText(label));
+
+  const formScrollView = screen.UNSAFE_getByType(FormScrollView).findByType('RCTScrollView');
+  expect(scrollView === formScrollView).toBe(true);
+});

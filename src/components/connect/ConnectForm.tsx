@@ -6,6 +6,7 @@ import { LcdButton } from '@/components/ui/LcdButton';
 import { LcdTextField } from '@/components/ui/LcdTextField';
 import { PixelText } from '@/components/ui/PixelText';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useScreenClass } from '@/hooks/useScreenClass';
 import { fonts, sizes } from '@/theme';
 
 import { ConnectStatus } from './ConnectStatus';
@@ -20,6 +21,7 @@ export function ConnectForm(): ReactNode {
   const recentConnections = useAppStore('connectForm', (state) => state.recentConnections);
   const setAddress = useAppStore('connectForm', (state) => state.setAddress);
   const submitAddress = useAppStore('connectForm', (state) => state.submitAddress);
+  const chipTextSize = useScreenClass() === 'smallPhone' ? 'small' : 'body';
 
   return (
     <View style={styles.form}>
@@ -46,7 +48,7 @@ export function ConnectForm(): ReactNode {
               <LcdButton
                 key={id}
                 label={ip}
-                labelSize="small"
+                labelSize={chipTextSize}
                 onPress={() => setAddress(ip)}
                 style={styles.chip}
               />
@@ -64,5 +66,5 @@ const styles = StyleSheet.create({
   wordmark: { fontFamily: fonts.display },
   recent: { gap: 2 },
   chips: { flexDirection: 'row', gap: 3 },
-  chip: { width: '33.3%', flexShrink: 1 },
+  chip: { width: '33.3%', flexShrink: 1, paddingHorizontal: 0 },
 });

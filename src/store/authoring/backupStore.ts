@@ -35,13 +35,14 @@ interface Dependencies {
 
 export function createBackupStore(dependencies: Dependencies): BackupStore {
   const { services, slots, dialogs, messages, i18n } = dependencies;
-  const { showMessage, showFailure } = messages.getState();
+  const { showMessage, showFailure, dismissMessage } = messages.getState();
   let isTransferring = false;
 
   /** The share sheet and the file picker each reject a second request while they are open. */
   async function runTransfer(transfer: () => Promise<void>, failure: LocalizedText): Promise<void> {
     if (isTransferring) return;
     isTransferring = true;
+    dismissMessage();
     try {
       await transfer();
     } catch {
