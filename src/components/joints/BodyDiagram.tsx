@@ -16,19 +16,24 @@ interface BodyDiagramProps {
   view: BodyView;
   /** The visible area. By default it fits the pose. */
   bounds?: Bounds;
+}
+
+interface BodyDrawingProps {
+  shapes: BodyShape[];
+  bounds: Bounds;
   /** Drawn solid instead of outlined. */
   highlightedGroup?: JointGroupName;
 }
 
 /** Draws the robot as large as its parent allows, standing on the parent's bottom edge. */
-export function BodyDiagram({
-  angles,
-  view,
-  bounds,
-  highlightedGroup,
-}: BodyDiagramProps): ReactNode {
-  const shapes = createBodyShapes(angles, view, highlightedGroup);
-  const { x, y, width, height } = bounds ?? computeBounds(shapes);
+export function BodyDiagram({ angles, view, bounds }: BodyDiagramProps): ReactNode {
+  const shapes = createBodyShapes(angles, view);
+  return <BodyDrawing shapes={shapes} bounds={bounds ?? computeBounds(shapes)} />;
+}
+
+/** Like `BodyDiagram`, for a caller that has already computed the shapes. */
+export function BodyDrawing({ shapes, bounds, highlightedGroup }: BodyDrawingProps): ReactNode {
+  const { x, y, width, height } = bounds;
   return (
     <Svg
       width="100%"

@@ -8,7 +8,7 @@ import { computeBounds, createBodyShapes } from '@/lib/joints/drawing/bodyDrawin
 import { BODY_VIEWS } from '@/lib/joints/drawing/projection';
 import type { JointGroupName } from '@/lib/joints/jointGroups';
 
-import { BodyDiagram } from './BodyDiagram';
+import { BodyDrawing } from './BodyDiagram';
 
 /** The front and side views of the slider pose. */
 export function BodyViews({ highlightedGroup }: { highlightedGroup: JointGroupName }): ReactNode {
@@ -17,17 +17,13 @@ export function BodyViews({ highlightedGroup }: { highlightedGroup: JointGroupNa
   return (
     <View style={styles.views}>
       {BODY_VIEWS.map((view) => {
+        const shapes = createBodyShapes(angles, view, highlightedGroup);
         // Sharing the width in proportion to the bounds gives both views the same scale.
-        const bounds = computeBounds(createBodyShapes(angles, view));
+        const bounds = computeBounds(shapes);
         return (
           <View key={view} style={{ flex: bounds.width }}>
             <View style={styles.diagram}>
-              <BodyDiagram
-                angles={angles}
-                view={view}
-                bounds={bounds}
-                highlightedGroup={highlightedGroup}
-              />
+              <BodyDrawing shapes={shapes} bounds={bounds} highlightedGroup={highlightedGroup} />
             </View>
             <PixelText size="small" style={styles.caption}>
               {t(`authoring.jointMap.views.${view}`)}
