@@ -8,10 +8,11 @@ import { IsGestureHeldContext } from '@/components/ui/Touchable';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useRemoteFocus } from '@/hooks/useRemoteFocus';
+import { isAnyPadHeld } from '@/store/driveStore';
 
 export default function RemoteScreen(): ReactNode {
   const hasSession = useAppStore('session', (state) => state.ip !== undefined);
-  const isPadHeld = useAppStore('drive', ({ heldPads }) => heldPads.left || heldPads.right);
+  const isPadHeld = useAppStore('drive', (state) => isAnyPadHeld(state.heldPads));
   const requestDisconnect = useAppStore('connectForm', (state) => state.requestDisconnect);
   useRemoteFocus();
   // An edge swipe beside a pad is Android's back gesture, which would leave the app.

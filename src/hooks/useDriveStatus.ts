@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getDriveDirections } from '@/lib/drive/velocity';
+import { isAnyPadHeld } from '@/store/driveStore';
 
 import { useAppStore } from './useAppStore';
 
@@ -38,7 +39,7 @@ export function useDriveStatus(): DriveStatus {
       hasReadout: true,
     };
   }
-  const isPadHeld = drive.heldPads.left || drive.heldPads.right;
+  const isPadHeld = isAnyPadHeld(drive.heldPads);
   const hint = t(isPadHeld ? 'drive.onePadHint' : 'drive.readyHint');
   if (playingTitle && !isPadHeld) return { title: playingTitle, hint, canDrive: true };
   return { title: playingTitle ?? t('drive.ready'), hint, canDrive: true, hasReadout: true };

@@ -47,6 +47,10 @@ interface Dependencies extends DriveAvailabilityStores {
   messages: MessageStore;
 }
 
+export function isAnyPadHeld(heldPads: Record<PadSide, boolean>): boolean {
+  return heldPads.left || heldPads.right;
+}
+
 /** Drives the robot while both pads are held on an active Remote, and stops it otherwise. */
 export function createDriveStore(dependencies: Dependencies): DriveStore {
   const { services, session, power, camera, lifecycle, preferences, messages } = dependencies;
@@ -94,7 +98,7 @@ export function createDriveStore(dependencies: Dependencies): DriveStore {
   function releasePad(side: PadSide): void {
     stopDriving();
     const heldPads = { ...store.getState().heldPads, [side]: false };
-    if (heldPads.left || heldPads.right) store.setState({ heldPads });
+    if (isAnyPadHeld(heldPads)) store.setState({ heldPads });
     else resetPads();
   }
 
@@ -128,7 +132,7 @@ export function createDriveStore(dependencies: Dependencies): DriveStore {
     stopDriving();
     tiltReader.stopReading();
     const { heldPads } = store.getState();
-    store.setState({ requiresRelease: heldPads.left || heldPads.right, tilt: ZERO_TILT });
+    store.setState({ requiresRelease: isAnyPadHeld(heldPads), tilt: ZERO_TILT });
     if (failureMessage) store.setState({ failureMessage });
   }
 

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { JointAngles } from '@/lib/joints/jointLimits';
 import { type Playback, type Sequence, startPlayback } from '@/lib/playback/player';
 import type { Utterance } from '@/lib/robot/robotClient';
-import type { ActionButton, SlotKind } from '@/lib/slots/buttons';
+import { type ActionButton, isBlank, type SlotKind } from '@/lib/slots/buttons';
 
 import type { DriveStore } from './driveStore';
 import type { MessageStore } from './messageStore';
@@ -47,7 +47,7 @@ export function createPlaybackStore(dependencies: Dependencies): PlaybackStore {
       playItem({ kind: 'speech', slot, name }, { utterance: { text, animated }, poses: [] }),
     playAction({ slot, name, speechText, ...motion }) {
       // Automatic gestures would compete with the poses for the arms.
-      const utterance = speechText.trim() ? { text: speechText, animated: false } : undefined;
+      const utterance = isBlank(speechText) ? undefined : { text: speechText, animated: false };
       return playItem({ kind: 'action', slot, name }, { utterance, ...motion });
     },
     playPose: (angles, durationSec) =>

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Utterance } from '@/lib/robot/robotClient';
 import { SLOT_NUMBERS } from '@/lib/slots/buttons';
 import { type DraftErrorCode, validateSpeechDraft } from '@/lib/slots/drafts';
+import { getStoredSlotStatus } from '@/lib/slots/slotStorage';
 
 import type { SlotStore } from './authoring/slotStore';
 import type { MessageStore } from './messageStore';
@@ -40,12 +41,12 @@ export function createSayStore({ playback, slots, messages }: Dependencies): Say
   let lastSave = Promise.resolve();
 
   async function saveToEmptySlot(utterance: Utterance): Promise<void> {
-    const { speechButtons, unreadableSlots, saveSpeechButton } = slots.getState();
+    const slotState = slots.getState();
     const emptySlot = SLOT_NUMBERS.find(
-      (slot) => !speechButtons[slot] && !unreadableSlots.speech.includes(slot),
+      (slot) => getStoredSlotStatus(slotState, 'speech', slot) === 'empty',
     );
     if (emptySlot === undefined) messages.getState().showFailure({ key: 'say.noEmptySlot' });
-    else await saveSpeechButton(emptySlot, { ...utterance, name: '' });
+    else await slotState.saveSpeechButton(emptySlot, { ...utterance, name: '' });
   }
 
   return createStore<SayState>((set, get) => ({

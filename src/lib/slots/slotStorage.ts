@@ -21,6 +21,17 @@ export interface StoredSlots extends ButtonSet {
   unreadableSlots: SlotNumbersByKind;
 }
 
+export type StoredSlotStatus = 'empty' | 'saved' | 'unreadable';
+
+export function getStoredSlotStatus(
+  storedSlots: StoredSlots,
+  kind: SlotKind,
+  slot: number,
+): StoredSlotStatus {
+  if (storedSlots.unreadableSlots[kind].includes(slot)) return 'unreadable';
+  return getButtons(storedSlots, kind)[slot] ? 'saved' : 'empty';
+}
+
 export function getSlotKey(kind: SlotKind, slot: number): string {
   return `tiltpad.${kind}.${slot}`;
 }

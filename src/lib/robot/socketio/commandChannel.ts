@@ -1,6 +1,8 @@
 import type { Socket } from 'socket.io-client';
 import type { ZodType } from 'zod';
 
+import { createEmitter, type Unsubscribe } from '@/lib/emitter';
+
 import { COMMAND_TIMEOUT_MS } from '../robotClient';
 import { RobotError } from '../robotError';
 import { acknowledgementSchema } from './payloadSchemas';
@@ -33,7 +35,7 @@ function getAcknowledgementError(event: string, acknowledgement: unknown): Robot
 }
 
 export function createCommandChannel(socket: Socket): CommandChannel {
-  const closeListeners = new Set<() => void>();
+  const closeEmitter = createEmitter();
   let isOpen = true;
 
   /** Bounds the exchange that `startRequest` begins by the timeout and by the connection. */
@@ -43,18 +45,17 @@ export function createCommandChannel(socket: Socket): CommandChannel {
   ): Promise<Result> {
     if (!isOpen) return Promise.reject(createDisconnectedError(event));
     let timer: ReturnType<typeof setTimeout>;
-    let handleClose: () => void;
+    let unsubscribeFromClose: Unsubscribe;
     return new Promise<Result>((resolve, reject) => {
       timer = setTimeout(() => {
         const message = `No reply to event=${event} within timeoutMs=${COMMAND_TIMEOUT_MS}`;
         reject(new RobotError('timeout', message));
       }, COMMAND_TIMEOUT_MS);
-      handleClose = () => reject(createDisconnectedError(event));
-      closeListeners.add(handleClose);
+      unsubscribeFromClose = closeEmitter.subscribe(() => reject(createDisconnectedError(event)));
       startRequest(resolve, reject);
     }).finally(() => {
       clearTimeout(timer);
-      closeListeners.delete(handleClose);
+      unsubscribeFromClose();
     });
   }
 
@@ -113,7 +114,7 @@ export function createCommandChannel(socket: Socket): CommandChannel {
 
   function closeChannel(): void {
     isOpen = false;
-    closeListeners.forEach((handleClose) => handleClose());
+    closeEmitter.emit();
   }
 
   return { sendCommand, sendQuery, closeChannel, isOpen: () => isOpen };
