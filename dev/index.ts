@@ -1,11 +1,7 @@
 import { Platform } from 'react-native';
 
 import { createDeviceServices } from '@/device/deviceServices';
-import {
-  createRobotConnector,
-  DEFAULT_ROBOT_PORTS,
-  type RobotPorts,
-} from '@/lib/robot/connectRobot';
+import { DEFAULT_ROBOT_PORTS, type RobotPorts } from '@/lib/robot/connectRobot';
 import type { AppServices, Reporter } from '@/lib/services';
 import { registerApp } from '@/registerApp';
 
@@ -27,8 +23,9 @@ if (isBrowser) {
   enableKeyboardPads();
 }
 
+const createServices = isBrowser ? createBrowserServices : createDeviceServices;
+
 registerApp({
-  ...(isBrowser ? createBrowserServices(consoleReporter) : createDeviceServices(consoleReporter)),
-  connectRobot: createRobotConnector(ports),
+  ...createServices(consoleReporter, ports),
   ...globalThis.devOverrides?.services,
 });

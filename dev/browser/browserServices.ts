@@ -1,14 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { getLanguageCodes } from '@/device/languageCodes';
+import { createRobotConnector, type RobotPorts } from '@/lib/robot/connectRobot';
 import type { AppServices, Reporter } from '@/lib/services';
 
 import { browserFileTransfer } from './browserFileTransfer';
 import { createKeyboardTiltSensor } from './keyboardTiltSensor';
+import { createMemorySecureStorage } from '../memorySecureStorage';
 
 /** Returns stand-ins for the device features that a desktop browser lacks. */
-export function createBrowserServices(reporter: Reporter): Omit<AppServices, 'connectRobot'> {
+export function createBrowserServices(reporter: Reporter, ports: RobotPorts): AppServices {
   return {
+    connectRobot: createRobotConnector(ports),
     tiltSensor: createKeyboardTiltSensor(),
     networkStatus: {
       requiresLocalNetworkPermission: false,
@@ -16,6 +19,7 @@ export function createBrowserServices(reporter: Reporter): Omit<AppServices, 'co
       openSystemSettings: async () => console.info('openSystemSettings'),
     },
     storage: AsyncStorage,
+    secureStorage: createMemorySecureStorage(),
     reporter,
     haptics: { playFeedback: async (event) => console.info(`playFeedback event=${event}`) },
     fileTransfer: browserFileTransfer,

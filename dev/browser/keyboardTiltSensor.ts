@@ -1,5 +1,5 @@
 import { createEmitter } from '@/lib/emitter';
-import type { Tilt, TiltSensor } from '@/lib/services';
+import type { Tilt, TiltReading, TiltSensor } from '@/lib/services';
 
 const KEY_TILT_DEG = 20;
 const SAMPLE_INTERVAL_MS = 20;
@@ -11,7 +11,7 @@ declare global {
 
 /** Returns a sensor that tilts by `KEY_TILT_DEG` while an arrow key is held. */
 export function createKeyboardTiltSensor(): TiltSensor {
-  const samples = createEmitter<Tilt>();
+  const samples = createEmitter<TiltReading>();
   const heldKeys = new Set<string>();
   let baseTilt: Tilt = { pitchDeg: 0, rollDeg: 0 };
 
@@ -20,10 +20,11 @@ export function createKeyboardTiltSensor(): TiltSensor {
   }
 
   function emitSample(): void {
-    samples.emit({
+    const tilt = {
       pitchDeg: baseTilt.pitchDeg + getKeyTiltDeg('ArrowUp', 'ArrowDown'),
       rollDeg: baseTilt.rollDeg + getKeyTiltDeg('ArrowRight', 'ArrowLeft'),
-    });
+    };
+    samples.emit({ status: 'measured', tilt });
   }
 
   window.addEventListener('keydown', ({ key }) => heldKeys.add(key), { capture: true });
@@ -38,7 +39,7 @@ export function createKeyboardTiltSensor(): TiltSensor {
   return {
     isAvailable: async () => true,
     subscribeToTilt: samples.subscribe,
-    lockOrientation: async () => emitSample(),
+    lockOrientation: () => Promise.resolve(),
     unlockOrientation: () => Promise.resolve(),
   };
 }

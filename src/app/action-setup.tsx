@@ -5,12 +5,12 @@ import { ActionPage } from '@/components/setup/ActionPage';
 import { PreviewDialog } from '@/components/setup/PreviewDialog';
 import { SetupScreen } from '@/components/setup/SetupScreen';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useActionEditorStore } from '@/hooks/stores/editorStores';
 import { useActionDraft } from '@/hooks/useDrafts';
 
 export default function ActionSetupScreen(): ReactNode {
   const { t } = useTranslation();
-  const slot = useAppStore('actionEditor', (state) => state.slot);
+  const slot = useActionEditorStore((state) => state.slot);
   const draft = useActionDraft(slot);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   return (

@@ -7,15 +7,15 @@ import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
 import { TitleHeader } from '@/components/shell/TitleHeader';
 import { ButtonColumn } from '@/components/ui/ButtonColumn';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useCameraStore } from '@/hooks/stores/cameraStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { sizes } from '@/theme';
 
 export default function CameraSheet(): ReactNode {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
-  const status = useAppStore('camera', (state) => state.status);
-  const fetchFrame = useAppStore('camera', (state) => state.fetchFrame);
+  const status = useCameraStore((state) => state.status);
+  const fetchFrame = useCameraStore((state) => state.fetchFrame);
 
   // A layout effect, so that the previous frame is never painted as the current one.
   useLayoutEffect(() => {

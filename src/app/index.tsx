@@ -11,7 +11,7 @@ import { MessageBar } from '@/components/shell/MessageBar';
 import { SettingsButton } from '@/components/shell/SettingsButton';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { LcdPanel } from '@/components/ui/LcdPanel';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useSessionStore } from '@/hooks/stores/coreStores';
 import type { JointAngles } from '@/lib/joints/jointLimits';
 import { STAND_POSTURE } from '@/lib/joints/postures';
 import { sizes } from '@/theme';
@@ -26,7 +26,7 @@ const WAVE_POSTURE: JointAngles = {
 };
 
 export default function ConnectScreen(): ReactNode {
-  const hasSession = useAppStore('session', (state) => state.ip !== undefined);
+  const hasSession = useSessionStore((state) => state.ip !== undefined);
   if (hasSession) return <Redirect href="/remote" />;
 
   return (

@@ -8,7 +8,7 @@ import { JointMapButtons } from '@/components/joints/JointMapButtons';
 import { JointPanel } from '@/components/joints/JointPanel';
 import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
 import { TitleHeader } from '@/components/shell/TitleHeader';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useActionEditorStore, usePoseEditorStore } from '@/hooks/stores/editorStores';
 import { useActionDraft } from '@/hooks/useDrafts';
 import { getNextOrder } from '@/lib/slots/poseList';
 import type { PosePosition } from '@/store/authoring/poseEditorStore';
@@ -18,8 +18,8 @@ export default function JointMapScreen(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const { recaptureOrder } = useLocalSearchParams<{ recaptureOrder?: string }>();
-  const currentSlot = useAppStore('actionEditor', (state) => state.slot);
-  const capturePose = useAppStore('poseEditor', (state) => state.capturePose);
+  const currentSlot = useActionEditorStore((state) => state.slot);
+  const capturePose = usePoseEditorStore((state) => state.capturePose);
   const { poses } = useActionDraft(currentSlot);
   const recapturedPose = poses.find((pose) => pose.order === Number(recaptureOrder));
   // Defined while the capture dialog is open.

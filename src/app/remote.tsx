@@ -5,15 +5,15 @@ import { RemoteConsole } from '@/components/remote/RemoteConsole';
 import { RemoteHeader } from '@/components/remote/RemoteHeader';
 import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
 import { IsGestureHeldContext } from '@/components/ui/Touchable';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useConnectFormStore, useDriveStore, useSessionStore } from '@/hooks/stores/coreStores';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useRemoteFocus } from '@/hooks/useRemoteFocus';
 import { isAnyPadHeld } from '@/store/driveStore';
 
 export default function RemoteScreen(): ReactNode {
-  const hasSession = useAppStore('session', (state) => state.ip !== undefined);
-  const isPadHeld = useAppStore('drive', (state) => isAnyPadHeld(state.heldPads));
-  const requestDisconnect = useAppStore('connectForm', (state) => state.requestDisconnect);
+  const hasSession = useSessionStore((state) => state.ip !== undefined);
+  const isPadHeld = useDriveStore((state) => isAnyPadHeld(state.heldPads));
+  const requestDisconnect = useConnectFormStore((state) => state.requestDisconnect);
   useRemoteFocus();
   // An edge swipe beside a pad is Android's back gesture, which would leave the app.
   useHardwareBack(requestDisconnect);

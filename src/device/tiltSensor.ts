@@ -2,7 +2,7 @@ import { Accelerometer, type AccelerometerMeasurement } from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
-import type { Tilt, TiltSensor } from '@/lib/services';
+import type { TiltReading, TiltSensor } from '@/lib/services';
 import { computeTilt, type DisplayRotationDeg } from '@/lib/tilt/computeTilt';
 import { applyLowPassFilter, type DeviceVector, toUpVector } from '@/lib/tilt/upVector';
 
@@ -25,7 +25,7 @@ export function createTiltSensor(): TiltSensor {
   let currentLock: RotationLock | undefined;
   registerMotionSensorCleanup();
 
-  function subscribeToTilt(listener: (tilt: Tilt) => void): Unsubscribe {
+  function subscribeToTilt(listener: (reading: TiltReading) => void): Unsubscribe {
     let filtered: { up: DeviceVector; timestampSec: number } | undefined;
 
     function emitTilt(): void {
@@ -34,7 +34,7 @@ export function createTiltSensor(): TiltSensor {
       }
       const tilt = computeTilt(filtered.up, currentLock.rotationDeg);
       if (tilt) {
-        listener(tilt);
+        listener({ status: 'measured', tilt });
       }
     }
 

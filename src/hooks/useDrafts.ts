@@ -5,24 +5,19 @@ import {
   type SpeechDraft,
 } from '@/lib/slots/drafts';
 
-import { useAppStore } from './useAppStore';
+import { useSlotStore } from './stores/buttonSetStores';
+import { useActionEditorStore, useSpeechEditorStore } from './stores/editorStores';
 
 /** Returns the unsaved edits of `slot`, or else its stored content. */
 export function useSpeechDraft(slot: number): SpeechDraft {
-  const button = useAppStore('slots', (state) => state.speechButtons[slot]);
-  const unsavedDraft = useAppStore(
-    'speechEditor',
-    (state) => state.slot === slot && state.unsavedDraft,
-  );
+  const button = useSlotStore((state) => state.speechButtons[slot]);
+  const unsavedDraft = useSpeechEditorStore((state) => state.slot === slot && state.unsavedDraft);
   return unsavedDraft || getSpeechDraft(button);
 }
 
 /** Returns the unsaved edits of `slot`, or else its stored content. */
 export function useActionDraft(slot: number): ActionDraft {
-  const button = useAppStore('slots', (state) => state.actionButtons[slot]);
-  const unsavedDraft = useAppStore(
-    'actionEditor',
-    (state) => state.slot === slot && state.unsavedDraft,
-  );
+  const button = useSlotStore((state) => state.actionButtons[slot]);
+  const unsavedDraft = useActionEditorStore((state) => state.slot === slot && state.unsavedDraft);
   return unsavedDraft || getActionDraft(button);
 }

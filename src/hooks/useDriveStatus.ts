@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getDriveDirections } from '@/lib/drive/velocity';
 import { isAnyPadHeld } from '@/store/driveStore';
 
-import { useAppStore } from './useAppStore';
+import { useDriveStore, usePlaybackStore } from './stores/coreStores';
 
 interface DriveStatus {
   title: string;
@@ -17,8 +17,8 @@ interface DriveStatus {
 /** Returns the two lines of Remote's status strip. */
 export function useDriveStatus(): DriveStatus {
   const { t } = useTranslation();
-  const drive = useAppStore('drive', (state) => state);
-  const playingName = useAppStore('playback', (state) => state.runningItem?.name);
+  const drive = useDriveStore((state) => state);
+  const playingName = usePlaybackStore((state) => state.runningItem?.name);
   const playingTitle =
     playingName === undefined ? undefined : t('remote.playing', { name: playingName });
 

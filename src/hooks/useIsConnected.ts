@@ -1,5 +1,5 @@
-import { useAppStore } from './useAppStore';
+import { useSessionStore } from './stores/coreStores';
 
 export function useIsConnected(): boolean {
-  return useAppStore('session', (state) => state.status === 'connected');
+  return useSessionStore((state) => state.status === 'connected');
 }

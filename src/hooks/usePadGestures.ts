@@ -3,7 +3,7 @@ import { Gesture, type PanGesture, State } from 'react-native-gesture-handler';
 
 import type { DriveStore, PadSide } from '@/store/driveStore';
 
-import { useAppStores } from './useAppStore';
+import { useAppStores } from './useAppContext';
 
 function createPadGesture(drive: DriveStore, side: PadSide): PanGesture {
   const { pressPad, releasePad, interruptDriving } = drive.getState();

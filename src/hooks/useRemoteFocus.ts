@@ -1,11 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useAppStore } from './useAppStore';
+import { useLifecycleStore } from './stores/coreStores';
 
 /** Allows driving only while the calling screen is mounted and focused. */
 export function useRemoteFocus(): void {
-  const setRemoteFocused = useAppStore('lifecycle', (state) => state.setRemoteFocused);
+  const setRemoteFocused = useLifecycleStore((state) => state.setRemoteFocused);
   useFocusEffect(
     useCallback(() => {
       setRemoteFocused(true);

@@ -1,15 +1,16 @@
 import type { SlotKind } from '@/lib/slots/buttons';
 import { getStoredSlotStatus, type StoredSlotStatus } from '@/lib/slots/slotStorage';
 
-import { useAppStore } from './useAppStore';
+import { useSlotStore } from './stores/buttonSetStores';
+import { useEditorStore } from './stores/editorStores';
 
 export type SlotStatus = StoredSlotStatus | 'unsaved';
 
 export function useSlotStatus(kind: SlotKind, slot: number): SlotStatus {
-  const hasUnsavedEdits = useAppStore(
-    `${kind}Editor`,
+  const hasUnsavedEdits = useEditorStore(
+    kind,
     (state) => state.slot === slot && state.unsavedDraft !== undefined,
   );
-  const storedStatus = useAppStore('slots', (state) => getStoredSlotStatus(state, kind, slot));
+  const storedStatus = useSlotStore((state) => getStoredSlotStatus(state, kind, slot));
   return hasUnsavedEdits ? 'unsaved' : storedStatus;
 }

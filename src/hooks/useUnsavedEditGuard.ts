@@ -3,13 +3,13 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 
 import type { SlotKind } from '@/lib/slots/buttons';
 
-import { useAppStore } from './useAppStore';
+import { useEditorStore } from './stores/editorStores';
 
 /** Prompts for unsaved edits on the Back button, Android's back and iOS's back gesture. */
 export function useUnsavedEditGuard(kind: SlotKind): void {
   const navigation = useNavigation();
-  const hasUnsavedEdits = useAppStore(`${kind}Editor`, (state) => state.unsavedDraft !== undefined);
-  const confirmLeave = useAppStore(`${kind}Editor`, (state) => state.confirmLeave);
+  const hasUnsavedEdits = useEditorStore(kind, (state) => state.unsavedDraft !== undefined);
+  const confirmLeave = useEditorStore(kind, (state) => state.confirmLeave);
 
   usePreventRemove(hasUnsavedEdits, ({ data }) => {
     void confirmLeave().then((canLeave) => {

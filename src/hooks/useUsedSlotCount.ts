@@ -1,10 +1,9 @@
 import { getButtons, SLOT_NUMBERS, type SlotKind } from '@/lib/slots/buttons';
 
-import { useAppStore } from './useAppStore';
+import { useSlotStore } from './stores/buttonSetStores';
 
 export function useUsedSlotCount(kind: SlotKind): number {
-  return useAppStore(
-    'slots',
+  return useSlotStore(
     (state) => SLOT_NUMBERS.filter((slot) => getButtons(state, kind)[slot]).length,
   );
 }

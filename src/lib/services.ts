@@ -9,14 +9,21 @@ export interface Tilt {
   rollDeg: number;
 }
 
+export type TiltReading =
+  | { status: 'measured'; tilt: Tilt }
+  /** The phone is falling or shaken, or its attitude has no defined pitch. */
+  | { status: 'unstable' }
+  /** The tilt axes are undefined in a portrait window, and while its landscape side is unknown. */
+  | { status: 'portrait' | 'sideUnknown' };
+
 export interface TiltSensor {
   isAvailable: () => Promise<boolean>;
-  /** Emits low-pass filtered samples, faster than 10 Hz, while the orientation is locked. */
-  subscribeToTilt: (listener: (tilt: Tilt) => void) => Unsubscribe;
   /**
-   * Reads the current landscape side and locks the screen to it. No sample is emitted until the
-   * side is known; then one is emitted at once.
+   * Emits faster than 10 Hz, whether or not the orientation is locked. A sample that is not finite
+   * or whose timestamp does not advance emits nothing.
    */
+  subscribeToTilt: (listener: (reading: TiltReading) => void) => Unsubscribe;
+  /** Keeps the screen on its current landscape side. */
   lockOrientation: () => Promise<void>;
   /** Allows both landscape sides again. */
   unlockOrientation: () => Promise<void>;
@@ -38,7 +45,15 @@ export interface NetworkStatus {
 export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
   multiSet: (entries: [key: string, value: string][]) => Promise<void>;
+}
+
+/** Encrypted by the system and left out of backups. */
+export interface SecureStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
 }
 
 export interface Reporter {
@@ -71,6 +86,7 @@ export interface AppServices {
   tiltSensor: TiltSensor;
   networkStatus: NetworkStatus;
   storage: KeyValueStorage;
+  secureStorage: SecureStorage;
   reporter: Reporter;
   haptics: Haptics;
   fileTransfer: FileTransfer;

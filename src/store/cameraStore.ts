@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CameraFrame } from '@/lib/robot/robotClient';
+import type { CameraFrame } from '@/lib/robot/robotCamera';
 
 import type { MessageStore } from './messageStore';
 import type { SessionStore } from './sessionStore';
@@ -26,7 +26,7 @@ export function createCameraStore({ session, messages }: Dependencies): CameraSt
     status: 'idle',
     frame: undefined,
     async fetchFrame() {
-      const { client } = session.getState();
+      const client = session.getState().getClient();
       if (!client) return get().rejectFrame();
       if (get().status === 'loading') return;
       if (get().status === 'failed') messages.getState().dismissMessage();
@@ -35,7 +35,7 @@ export function createCameraStore({ session, messages }: Dependencies): CameraSt
         set({ status: 'ready', frame: await client.getImage() });
       } catch (error) {
         get().rejectFrame();
-        messages.getState().showError(error);
+        messages.getState().handleError(error);
       }
     },
     rejectFrame: () => set({ status: 'failed', frame: undefined }),

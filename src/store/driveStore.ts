@@ -86,7 +86,7 @@ export function createDriveStore(dependencies: Dependencies): DriveStore {
   }
 
   function pressPad(side: PadSide): void {
-    const { client } = session.getState();
+    const client = session.getState().getClient();
     const heldPads = { ...store.getState().heldPads, [side]: true };
     store.setState({ heldPads });
     if (!client || !canDrive() || store.getState().requiresRelease) return interruptDriving();
@@ -122,7 +122,7 @@ export function createDriveStore(dependencies: Dependencies): DriveStore {
   function stopDriving(): void {
     if (!activeDrive) return;
     activeDrive.endLoop();
-    activeDrive.client.stopMotion().catch(messages.getState().showError);
+    activeDrive.client.stopMotion().catch(messages.getState().handleError);
     activeDrive = undefined;
     store.setState({ isDriving: false });
     haptics.playFeedback('driveStop').catch(reporter.reportError);

@@ -8,7 +8,7 @@ import type { SessionStore } from './sessionStore';
 export function registerHealthWarnings(session: SessionStore, messages: MessageStore): void {
   function showWarning(text: LocalizedText): void {
     // The header keeps showing both conditions, so a warning never replaces a failure.
-    if (!messages.getState().message?.isFailure) messages.getState().showFailure(text);
+    if (!messages.getState().message?.isError) messages.getState().showErrorMessage(text);
   }
 
   session.subscribe((state, previousState) => {

@@ -2,19 +2,37 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { describeError } from '@/i18n/describeError';
 import type { LocalizedText } from '@/i18n/localizedText';
+import type { RobotActivity } from '@/lib/robot/robotClient';
 import { hasErrorCode, RobotError } from '@/lib/robot/robotError';
 import type { Reporter } from '@/lib/services';
 
 const INFO_DURATION_MS = 3000;
-const FAILURE_DURATION_MS = 10_000;
+const ERROR_DURATION_MS = 10_000;
+
+/** The robot command or condition that a message is about. It ends when that cause ends. */
+export type MessageTopic = RobotActivity | 'volume' | 'camera' | 'jointReading';
+
+interface Message {
+  text: LocalizedText;
+  isError: boolean;
+  topic: MessageTopic | undefined;
+}
+
+interface ErrorOptions {
+  topic?: MessageTopic;
+  /** Replaces the sentence that the error selects. */
+  text?: LocalizedText;
+}
 
 interface MessageState {
-  message: { text: LocalizedText; isFailure: boolean } | undefined;
-  showMessage: (text: LocalizedText) => void;
-  showFailure: (text: LocalizedText) => void;
-  /** Shows the sentence for a `RobotError`. Any other error is also reported. */
-  showError: (error: unknown) => void;
+  message: Message | undefined;
+  showInfoMessage: (text: LocalizedText, topic?: MessageTopic) => void;
+  showErrorMessage: (text: LocalizedText, topic?: MessageTopic) => void;
+  /** For every caught error: shows its sentence, and reports it unless it is a `RobotError`. */
+  handleError: (error: unknown, options?: ErrorOptions) => void;
   dismissMessage: () => void;
+  /** Dismisses the message if it is about `topic`. */
+  dismissTopic: (topic: MessageTopic) => void;
 }
 
 export type MessageStore = StoreApi<MessageState>;
@@ -23,11 +41,11 @@ export type MessageStore = StoreApi<MessageState>;
 export function createMessageStore(reporter: Reporter): MessageStore {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  return createStore<MessageState>((set) => {
-    function setMessage(text: LocalizedText, isFailure: boolean): void {
+  return createStore<MessageState>((set, get) => {
+    function setMessage(message: Message): void {
       clearTimeout(timer);
-      timer = setTimeout(dismissMessage, isFailure ? FAILURE_DURATION_MS : INFO_DURATION_MS);
-      set({ message: { text, isFailure } });
+      timer = setTimeout(dismissMessage, message.isError ? ERROR_DURATION_MS : INFO_DURATION_MS);
+      set({ message });
     }
 
     function dismissMessage(): void {
@@ -37,15 +55,18 @@ export function createMessageStore(reporter: Reporter): MessageStore {
 
     return {
       message: undefined,
-      showMessage: (text) => setMessage(text, false),
-      showFailure: (text) => setMessage(text, true),
-      showError(error) {
-        // The session announces a lost link once, not once for each command that it ended.
+      showInfoMessage: (text, topic) => setMessage({ text, topic, isError: false }),
+      showErrorMessage: (text, topic) => setMessage({ text, topic, isError: true }),
+      handleError(error, { topic, text = describeError(error) } = {}) {
+        // The Reconnect banner announces a lost link once, not once for each command that it ended.
         if (hasErrorCode(error, 'disconnected')) return;
         if (!(error instanceof RobotError)) reporter.reportError(error);
-        setMessage(describeError(error), true);
+        setMessage({ text, topic, isError: true });
       },
       dismissMessage,
+      dismissTopic(topic) {
+        if (get().message?.topic === topic) dismissMessage();
+      },
     };
   });
 }

@@ -12,6 +12,8 @@ import type { SessionStore } from './sessionStore';
 
 /** What is playing. Typed speech has no slot, and a pose sent from Joint Map has no name either. */
 interface PlaybackItem {
+  /** The object that was passed to the play function. */
+  source: object;
   kind: SlotKind | 'pose';
   slot?: number;
   name?: string;
@@ -20,7 +22,7 @@ interface PlaybackItem {
 interface PlaybackState {
   runningItem: PlaybackItem | undefined;
   /** Each play function cancels the running item, and resolves when its own item ends. */
-  playSpeech: (speech: Utterance & { name: string; slot?: number }) => Promise<void>;
+  playSpeech: (speech: Utterance & { name?: string; slot?: number }) => Promise<void>;
   playAction: (action: Omit<ActionButton, 'updatedAt'>) => Promise<void>;
   playPose: (angles: JointAngles, durationSec: number) => Promise<void>;
   cancelPlayback: () => void;
@@ -38,25 +40,31 @@ interface Dependencies {
 /** The one player behind the Remote grids, Say, Test, Play and Send. */
 export function createPlaybackStore(dependencies: Dependencies): PlaybackStore {
   const { session, power, drive, messages } = dependencies;
-  const { showError } = messages.getState();
+  const { handleError } = messages.getState();
   let playback: Playback | undefined;
 
   const store = createStore<PlaybackState>(() => ({
     runningItem: undefined,
-    playSpeech: ({ slot, name, text, animated }) =>
-      playItem({ kind: 'speech', slot, name }, { utterance: { text, animated }, poses: [] }),
-    playAction({ slot, name, speechText, ...motion }) {
+    playSpeech: (source) => {
+      const { slot, name, text, animated, language } = source;
+      return playItem(
+        { source, kind: 'speech', slot, name: name ?? text },
+        { utterance: { text, animated, language }, poses: [] },
+      );
+    },
+    playAction(source) {
+      const { slot, name, speechText, ...motion } = source;
       // Automatic gestures would compete with the poses for the arms.
       const utterance = isBlank(speechText) ? undefined : { text: speechText, animated: false };
-      return playItem({ kind: 'action', slot, name }, { utterance, ...motion });
+      return playItem({ source, kind: 'action', slot, name }, { utterance, ...motion });
     },
     playPose: (angles, durationSec) =>
-      playItem({ kind: 'pose' }, { poses: [{ angles, durationSec }] }),
+      playItem({ source: angles, kind: 'pose' }, { poses: [{ angles, durationSec }] }),
     cancelPlayback,
   }));
 
   async function playItem(item: PlaybackItem, sequence: Sequence): Promise<void> {
-    const { client } = session.getState();
+    const client = session.getState().getClient();
     const hasPoses = sequence.poses.length > 0;
     if (!client || (hasPoses && drive.getState().isDriving)) return;
     cancelPlayback();
@@ -70,19 +78,19 @@ export function createPlaybackStore(dependencies: Dependencies): PlaybackStore {
       playback = startPlayback(client, sequence);
       await playback.completion;
     } catch (error) {
-      if (isRunning()) showError(error);
+      if (isRunning()) handleError(error);
     } finally {
       if (isRunning()) cancelPlayback();
     }
   }
 
   function cancelPoses(): void {
-    playback?.cancelPoses().catch(showError);
+    playback?.cancelPoses().catch(handleError);
   }
 
   function cancelPlayback(): void {
     cancelPoses();
-    playback?.cancelSpeech().catch(showError);
+    playback?.cancelSpeech().catch(handleError);
     playback = undefined;
     store.setState({ runningItem: undefined });
   }

@@ -75,7 +75,7 @@ export function createPostureStore(dependencies: Dependencies): PostureStore {
     buttonName: PostureButtonName,
     runMove: (stepper: JointStepper) => Promise<void>,
   ): Promise<void> {
-    const { client } = session.getState();
+    const client = session.getState().getClient();
     if (!client) return;
     if (!power.getState().canMoveJoints()) {
       // Waking resets the posture, so the press is not repeated afterwards.
@@ -91,7 +91,7 @@ export function createPostureStore(dependencies: Dependencies): PostureStore {
       await runMove(stepper);
     } catch (error) {
       cancelSteps();
-      messages.getState().showError(error);
+      messages.getState().handleError(error);
     }
     clearTimeout(pendingTimer);
     store.setState({ pendingButtonName: undefined });

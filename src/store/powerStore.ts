@@ -21,11 +21,11 @@ const POWER_COMMANDS: Record<PowerChange, PowerCommand> = {
   sleep: { sendCommand: (client) => client.setAwake(false), isConfirmed: (state) => !state.awake },
   wake: { sendCommand: (client) => client.setAwake(true), isConfirmed: (state) => state.awake },
   lifeOn: {
-    sendCommand: (client) => client.setAutonomousLife(true),
-    isConfirmed: (state) => state.autonomousLife,
+    sendCommand: async (client) => client.setAutonomousLife?.(true),
+    isConfirmed: (state) => state.autonomousLife === true,
   },
   lifeOff: {
-    sendCommand: (client) => client.setAutonomousLife(false),
+    sendCommand: async (client) => client.setAutonomousLife?.(false),
     isConfirmed: (state) => !state.autonomousLife,
   },
 };
@@ -52,7 +52,7 @@ interface Dependencies {
 /** Changes sleep and autonomous life, one change at a time. */
 export function createPowerStore({ session, dialogs, messages }: Dependencies): PowerStore {
   const { requestConfirmation } = dialogs.getState();
-  const { showError, showFailure, showMessage } = messages.getState();
+  const { handleError, showErrorMessage, showInfoMessage } = messages.getState();
   let changeController: AbortController | undefined;
 
   function cancelChange(): void {
@@ -66,7 +66,7 @@ export function createPowerStore({ session, dialogs, messages }: Dependencies): 
   return createStore<PowerState>((set, get) => {
     /** Resolves with true when the robot's state confirms `change`. */
     async function applyChange(change: PowerChange): Promise<boolean> {
-      const { client } = session.getState();
+      const client = session.getState().getClient();
       if (!client || get().pendingChange) return false;
       const { sendCommand, isConfirmed } = POWER_COMMANDS[change];
       changeController = new AbortController();
@@ -78,10 +78,10 @@ export function createPowerStore({ session, dialogs, messages }: Dependencies): 
       try {
         await sendCommand(client);
         const isApplied = await waitForState(client, isConfirmed, CONFIRMATION_TIMEOUT_MS, signal);
-        if (!isApplied && !signal.aborted) showFailure({ key: 'power.unconfirmed' });
+        if (!isApplied && !signal.aborted) showErrorMessage({ key: 'power.unconfirmed' });
         return isApplied;
       } catch (error) {
-        showError(error);
+        handleError(error);
         return false;
       } finally {
         unsubscribeFromErrors();
@@ -93,7 +93,7 @@ export function createPowerStore({ session, dialogs, messages }: Dependencies): 
       change: 'sleep' | 'wake',
       prompt: 'sleepPrompt' | 'wakePrompt' | 'asleepPrompt',
     ): Promise<boolean> {
-      const { client } = session.getState();
+      const client = session.getState().getClient();
       const isConfirmed = await requestConfirmation({
         title: { key: `power.${prompt}.title` },
         message: { key: `power.${prompt}.message` },
@@ -110,7 +110,7 @@ export function createPowerStore({ session, dialogs, messages }: Dependencies): 
       async ensureAwake() {
         const { pendingChange, canMoveJoints } = get();
         if (!pendingChange) return canMoveJoints() || confirmChange('wake', 'asleepPrompt');
-        showMessage({ key: `power.pending.${pendingChange}` });
+        showInfoMessage({ key: `power.pending.${pendingChange}` });
         return false;
       },
       canMoveJoints: () => session.getState().robotState?.awake === true && !get().pendingChange,

@@ -51,7 +51,7 @@ export function createPreferenceStore(dependencies: Dependencies): PreferenceSto
         await services.storage.setItem(STORAGE_KEY, serializeValue({ language, speedMode }));
       } catch (error) {
         services.reporter.reportError(error);
-        messages.getState().showFailure({ key: 'settings.saveFailed' });
+        messages.getState().showErrorMessage({ key: 'settings.saveFailed' });
       }
     },
   }));

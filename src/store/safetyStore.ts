@@ -33,19 +33,19 @@ interface Dependencies {
 /** Handles the events that end several activities: STOP, backgrounding and late robot errors. */
 export function createSafetyStore(dependencies: Dependencies): SafetyStore {
   const { session, lifecycle, dialogs, drive, playback, posture, messages } = dependencies;
-  const { showError } = messages.getState();
+  const { handleError } = messages.getState();
   let unsubscribeFromErrors: Unsubscribe | undefined;
 
   function stopActivities(): void {
     drive.getState().interruptDriving();
     playback.getState().cancelPlayback();
     posture.getState().cancelSteps();
-    session.getState().client?.stopMotion().catch(showError);
+    session.getState().client?.stopMotion().catch(handleError);
   }
 
   function stopRobot(): void {
     stopActivities();
-    session.getState().client?.stopSpeech().catch(showError);
+    session.getState().client?.stopSpeech().catch(handleError);
   }
 
   function handleLateError(error: RobotError, activity?: RobotActivity): void {
@@ -55,7 +55,7 @@ export function createSafetyStore(dependencies: Dependencies): SafetyStore {
     }
     if (activity === 'speech' || activity === 'joints') playback.getState().cancelPlayback();
     if (activity === 'joints') posture.getState().cancelSteps();
-    showError(error);
+    handleError(error);
   }
 
   session.subscribe(({ client }, previousState) => {

@@ -45,7 +45,7 @@ export function createSayStore({ playback, slots, messages }: Dependencies): Say
     const emptySlot = SLOT_NUMBERS.find(
       (slot) => getStoredSlotStatus(slotState, 'speech', slot) === 'empty',
     );
-    if (emptySlot === undefined) messages.getState().showFailure({ key: 'say.noEmptySlot' });
+    if (emptySlot === undefined) messages.getState().showErrorMessage({ key: 'say.noEmptySlot' });
     else await slotState.saveSpeechButton(emptySlot, { ...utterance, name: '' });
   }
 

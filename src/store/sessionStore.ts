@@ -24,6 +24,7 @@ interface SessionState {
   robotState: RobotState | undefined;
   linkQuality: LinkQuality | undefined;
   errorMessage: LocalizedText | undefined;
+  getClient: () => RobotClient | undefined;
   /** Supersedes any other attempt or connection. Resolves with true on success. */
   connect: (ip: string) => Promise<boolean>;
   disconnect: () => void;
@@ -42,7 +43,8 @@ export function createSessionStore({ services, lifecycle, messages }: Dependenci
   let subscriptions: Unsubscribe[] = [];
   let stopHeartbeat: (() => void) | undefined;
 
-  const store = createStore<SessionState>(() => ({
+  const store = createStore<SessionState>((_set, get) => ({
+    getClient: () => get().client,
     status: 'disconnected',
     ip: undefined,
     client: undefined,
@@ -101,7 +103,7 @@ export function createSessionStore({ services, lifecycle, messages }: Dependenci
       errorMessage: undefined,
     });
     updateHeartbeat();
-    client?.stopMotion().catch(messages.getState().showError);
+    client?.stopMotion().catch(messages.getState().handleError);
     client?.closeConnection();
   }
 
@@ -110,7 +112,7 @@ export function createSessionStore({ services, lifecycle, messages }: Dependenci
     services.haptics.playFeedback('linkLost').catch(services.reporter.reportError);
     // Remote has the Reconnect banner instead.
     if (!lifecycle.getState().isRemoteFocused) {
-      messages.getState().showFailure({ key: 'errors.disconnected' });
+      messages.getState().showErrorMessage({ key: 'errors.disconnected' });
     }
   }
 
@@ -123,7 +125,7 @@ export function createSessionStore({ services, lifecycle, messages }: Dependenci
     stopHeartbeat = startHeartbeat(client, {
       onRoundTrip: (roundTripMs) => store.setState({ linkQuality: getLinkQuality(roundTripMs) }),
       onLinkTimeout: handleLinkLoss,
-      onStateError: messages.getState().showError,
+      onStateError: messages.getState().handleError,
     });
   }
 

@@ -20,13 +20,13 @@ export function createVolumeStore({ session, messages }: Dependencies): VolumeSt
   return createStore<VolumeState>((set, get) => ({
     pendingVolume: undefined,
     async setVolume(volume) {
-      const { client } = session.getState();
-      if (!client) return;
+      const client = session.getState().getClient();
+      if (!client?.setVolume) return;
       set({ pendingVolume: volume });
       try {
         await client.setVolume(volume);
       } catch (error) {
-        messages.getState().showError(error);
+        messages.getState().handleError(error);
       }
       if (get().pendingVolume === volume) set({ pendingVolume: undefined });
     },

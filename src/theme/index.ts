@@ -40,6 +40,9 @@ export const fonts = {
 
 export const fontSizes = { small: 12, body: 14, large: 16, title: 22 } as const;
 
+/** Gaps, paddings and margins. */
+export const spacing = { xxs: 2, xs: 3, sm: 4, md: 6, lg: 8, xl: 12, xxl: 16 } as const;
+
 export const sizes = {
   touchTarget: 44,
   /** How far a button travels when pressed. */

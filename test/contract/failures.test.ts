@@ -15,7 +15,7 @@ describe.each(ROBOT_CASES)('%s', (_name, options) => {
     await sendCommand(client).catch((error) => errors.push(error));
 
     await waitUntil(() =>
-      expect(errors).toMatchObject([{ code: 'refused', refusalText: REFUSAL_TEXT }]),
+      expect(errors).toMatchObject([{ code: 'refused', details: { refusalText: REFUSAL_TEXT } }]),
     );
   });
 

@@ -6,6 +6,7 @@ import { createFakeFileTransfer, type FakeFileTransfer } from './fakeFileTransfe
 import { createFakeReporter, type FakeReporter } from './fakeReporter';
 import { createFakeStorage, type FakeStorage } from './fakeStorage';
 import { createFakeTiltSensor, type FakeTiltSensor } from './fakeTiltSensor';
+import { createMemorySecureStorage } from '../../dev/memorySecureStorage';
 
 export interface FakeServices extends AppServices {
   tiltSensor: FakeTiltSensor;
@@ -31,6 +32,7 @@ export function createFakeServices(connectRobot: ConnectRobot = rejectConnection
       openSystemSettings: () => Promise.resolve(),
     },
     storage: createFakeStorage(),
+    secureStorage: createMemorySecureStorage(),
     reporter: createFakeReporter(),
     haptics: {
       events: hapticEvents,

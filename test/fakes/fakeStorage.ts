@@ -19,6 +19,7 @@ export function createFakeStorage(): FakeStorage {
     values,
     getItem: (key) => Promise.resolve(values.get(key) ?? null),
     setItem: (key, value) => writeEntries([[key, value]]),
+    removeItem: async (key) => void values.delete(key),
     multiSet: writeEntries,
     setWriteFailing(nextIsWriteFailing) {
       isWriteFailing = nextIsWriteFailing;

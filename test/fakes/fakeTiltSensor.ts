@@ -1,5 +1,5 @@
 import { createEmitter } from '@/lib/emitter';
-import type { Tilt, TiltSensor } from '@/lib/services';
+import type { Tilt, TiltReading, TiltSensor } from '@/lib/services';
 
 const SAMPLE_INTERVAL_MS = 40;
 
@@ -13,14 +13,14 @@ export interface FakeTiltSensor extends TiltSensor {
 
 /** Like the device's sensor, emits samples only while the orientation is locked. */
 export function createFakeTiltSensor(): FakeTiltSensor {
-  const samples = createEmitter<Tilt>();
+  const samples = createEmitter<TiltReading>();
   let tilt: Tilt = { pitchDeg: 0, rollDeg: 0 };
   let isStalled = false;
   let listenerCount = 0;
   let interval: ReturnType<typeof setInterval> | undefined;
 
   function emitSample(): void {
-    if (interval !== undefined && !isStalled) samples.emit(tilt);
+    if (interval !== undefined && !isStalled) samples.emit({ status: 'measured', tilt });
   }
 
   return {

@@ -1,4 +1,8 @@
-import { formatCallFrame, parseFrame, type GatewayEndpoint } from '@/lib/robot/naoqi/gatewayFrames';
+import {
+  formatCallFrame,
+  parseFrame,
+  type GatewayEndpoint,
+} from '@/lib/robot/naoqi/gateway/gatewayFrames';
 
 import type { Gateway } from './gateway';
 import { advanceTime, createPepper } from '../../../test/naoqi/inMemoryPepper';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import type { GatewayEndpoint } from '@/lib/robot/naoqi/gatewayFrames';
+import type { GatewayEndpoint } from '@/lib/robot/naoqi/gateway/gatewayFrames';
 
 import type { CommandFaults } from '../commandFaults';
 import type { GatewayOptions } from './gatewayOptions';

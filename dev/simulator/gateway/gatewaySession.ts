@@ -1,4 +1,4 @@
-import type { GatewayEndpoint } from '@/lib/robot/naoqi/gatewayFrames';
+import type { GatewayEndpoint } from '@/lib/robot/naoqi/gateway/gatewayFrames';
 
 import { DEFAULT_REFUSAL_TEXT, type CommandFault, type CommandFaults } from '../commandFaults';
 import type { Invocation, ServiceMethods } from './naoqiMethod';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { GatewayEndpoint } from '@/lib/robot/naoqi/gatewayFrames';
+import type { GatewayEndpoint } from '@/lib/robot/naoqi/gateway/gatewayFrames';
 
 const EVENT_PATTERN = /^5:(?:(\d+)\+)?::(.*)$/s;
 

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useBackupStore } from '@/hooks/stores/buttonSetStores';
 
 export function BackupRows(): ReactNode {
   const { t } = useTranslation();
-  const exportButtons = useAppStore('backup', (state) => state.exportButtons);
-  const importButtons = useAppStore('backup', (state) => state.importButtons);
+  const exportButtons = useBackupStore((state) => state.exportButtons);
+  const importButtons = useBackupStore((state) => state.importButtons);
   return (
     <>
       <SettingsRow

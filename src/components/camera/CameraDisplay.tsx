@@ -7,13 +7,13 @@ import { LcdPanel } from '@/components/ui/LcdPanel';
 import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
 import { Spinner } from '@/components/ui/Spinner';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useCameraStore } from '@/hooks/stores/cameraStores';
 
 export function CameraDisplay(): ReactNode {
   const { t, i18n } = useTranslation();
-  const status = useAppStore('camera', (state) => state.status);
-  const frame = useAppStore('camera', (state) => state.frame);
-  const rejectFrame = useAppStore('camera', (state) => state.rejectFrame);
+  const status = useCameraStore((state) => state.status);
+  const frame = useCameraStore((state) => state.frame);
+  const rejectFrame = useCameraStore((state) => state.rejectFrame);
 
   return (
     <LcdPanel contentStyle={styles.display}>

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useConnectFormStore } from '@/hooks/stores/coreStores';
 import { colors } from '@/theme';
 
 /** Stays enabled during an attempt, so a mistyped address can be replaced without waiting. */
 export function ConnectButton(): ReactNode {
   const { t } = useTranslation();
-  const submitAddress = useAppStore('connectForm', (state) => state.submitAddress);
+  const submitAddress = useConnectFormStore((state) => state.submitAddress);
 
   function handlePress(): void {
     Keyboard.dismiss();

@@ -5,7 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { LcdButton } from '@/components/ui/LcdButton';
 import { LcdTextField } from '@/components/ui/LcdTextField';
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useConnectFormStore } from '@/hooks/stores/coreStores';
 import { useScreenClass } from '@/hooks/useScreenClass';
 import { fonts, sizes } from '@/theme';
 
@@ -16,11 +16,11 @@ const ADDRESS_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' 
 
 export function ConnectForm(): ReactNode {
   const { t } = useTranslation();
-  const address = useAppStore('connectForm', (state) => state.address);
-  const isAddressInvalid = useAppStore('connectForm', (state) => state.isAddressInvalid);
-  const recentConnections = useAppStore('connectForm', (state) => state.recentConnections);
-  const setAddress = useAppStore('connectForm', (state) => state.setAddress);
-  const submitAddress = useAppStore('connectForm', (state) => state.submitAddress);
+  const address = useConnectFormStore((state) => state.address);
+  const isAddressInvalid = useConnectFormStore((state) => state.isAddressInvalid);
+  const recentConnections = useConnectFormStore((state) => state.recentConnections);
+  const setAddress = useConnectFormStore((state) => state.setAddress);
+  const submitAddress = useConnectFormStore((state) => state.submitAddress);
   const chipTextSize = useScreenClass() === 'smallPhone' ? 'small' : 'body';
 
   return (

@@ -6,15 +6,16 @@ import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
 import { Spinner } from '@/components/ui/Spinner';
-import { useAppServices, useAppStore } from '@/hooks/useAppStore';
+import { useMessageStore, useSessionStore } from '@/hooks/stores/coreStores';
+import { useAppServices } from '@/hooks/useAppContext';
 import { useNetworkHint } from '@/hooks/useNetworkHint';
 import { colors, sizes } from '@/theme';
 
 /** The status line, followed by the reason for a failure and what to do about it. */
 export function ConnectStatus(): ReactNode {
   const { t } = useTranslation();
-  const status = useAppStore('session', (state) => state.status);
-  const errorMessage = useAppStore('session', (state) => state.errorMessage);
+  const status = useSessionStore((state) => state.status);
+  const errorMessage = useSessionStore((state) => state.errorMessage);
   const networkHint = useNetworkHint();
 
   return (
@@ -46,7 +47,7 @@ export function ConnectStatus(): ReactNode {
 function LocalNetworkHint(): ReactNode {
   const { t } = useTranslation();
   const { networkStatus } = useAppServices();
-  const showError = useAppStore('messages', (state) => state.showError);
+  const handleError = useMessageStore((state) => state.handleError);
   if (!networkStatus.requiresLocalNetworkPermission) return null;
 
   return (
@@ -57,7 +58,7 @@ function LocalNetworkHint(): ReactNode {
       <LcdButton
         label={t('connect.openSystemSettings')}
         labelSize="small"
-        onPress={() => networkStatus.openSystemSettings().catch(showError)}
+        onPress={() => networkStatus.openSystemSettings().catch(handleError)}
       />
     </View>
   );

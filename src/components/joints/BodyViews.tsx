@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useJointMapStore } from '@/hooks/stores/editorStores';
 import { computeBounds, createBodyShapes } from '@/lib/joints/drawing/bodyDrawing';
 import { BODY_VIEWS } from '@/lib/joints/drawing/projection';
 import type { JointGroupName } from '@/lib/joints/jointGroups';
@@ -13,7 +13,7 @@ import { BodyDrawing } from './BodyDiagram';
 /** The front and side views of the slider pose. */
 export function BodyViews({ highlightedGroup }: { highlightedGroup: JointGroupName }): ReactNode {
   const { t } = useTranslation();
-  const angles = useAppStore('jointMap', (state) => state.angles);
+  const angles = useJointMapStore((state) => state.angles);
   return (
     <View style={styles.views}>
       {BODY_VIEWS.map((view) => {

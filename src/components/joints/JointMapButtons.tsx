@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { ButtonColumn } from '@/components/ui/ButtonColumn';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
-import { useAppStore } from '@/hooks/useAppStore';
+import { usePlaybackStore } from '@/hooks/stores/coreStores';
+import { useJointMapStore } from '@/hooks/stores/editorStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { STAND_POSTURE } from '@/lib/joints/postures';
 
 export function JointMapButtons({ onCapture }: { onCapture: () => void }): ReactNode {
   const { t } = useTranslation();
-  const setAngles = useAppStore('jointMap', (state) => state.setAngles);
-  const requestMirror = useAppStore('jointMap', (state) => state.requestMirror);
-  const readFromRobot = useAppStore('jointMap', (state) => state.readFromRobot);
-  const sendToRobot = useAppStore('jointMap', (state) => state.sendToRobot);
-  const isReading = useAppStore('jointMap', (state) => state.isReading);
-  const isSending = useAppStore('playback', (state) => state.runningItem?.kind === 'pose');
+  const setAngles = useJointMapStore((state) => state.setAngles);
+  const requestMirror = useJointMapStore((state) => state.requestMirror);
+  const readFromRobot = useJointMapStore((state) => state.readFromRobot);
+  const sendToRobot = useJointMapStore((state) => state.sendToRobot);
+  const isReading = useJointMapStore((state) => state.isReading);
+  const isSending = usePlaybackStore((state) => state.runningItem?.kind === 'pose');
   const isConnected = useIsConnected();
   return (
     <ButtonColumn>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LcdButton } from '@/components/ui/LcdButton';
 import { LcdPanel } from '@/components/ui/LcdPanel';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useJointMapStore } from '@/hooks/stores/editorStores';
 import { JOINT_GROUP_NAMES, JOINT_GROUPS } from '@/lib/joints/jointGroups';
 import { sizes } from '@/theme';
 
@@ -14,8 +14,8 @@ import { JointSliderRow } from './JointSliderRow';
 /** The display of Joint Map: group tabs, the body diagram and the selected group's sliders. */
 export function JointPanel(): ReactNode {
   const { t } = useTranslation();
-  const selectedGroup = useAppStore('jointMap', (state) => state.selectedGroup);
-  const selectGroup = useAppStore('jointMap', (state) => state.selectGroup);
+  const selectedGroup = useJointMapStore((state) => state.selectedGroup);
+  const selectGroup = useJointMapStore((state) => state.selectGroup);
   return (
     <LcdPanel>
       <View role="tablist" style={styles.tabs}>

@@ -5,7 +5,7 @@ import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useAppStore } from '@/hooks/useAppStore';
+import { useDriveStore } from '@/hooks/stores/coreStores';
 import { type DriveDirection, getDriveDirections } from '@/lib/drive/velocity';
 import type { PadSide } from '@/store/driveStore';
 import { colors, DISABLED_OPACITY } from '@/theme';
@@ -27,10 +27,9 @@ interface DrivePadProps {
 
 export function DrivePad({ side, gesture, size }: DrivePadProps): ReactNode {
   const { t } = useTranslation();
-  const isBlocked = useAppStore('drive', (state) => state.blockReason !== undefined);
-  const isHeld = useAppStore('drive', (state) => state.heldPads[side]) && !isBlocked;
-  const directions = useAppStore(
-    'drive',
+  const isBlocked = useDriveStore((state) => state.blockReason !== undefined);
+  const isHeld = useDriveStore((state) => state.heldPads[side]) && !isBlocked;
+  const directions = useDriveStore(
     useShallow((state) => (state.isDriving ? getDriveDirections(state.tilt) : [])),
   );
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useSessionStore } from '@/hooks/stores/coreStores';
 import { isBatteryLow, type LinkQuality } from '@/lib/robot/health';
 import { colors } from '@/theme';
 
@@ -13,8 +13,8 @@ const SIGNAL_BAR_PATHS = ['M0 6h4v4H0z', 'M6 3h4v7H6z', 'M12 0h4v10h-4z'];
 const BATTERY_OUTLINE_PATH = 'M0 0h14v3h2v4h-2v3H0zM1 1v8h12V1z';
 
 export function HealthIndicators(): ReactNode {
-  const batteryPercent = useAppStore('session', (state) => state.robotState?.batteryPercent);
-  const linkQuality = useAppStore('session', (state) => state.linkQuality);
+  const batteryPercent = useSessionStore((state) => state.robotState?.batteryPercent);
+  const linkQuality = useSessionStore((state) => state.linkQuality);
   return (
     <View style={styles.indicators}>
       {batteryPercent !== undefined && <BatteryIndicator batteryPercent={batteryPercent} />}

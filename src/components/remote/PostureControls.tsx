@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConsoleButton, type ConsoleButtonProps } from '@/components/ui/ConsoleButton';
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { usePostureStore } from '@/hooks/stores/coreStores';
 import type { PostureStepName } from '@/store/postureStore';
 import { colors } from '@/theme';
 
@@ -15,8 +15,8 @@ interface PostureControlsProps {
 
 export function FaceControls({ buttonSize, disabled }: PostureControlsProps): ReactNode {
   const { t } = useTranslation();
-  const centerPosture = useAppStore('posture', (state) => state.centerPosture);
-  const isCenterPending = useAppStore('posture', (state) => state.pendingButtonName === 'face');
+  const centerPosture = usePostureStore((state) => state.centerPosture);
+  const isCenterPending = usePostureStore((state) => state.pendingButtonName === 'face');
   const buttonProps = { disabled, style: { width: buttonSize, height: buttonSize } };
   return (
     <View style={styles.face}>
@@ -44,8 +44,8 @@ export function FaceControls({ buttonSize, disabled }: PostureControlsProps): Re
 
 export function WaistControls({ buttonSize, disabled }: PostureControlsProps): ReactNode {
   const { t } = useTranslation();
-  const centerPosture = useAppStore('posture', (state) => state.centerPosture);
-  const isCenterPending = useAppStore('posture', (state) => state.pendingButtonName === 'waist');
+  const centerPosture = usePostureStore((state) => state.centerPosture);
+  const isCenterPending = usePostureStore((state) => state.pendingButtonName === 'waist');
   const buttonProps = { disabled, variant: 'secondary', style: { height: buttonSize } } as const;
   return (
     <View>
@@ -74,9 +74,9 @@ interface StepButtonProps extends Omit<ConsoleButtonProps, 'onPress'> {
 /** Flashes with a warning colour and icon when its step reaches a joint limit. */
 function StepButton({ stepName, ...buttonProps }: StepButtonProps): ReactNode {
   const { t } = useTranslation();
-  const stepPosture = useAppStore('posture', (state) => state.stepPosture);
-  const isClamped = useAppStore('posture', (state) => state.clampedStepName === stepName);
-  const isPending = useAppStore('posture', (state) => state.pendingButtonName === stepName);
+  const stepPosture = usePostureStore((state) => state.stepPosture);
+  const isClamped = usePostureStore((state) => state.clampedStepName === stepName);
+  const isPending = usePostureStore((state) => state.pendingButtonName === stepName);
   const flashProps = {
     variant: 'warning',
     icon: 'alert',

@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useConnectFormStore, useSessionStore } from '@/hooks/stores/coreStores';
 import { useNetworkHint } from '@/hooks/useNetworkHint';
 import { colors, sizes } from '@/theme';
 
 export function ReconnectBanner(): ReactNode {
   const { t } = useTranslation();
-  const isConnecting = useAppStore('session', (state) => state.status === 'connecting');
-  const errorMessage = useAppStore('session', (state) => state.errorMessage);
-  const reconnect = useAppStore('connectForm', (state) => state.reconnect);
+  const isConnecting = useSessionStore((state) => state.status === 'connecting');
+  const errorMessage = useSessionStore((state) => state.errorMessage);
+  const reconnect = useConnectFormStore((state) => state.reconnect);
   const networkHint = useNetworkHint();
   const failureText = networkHint ?? (errorMessage && t(errorMessage.key, errorMessage.values));
 

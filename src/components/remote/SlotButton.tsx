@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore, useAppStores } from '@/hooks/useAppStore';
+import { useSlotStore } from '@/hooks/stores/buttonSetStores';
+import { usePlaybackStore } from '@/hooks/stores/coreStores';
+import { useAppStores } from '@/hooks/useAppContext';
 import { getButtons, type SlotKind } from '@/lib/slots/buttons';
 import { colors, fontSizes } from '@/theme';
 
@@ -18,9 +20,8 @@ export interface SlotButtonProps {
 export function SlotButton({ kind, slot, nameSize, disabled }: SlotButtonProps): ReactNode {
   const { t } = useTranslation();
   const { playback } = useAppStores();
-  const button = useAppStore('slots', (state) => getButtons(state, kind)[slot]);
-  const isRunning = useAppStore(
-    'playback',
+  const button = useSlotStore((state) => getButtons(state, kind)[slot]);
+  const isRunning = usePlaybackStore(
     ({ runningItem }) => runningItem?.kind === kind && runningItem.slot === slot,
   );
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useDriveStore } from '@/hooks/stores/coreStores';
 import { useUsedSlotCount } from '@/hooks/useUsedSlotCount';
 import { SLOT_NUMBERS } from '@/lib/slots/buttons';
 import { colors } from '@/theme';
@@ -15,7 +15,7 @@ const SLOT_ROWS = [SLOT_NUMBERS.slice(0, 5), SLOT_NUMBERS.slice(5)];
 export function SlotGrid({ kind, nameSize, disabled }: Omit<SlotButtonProps, 'slot'>): ReactNode {
   const { t } = useTranslation();
   const usedSlotCount = useUsedSlotCount(kind);
-  const isBlockedByDriving = useAppStore('drive', (state) => kind === 'action' && state.isDriving);
+  const isBlockedByDriving = useDriveStore((state) => kind === 'action' && state.isDriving);
   return (
     <View style={styles.grid}>
       <View style={styles.titleRow}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useDriveStore, usePreferenceStore } from '@/hooks/stores/coreStores';
 import { useDriveStatus } from '@/hooks/useDriveStatus';
 import { computeVelocity } from '@/lib/drive/velocity';
 import { sizes } from '@/theme';
@@ -14,8 +14,8 @@ import { TiltIndicator } from './TiltIndicator';
 export function StatusStrip(): ReactNode {
   const { t } = useTranslation();
   const { title, hint, canDrive, hasReadout } = useDriveStatus();
-  const tilt = useAppStore('drive', (state) => state.tilt);
-  const speedMode = useAppStore('preferences', (state) => state.speedMode);
+  const tilt = useDriveStore((state) => state.tilt);
+  const speedMode = usePreferenceStore((state) => state.speedMode);
   const { linear, turn } = computeVelocity(tilt, speedMode);
 
   return (

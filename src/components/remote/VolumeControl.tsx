@@ -6,14 +6,14 @@ import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
 import { Spinner } from '@/components/ui/Spinner';
 import { ValueSlider } from '@/components/ui/ValueSlider';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useSessionStore, useVolumeStore } from '@/hooks/stores/coreStores';
 import { colors } from '@/theme';
 
 export function VolumeControl({ disabled }: { disabled: boolean }): ReactNode {
   const { t } = useTranslation();
-  const confirmedVolume = useAppStore('session', (state) => state.robotState?.volume ?? 0);
-  const pendingVolume = useAppStore('volume', (state) => state.pendingVolume);
-  const setVolume = useAppStore('volume', (state) => state.setVolume);
+  const confirmedVolume = useSessionStore((state) => state.robotState?.volume ?? 0);
+  const pendingVolume = useVolumeStore((state) => state.pendingVolume);
+  const setVolume = useVolumeStore((state) => state.setVolume);
   const [draggedVolume, setDraggedVolume] = useState<number>();
   const volume = draggedVolume ?? pendingVolume ?? confirmedVolume;
 

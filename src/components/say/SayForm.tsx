@@ -6,7 +6,7 @@ import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { LcdSwitch } from '@/components/ui/LcdSwitch';
 import { LcdTextField } from '@/components/ui/LcdTextField';
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useSayStore } from '@/hooks/stores/editorStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { MAX_TEXT_LENGTH } from '@/lib/slots/buttons';
 import { getUtteranceError } from '@/store/sayStore';
@@ -16,9 +16,9 @@ import { sizes } from '@/theme';
 export function SayForm(): ReactNode {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
-  const draft = useAppStore('say', (state) => state.draft);
-  const updateDraft = useAppStore('say', (state) => state.updateDraft);
-  const speakDraft = useAppStore('say', (state) => state.speakDraft);
+  const draft = useSayStore((state) => state.draft);
+  const updateDraft = useSayStore((state) => state.updateDraft);
+  const speakDraft = useSayStore((state) => state.speakDraft);
   const errorCode = getUtteranceError(draft);
 
   return (

@@ -4,14 +4,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { usePlaybackStore } from '@/hooks/stores/coreStores';
+import { useSayStore } from '@/hooks/stores/editorStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import type { Utterance } from '@/lib/robot/robotClient';
 import { colors } from '@/theme';
 
 export function UtteranceHistory(): ReactNode {
   const { t } = useTranslation();
-  const history = useAppStore('say', (state) => state.history);
+  const history = useSayStore((state) => state.history);
   if (history.length === 0) {
     return (
       <View style={styles.empty}>
@@ -42,9 +43,9 @@ function UtteranceRow({ utterance }: { utterance: Utterance }): ReactNode {
   const { t } = useTranslation();
   const { text } = utterance;
   const isConnected = useIsConnected();
-  const isRunning = useAppStore('playback', (state) => state.runningItem?.name === text);
-  const repeatUtterance = useAppStore('say', (state) => state.repeatUtterance);
-  const saveUtterance = useAppStore('say', (state) => state.saveUtterance);
+  const isRunning = usePlaybackStore((state) => state.runningItem?.name === text);
+  const repeatUtterance = useSayStore((state) => state.repeatUtterance);
+  const saveUtterance = useSayStore((state) => state.saveUtterance);
   return (
     <View style={styles.row}>
       <LcdButton

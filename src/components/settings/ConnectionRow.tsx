@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { LcdButton } from '@/components/ui/LcdButton';
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useConnectFormStore, useSessionStore } from '@/hooks/stores/coreStores';
 
 export function ConnectionRow(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const ip = useAppStore('session', (state) => state.ip);
-  const protocolType = useAppStore('session', (state) => state.client?.protocolType);
-  const disconnect = useAppStore('session', (state) => state.disconnect);
-  const recentConnections = useAppStore('connectForm', (state) => state.recentConnections);
+  const ip = useSessionStore((state) => state.ip);
+  const protocolType = useSessionStore((state) => state.client?.protocolType);
+  const disconnect = useSessionStore((state) => state.disconnect);
+  const recentConnections = useConnectFormStore((state) => state.recentConnections);
 
   function handleDisconnect(): void {
     disconnect();

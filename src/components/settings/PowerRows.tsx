@@ -5,14 +5,14 @@ import { LcdButton } from '@/components/ui/LcdButton';
 import { LcdSwitch } from '@/components/ui/LcdSwitch';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Spinner } from '@/components/ui/Spinner';
-import { useAppStore } from '@/hooks/useAppStore';
+import { usePowerStore, useSessionStore } from '@/hooks/stores/coreStores';
 
 export function PowerRows(): ReactNode {
   const { t } = useTranslation();
-  const robotState = useAppStore('session', (state) => state.client && state.robotState);
-  const pendingChange = useAppStore('power', (state) => state.pendingChange);
-  const setAutonomousLife = useAppStore('power', (state) => state.setAutonomousLife);
-  const requestMotorChange = useAppStore('power', (state) => state.requestMotorChange);
+  const robotState = useSessionStore((state) => state.client && state.robotState);
+  const pendingChange = usePowerStore((state) => state.pendingChange);
+  const setAutonomousLife = usePowerStore((state) => state.setAutonomousLife);
+  const requestMotorChange = usePowerStore((state) => state.requestMotorChange);
   const disabled = !robotState || pendingChange !== undefined;
   const isLifePending = pendingChange === 'lifeOn' || pendingChange === 'lifeOff';
   const isMotorChangePending = pendingChange === 'sleep' || pendingChange === 'wake';

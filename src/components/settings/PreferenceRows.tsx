@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { LcdRadioGroup } from '@/components/ui/LcdRadioGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { useAppStore } from '@/hooks/useAppStore';
+import { usePreferenceStore } from '@/hooks/stores/coreStores';
 import { SPEED_MODES } from '@/lib/drive/velocity';
 import { LANGUAGE_OPTIONS } from '@/store/preferenceStore';
 
 export function PreferenceRows(): ReactNode {
   const { t } = useTranslation();
-  const speedMode = useAppStore('preferences', (state) => state.speedMode);
-  const language = useAppStore('preferences', (state) => state.language);
-  const updatePreferences = useAppStore('preferences', (state) => state.updatePreferences);
+  const speedMode = usePreferenceStore((state) => state.speedMode);
+  const language = usePreferenceStore((state) => state.language);
+  const updatePreferences = usePreferenceStore((state) => state.updatePreferences);
   return (
     <>
       <SettingsRow title={t('settings.speed')} description={t('settings.speedHint')}>

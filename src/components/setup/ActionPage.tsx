@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LcdSwitch } from '@/components/ui/LcdSwitch';
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useActionEditorStore, usePoseEditorStore } from '@/hooks/stores/editorStores';
 import { useActionDraft } from '@/hooks/useDrafts';
 import { DELAY_RANGE_SEC } from '@/lib/slots/buttons';
 
@@ -20,8 +20,8 @@ const MIN_POSE_COLUMN_WIDTH = 308;
 export function ActionPage({ slot, isOpen }: SlotPageProps): ReactNode {
   const { t } = useTranslation();
   const draft = useActionDraft(slot);
-  const updateDraft = useAppStore('actionEditor', (state) => state.updateDraft);
-  const selectedOrder = useAppStore('poseEditor', (state) => (isOpen ? state.selectedOrder : 1));
+  const updateDraft = useActionEditorStore((state) => state.updateDraft);
+  const selectedOrder = usePoseEditorStore((state) => (isOpen ? state.selectedOrder : 1));
   return (
     <View style={styles.page}>
       <View style={styles.fields}>

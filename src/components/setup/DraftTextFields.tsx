@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LcdTextField } from '@/components/ui/LcdTextField';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useEditorStore } from '@/hooks/stores/editorStores';
 import { useScreenClass } from '@/hooks/useScreenClass';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH, type SlotKind } from '@/lib/slots/buttons';
 
@@ -32,7 +32,7 @@ export function DraftTextFields({
   onChangeText,
 }: DraftTextFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const errors = useAppStore(`${kind}Editor`, (state) => (isOpen ? state.errors : undefined));
+  const errors = useEditorStore(kind, (state) => (isOpen ? state.errors : undefined));
   const textSize = TEXT_SIZES[kind][useScreenClass()];
   // iOS commits an autocorrection on blur, when another slot may already be open.
   return (

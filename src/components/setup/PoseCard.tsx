@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BodyDiagram } from '@/components/joints/BodyDiagram';
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { usePoseEditorStore } from '@/hooks/stores/editorStores';
 import { useScreenClass } from '@/hooks/useScreenClass';
 import { findMovedJoints, formatJointAngle } from '@/lib/joints/poseSummary';
 import { STAND_POSTURE } from '@/lib/joints/postures';
@@ -25,7 +25,7 @@ interface PoseCardProps {
 /** Shows a pose's thumbnail, its duration and the joints that move most to reach it. */
 export function PoseCard({ pose, previousPose, isSelected }: PoseCardProps): ReactNode {
   const { t } = useTranslation();
-  const selectPose = useAppStore('poseEditor', (state) => state.selectPose);
+  const selectPose = usePoseEditorStore((state) => state.selectPose);
   const isTablet = useScreenClass() === 'tablet';
 
   const { order, angles } = pose;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useJointMapStore, usePoseEditorStore } from '@/hooks/stores/editorStores';
 import { POSE_DURATION_RANGE_SEC, type Pose } from '@/lib/slots/buttons';
 import { colors, sizes } from '@/theme';
 
@@ -20,10 +20,10 @@ interface PoseToolbarProps {
 export function PoseToolbar({ poses, selectedOrder }: PoseToolbarProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const setSelectedDuration = useAppStore('poseEditor', (state) => state.setSelectedDuration);
-  const moveSelectedPose = useAppStore('poseEditor', (state) => state.moveSelectedPose);
-  const deleteSelectedPose = useAppStore('poseEditor', (state) => state.deleteSelectedPose);
-  const setSliderAngles = useAppStore('jointMap', (state) => state.setAngles);
+  const setSelectedDuration = usePoseEditorStore((state) => state.setSelectedDuration);
+  const moveSelectedPose = usePoseEditorStore((state) => state.moveSelectedPose);
+  const deleteSelectedPose = usePoseEditorStore((state) => state.deleteSelectedPose);
+  const setSliderAngles = useJointMapStore((state) => state.setAngles);
   const selectedPose = poses[selectedOrder - 1];
 
   function recapturePose({ angles, order }: Pose): void {

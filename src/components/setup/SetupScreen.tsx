@@ -8,7 +8,8 @@ import { ButtonColumn } from '@/components/ui/ButtonColumn';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { LcdPanel } from '@/components/ui/LcdPanel';
-import { useAppStore } from '@/hooks/useAppStore';
+import { usePlaybackStore } from '@/hooks/stores/coreStores';
+import { useEditorStore } from '@/hooks/stores/editorStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useSlotStatus } from '@/hooks/useSlotStatus';
 import { useUnsavedEditGuard } from '@/hooks/useUnsavedEditGuard';
@@ -32,13 +33,12 @@ interface SetupScreenProps {
 /** Everything that Speech Setup and Action Setup share: tabs, pager, buttons and the guard. */
 export function SetupScreen({ kind, Page, extraButton, dialog }: SetupScreenProps): ReactNode {
   const { t } = useTranslation();
-  const slot = useAppStore(`${kind}Editor`, (state) => state.slot);
-  const clearSlot = useAppStore(`${kind}Editor`, (state) => state.clearSlot);
-  const playDraft = useAppStore(`${kind}Editor`, (state) => state.playDraft);
-  const saveDraft = useAppStore(`${kind}Editor`, (state) => state.saveDraft);
+  const slot = useEditorStore(kind, (state) => state.slot);
+  const clearSlot = useEditorStore(kind, (state) => state.clearSlot);
+  const playDraft = useEditorStore(kind, (state) => state.playDraft);
+  const saveDraft = useEditorStore(kind, (state) => state.saveDraft);
   const isConnected = useIsConnected();
-  const isPlaying = useAppStore(
-    'playback',
+  const isPlaying = usePlaybackStore(
     ({ runningItem }) => runningItem?.kind === kind && runningItem.slot === slot,
   );
   const status = useSlotStatus(kind, slot);

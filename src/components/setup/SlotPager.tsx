@@ -6,7 +6,7 @@ import {
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
 
-import { useAppStore } from '@/hooks/useAppStore';
+import { useEditorStore } from '@/hooks/stores/editorStores';
 import { SLOT_NUMBERS, type SlotKind } from '@/lib/slots/buttons';
 
 const PAGE_SLOTS = [...SLOT_NUMBERS];
@@ -41,8 +41,8 @@ function configureSwipe(gesture: CarouselPanGesture): void {
 /** Follows the editor's open slot. A swipe requests another slot, and returns if it is refused. */
 export function SlotPager({ kind, Page }: SlotPagerProps): ReactNode {
   const carouselRef = useRef<CarouselRef>(null);
-  const currentSlot = useAppStore(`${kind}Editor`, (state) => state.slot);
-  const openSlot = useAppStore(`${kind}Editor`, (state) => state.openSlot);
+  const currentSlot = useEditorStore(kind, (state) => state.slot);
+  const openSlot = useEditorStore(kind, (state) => state.openSlot);
   const currentIndex = currentSlot - 1;
   const [initialIndex] = useState(currentIndex);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LcdButton } from '@/components/ui/LcdButton';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useEditorStore } from '@/hooks/stores/editorStores';
 import { useSlotStatus } from '@/hooks/useSlotStatus';
 import { SLOT_NUMBERS, type SlotKind } from '@/lib/slots/buttons';
 
@@ -21,8 +21,8 @@ export function SlotTabs({ kind }: { kind: SlotKind }): ReactNode {
 
 function SlotTab({ kind, slot }: { kind: SlotKind; slot: number }): ReactNode {
   const { t } = useTranslation();
-  const isOpen = useAppStore(`${kind}Editor`, (state) => state.slot === slot);
-  const openSlot = useAppStore(`${kind}Editor`, (state) => state.openSlot);
+  const isOpen = useEditorStore(kind, (state) => state.slot === slot);
+  const openSlot = useEditorStore(kind, (state) => state.openSlot);
   const status = useSlotStatus(kind, slot);
   const closedAppearance = status === 'empty' ? 'dotted' : 'raised';
   return (

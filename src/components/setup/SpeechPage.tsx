@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BodyDiagram } from '@/components/joints/BodyDiagram';
 import { LcdSwitch } from '@/components/ui/LcdSwitch';
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useSpeechEditorStore } from '@/hooks/stores/editorStores';
 import { useSpeechDraft } from '@/hooks/useDrafts';
 import { mirrorArm } from '@/lib/joints/mirrorArm';
 import { STAND_POSTURE } from '@/lib/joints/postures';
@@ -30,7 +30,7 @@ const GESTURE_POSTURE = mirrorArm(
 export function SpeechPage({ slot, isOpen }: SlotPageProps): ReactNode {
   const { t } = useTranslation();
   const draft = useSpeechDraft(slot);
-  const updateDraft = useAppStore('speechEditor', (state) => state.updateDraft);
+  const updateDraft = useSpeechEditorStore((state) => state.updateDraft);
   return (
     <View style={styles.page}>
       <View style={styles.fields}>

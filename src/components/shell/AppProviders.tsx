@@ -4,7 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { AppContext } from '@/hooks/useAppStore';
+import { AppContext } from '@/hooks/useAppContext';
 import { useStartup } from '@/hooks/useStartup';
 import type { AppServices } from '@/lib/services';
 import type { AppStores } from '@/store/appStores';

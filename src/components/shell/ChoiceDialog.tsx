@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConsoleDialog } from '@/components/ui/ConsoleDialog';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useDialogStore } from '@/hooks/stores/coreStores';
 
 /** Shows the question that a store is waiting on. */
 export function ChoiceDialog(): ReactNode {
   const { t } = useTranslation();
-  const dialog = useAppStore('dialogs', (state) => state.dialog);
-  const closeDialog = useAppStore('dialogs', (state) => state.closeDialog);
+  const dialog = useDialogStore((state) => state.dialog);
+  const closeDialog = useDialogStore((state) => state.closeDialog);
   if (!dialog) return null;
 
   const { title, message, choices } = dialog;

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useSessionStore } from '@/hooks/stores/coreStores';
 import { colors } from '@/theme';
 
 export function ConnectionIndicator(): ReactNode {
   const { t } = useTranslation();
-  const status = useAppStore('session', (state) => state.status);
-  const ip = useAppStore('session', (state) => state.ip);
+  const status = useSessionStore((state) => state.status);
+  const ip = useSessionStore((state) => state.ip);
   return (
     <View accessible style={styles.indicator}>
       <View

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppStore } from '@/hooks/useAppStore';
+import { useDialogStore, useSessionStore } from '@/hooks/stores/coreStores';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { colors, sizes } from '@/theme';
 
@@ -21,8 +21,8 @@ interface ConsoleScreenProps {
 export function ConsoleScreen({ header, dialog, children }: ConsoleScreenProps): ReactNode {
   const padding = useScreenPadding();
   const isFocused = useIsFocused();
-  const hasSession = useAppStore('session', (state) => state.ip !== undefined);
-  const hasChoiceDialog = useAppStore('dialogs', (state) => state.dialog !== undefined);
+  const hasSession = useSessionStore((state) => state.ip !== undefined);
+  const hasChoiceDialog = useDialogStore((state) => state.dialog !== undefined);
   const visibleDialog = hasChoiceDialog && isFocused ? <ChoiceDialog /> : dialog;
 
   return (

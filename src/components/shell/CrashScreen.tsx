@@ -8,7 +8,7 @@ import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { LcdPanel } from '@/components/ui/LcdPanel';
 import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppServices, useAppStores } from '@/hooks/useAppStore';
+import { useAppServices, useAppStores } from '@/hooks/useAppContext';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { colors, sizes } from '@/theme';
 

@@ -5,15 +5,15 @@ import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 
 import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useMessageStore } from '@/hooks/stores/coreStores';
 import { colors, sizes } from '@/theme';
 
 /** Shows the current message over the top edge of its parent. A tap dismisses it. */
 export function MessageBar(): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const message = useAppStore('messages', (state) => state.message);
-  const dismissMessage = useAppStore('messages', (state) => state.dismissMessage);
+  const message = useMessageStore((state) => state.message);
+  const dismissMessage = useMessageStore((state) => state.dismissMessage);
   const text = message && isFocused ? t(message.text.key, message.text.values) : undefined;
 
   useEffect(() => {
@@ -26,9 +26,9 @@ export function MessageBar(): ReactNode {
       role="alert"
       accessibilityHint={t('common.dismissHint')}
       onPress={dismissMessage}
-      style={[styles.bar, message.isFailure && styles.failure]}
+      style={[styles.bar, message.isError && styles.failure]}
     >
-      <PixelIcon name={message.isFailure ? 'alert' : 'check'} />
+      <PixelIcon name={message.isError ? 'alert' : 'check'} />
       <PixelText numberOfLines={4} style={styles.text}>
         {text}
       </PixelText>

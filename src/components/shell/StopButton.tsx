@@ -6,14 +6,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { PixelText } from '@/components/ui/PixelText';
 import { IsGestureHeldContext } from '@/components/ui/Touchable';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useSafetyStore } from '@/hooks/stores/coreStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { colors, fonts, sizes } from '@/theme';
 
 export function StopButton({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
-  const stopRobot = useAppStore('safety', (state) => state.stopRobot);
+  const stopRobot = useSafetyStore((state) => state.stopRobot);
   // Stops on contact, even if the finger slides off or another finger is already on the screen.
   const touch = Gesture.Tap().withTestId('tap-STOP').runOnJS(true).onBegin(stopRobot);
   return (

@@ -1,4 +1,22 @@
-import { authoring } from './authoring';
-import { operation } from './operation';
+import { buttonSetTexts } from './buttonSets';
+import { cameraTexts } from './camera';
+import { commonTexts } from './common';
+import { connectTexts } from './connect';
+import { editorTexts } from './editors';
+import { errorTexts } from './errors';
+import { operationTexts } from './operation';
+import { sayTexts } from './say';
+import { settingsTexts } from './settings';
+import { speechLanguages } from './speechLanguages';
 
-export const en = { ...operation, authoring };
+export const en = {
+  ...cameraTexts,
+  ...commonTexts,
+  ...connectTexts,
+  ...errorTexts,
+  ...operationTexts,
+  ...sayTexts,
+  ...settingsTexts,
+  speechLanguages,
+  authoring: { ...buttonSetTexts, ...editorTexts },
+};

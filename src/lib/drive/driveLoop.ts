@@ -23,7 +23,7 @@ export function startDriveLoop(
     if (acknowledgementTimers.size >= MAX_PENDING_DRIVE_COUNT) return;
     const timer = setTimeout(reportTimeout, DRIVE_TIMEOUT_MS);
     acknowledgementTimers.add(timer);
-    client.sendDriveCommand(getVelocity()).then(
+    client.sendDriveCommand?.(getVelocity()).then(
       () => clearTimer(timer),
       (error: unknown) => {
         // An ended loop has no timers, and its commands' results no longer matter.

@@ -1,4 +1,4 @@
-import type { Tilt, TiltSensor } from '@/lib/services';
+import type { Tilt, TiltReading, TiltSensor } from '@/lib/services';
 import { createWatchdog } from '@/lib/timers';
 
 import { DRIVE_INTERVAL_MS } from './driveLoop';
@@ -31,8 +31,9 @@ export function createTiltReader(sensor: TiltSensor, listeners: TiltReaderListen
   let tilt = ZERO_TILT;
   const watchdog = createWatchdog(SAMPLE_TIMEOUT_MS, listeners.onSampleTimeout);
 
-  function handleSample(sample: Tilt): void {
-    if (interval === undefined) return;
+  function handleSample(reading: TiltReading): void {
+    if (interval === undefined || reading.status !== 'measured') return;
+    const sample = reading.tilt;
     watchdog.restartTimer();
     // A phone is held 30-45° toward the face, which measured from level would be full reverse.
     neutralPitchDeg ??= Math.min(sample.pitchDeg, 0);

@@ -48,8 +48,8 @@ export function startPlayback(client: RobotClient, sequence: Sequence): Playback
     for (const pose of poses) {
       if (signal.aborted) return;
       isMoving = true;
-      const effectiveDurationSec = await client.setJoints(pose.angles, pose.durationSec);
-      await waitForDuration(effectiveDurationSec * 1000, signal);
+      await client.setJoints(pose.angles, pose.durationSec);
+      await waitForDuration(pose.durationSec * 1000, signal);
     }
     isMoving = false;
   }

@@ -1,6 +1,9 @@
 import type { Unsubscribe } from '@/lib/emitter';
 import type { JointAngles } from '@/lib/joints/jointLimits';
+import type { SpeechLanguage } from '@/lib/speech/speechLanguages';
 
+import type { AnimationId } from './animations';
+import type { RobotCamera } from './robotCamera';
 import type { RobotError } from './robotError';
 
 /** Covers everything from the first packet to the first state. */
@@ -21,50 +24,88 @@ export interface Velocity {
 export interface Utterance {
   text: string;
   animated: boolean;
+  /** Undefined for the robot's own language. */
+  language?: SpeechLanguage;
 }
+
+export type RobotPart = 'head' | 'leftArm' | 'rightArm' | 'hips' | 'wheels' | 'battery';
 
 export interface RobotState {
-  autonomousLife: boolean;
-  /** Integer from 0 to 100. */
-  volume: number;
   awake: boolean;
+  autonomousLife?: boolean;
+  /** Integer from 0 to 100. */
+  volume?: number;
   speaking?: boolean;
   batteryPercent?: number;
+  /** The parts that will lose their stiffness unless they cool down. */
+  hotParts?: RobotPart[];
+  /** The robot has suspended its activities after a push, a fall or a critical fault. */
+  isInSafeguard?: boolean;
 }
 
-export interface CameraFrame {
-  /** Base64. */
-  jpeg: string;
-  width: number;
-  height: number;
-  /** ISO 8601. */
-  takenAt: string;
+export interface RobotIdentity {
+  name: string;
+  naoqiVersion: string;
 }
 
 /**
- * One open connection to a robot, in the app's units, with one implementation per wire protocol.
- * A command resolves when the robot accepts it, which precedes its completion, and rejects with a
- * `RobotError`. After the connection closes, commands reject and send nothing.
+ * The commands that move the robot or make it speak. Only `src/lib/motion/` calls them. A command
+ * that a client has to defer is discarded by the stop that would have ended it.
  */
-export interface RobotClient {
-  readonly protocolType: ProtocolType;
-  sendDriveCommand: (velocity: Velocity) => Promise<void>;
-  /** Halts wheels and joints. Speech continues. */
+export interface MotionCommands {
+  /** Absent if the robot's speed cannot be limited. */
+  sendDriveCommand?: (velocity: Velocity) => Promise<void>;
+  /** Present if the robot cannot hold every speed. Returns the one it drives at for `velocity`. */
+  getDrivenVelocity?: (velocity: Velocity) => Velocity;
+  /**
+   * Takes the joints in `angles` over from any running move. The caller applies the position and
+   * velocity limits, and may send the next move when `durationSec` has passed since this call.
+   */
+  setJoints: (angles: Partial<JointAngles>, durationSec: number) => Promise<void>;
+  /** Present if replacing a `setJoints` move is slow. Changes the targets without a stop between. */
+  retargetJoints?: (angles: Partial<JointAngles>, velocityDegPerSec: number) => Promise<void>;
+  /**
+   * Unlike the other commands, resolves when the animation has ended or was stopped. Rejects with
+   * the code `animationUnavailable` if it is not installed.
+   */
+  playAnimation?: (animationId: AnimationId) => Promise<void>;
+  /** Halts the wheels and every joint move and animation, whoever started it. Speech continues. */
   stopMotion: () => Promise<void>;
-  /** Replaces the current speech. If the robot reports `speaking`, it is true on resolution. */
+  /** Halts only the wheels. Present together with `stopJoints`. */
+  stopWheels?: () => Promise<void>;
+  /** Halts only this client's joint moves and animations. */
+  stopJoints?: () => Promise<void>;
+  /**
+   * Replaces the current speech, whoever started it. If the robot reports `speaking`, it is true on
+   * resolution. Rejects with the code `languageUnavailable` if the robot lacks the language.
+   */
   startSpeech: (utterance: Utterance) => Promise<void>;
+  /** Ends the speech and its gestures, whoever started it. */
   stopSpeech: () => Promise<void>;
+  setAwake: (awake: boolean) => Promise<void>;
+  setAutonomousLife?: (enabled: boolean) => Promise<void>;
+}
+
+/**
+ * One open connection to a robot, in the app's units, with one implementation per kind of robot.
+ * A command resolves when the robot accepts it, which precedes its completion, and rejects with a
+ * `RobotError`. After the connection closes, commands reject and send nothing. A robot that lacks
+ * an ability lacks its member.
+ */
+export interface RobotClient extends MotionCommands, RobotCamera {
+  readonly protocolType: ProtocolType;
+  /** Switching Autonomous Life off rests the robot, and switching it on wakes the robot. */
+  readonly isAutonomousLifeCoupledToMotors?: boolean;
+
   /** Resolves after the `subscribeToState` listeners have received the new volume. */
-  setVolume: (volume: number) => Promise<void>;
-  /** Resolves with the effective duration in seconds, which a velocity limit can lengthen. */
-  setJoints: (angles: Partial<JointAngles>, durationSec: number) => Promise<number>;
+  setVolume?: (volume: number) => Promise<void>;
   /** Resolves with measured angles, which can be outside `JOINT_LIMITS`. */
   getJoints: () => Promise<JointAngles>;
-  setAwake: (awake: boolean) => Promise<void>;
-  setAutonomousLife: (enabled: boolean) => Promise<void>;
   /** The result also reaches the `subscribeToState` listeners. */
   getState: () => Promise<RobotState>;
-  getImage: () => Promise<CameraFrame>;
+  getIdentity?: () => Promise<RobotIdentity>;
+  getSpeechLanguages?: () => Promise<SpeechLanguage[]>;
+  getInstalledAnimations?: () => Promise<AnimationId[]>;
   /** Takes exactly one round trip. */
   sendPing: () => Promise<void>;
   subscribeToState: (listener: (state: RobotState) => void) => Unsubscribe;
@@ -85,5 +126,12 @@ export interface RobotConnection {
   initialState: RobotState;
 }
 
-/** Rejects with a `RobotError` on failure or when `signal` aborts, leaving no socket open. */
-export type ConnectRobot = (ip: string, signal: AbortSignal) => Promise<RobotConnection>;
+/**
+ * Rejects with a `RobotError` on failure or when `signal` aborts, leaving no socket open.
+ * `password` is one that the operator has just typed.
+ */
+export type ConnectRobot = (
+  ip: string,
+  signal: AbortSignal,
+  password?: string,
+) => Promise<RobotConnection>;

@@ -1,30 +1,41 @@
+import type { SpeechLanguage } from '@/lib/speech/speechLanguages';
+
+import type { ConnectionErrorCode } from './connectionErrorCodes';
+
 export type RobotErrorCode =
+  | ConnectionErrorCode
   | 'timeout'
   | 'refused'
   | 'disconnected'
   | 'invalidReply'
-  | 'unreachable'
-  | 'unauthorized'
-  | 'unsupportedRobot'
-  | 'setupWizardUnfinished'
+  | 'invalidField'
+  | 'languageUnavailable'
+  | 'animationUnavailable'
   | 'blockedByObstacle'
   | 'chargingFlapOpen';
 
+/** The values in the sentence that the operator sees. They are never reported. */
+type RobotErrorDetails = {
+  /** The robot's own explanation. */
+  refusalText?: string;
+  event?: string;
+  field?: string;
+  language?: SpeechLanguage;
+};
+
 /**
  * An expected failure of the robot or its link. `code` selects the sentence that the operator sees.
- *
- * Crash reports include `message`, so it never contains an IP address, speech text or text from
- * the robot. The robot's own explanation goes in `refusalText`.
+ * `message` never contains an IP address, speech text or text from the robot.
  */
 export class RobotError extends Error {
   readonly code: RobotErrorCode;
-  readonly refusalText: string | undefined;
+  readonly details: RobotErrorDetails;
 
-  constructor(code: RobotErrorCode, message: string, refusalText?: string) {
+  constructor(code: RobotErrorCode, message: string, details: RobotErrorDetails = {}) {
     super(message);
     this.name = 'RobotError';
     this.code = code;
-    this.refusalText = refusalText;
+    this.details = details;
   }
 }
 

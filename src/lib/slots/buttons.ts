@@ -1,4 +1,6 @@
 import type { JointAngles } from '@/lib/joints/jointLimits';
+import type { AnimationId } from '@/lib/robot/animations';
+import type { SpeechLanguage } from '@/lib/speech/speechLanguages';
 
 export const SLOT_NUMBERS: readonly number[] = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
@@ -19,6 +21,8 @@ export interface SpeechButton {
   name: string;
   text: string;
   animated: boolean;
+  /** Undefined for the robot's own language. */
+  language?: SpeechLanguage;
   /** ISO 8601. */
   updatedAt: string;
 }
@@ -36,10 +40,16 @@ export interface ActionButton {
   name: string;
   /** Empty for an action without speech. */
   speechText: string;
+  /** Undefined for the robot's own language. */
+  language?: SpeechLanguage;
   delaySec: number;
   /** Starts `delaySec` when the speech starts instead of when it ends. */
   moveWhileSpeaking: boolean;
+  /** Leaves HeadYaw and HeadPitch out of every pose. */
+  excludesHead?: boolean;
   poses: Pose[];
+  /** One of a Pepper's own animations, which plays in place of `poses`. */
+  animationId?: AnimationId;
   /** ISO 8601. */
   updatedAt: string;
 }

@@ -35,7 +35,7 @@ interface Dependencies {
 
 export function createBackupStore(dependencies: Dependencies): BackupStore {
   const { services, slots, dialogs, messages, i18n } = dependencies;
-  const { showMessage, showFailure, dismissMessage } = messages.getState();
+  const { showInfoMessage, showErrorMessage, dismissMessage } = messages.getState();
   let isTransferring = false;
 
   /** The share sheet and the file picker each reject a second request while they are open. */
@@ -46,7 +46,7 @@ export function createBackupStore(dependencies: Dependencies): BackupStore {
     try {
       await transfer();
     } catch {
-      showFailure(failure);
+      showErrorMessage(failure);
     } finally {
       isTransferring = false;
     }
@@ -58,7 +58,7 @@ export function createBackupStore(dependencies: Dependencies): BackupStore {
     await services.fileTransfer.shareFile(fileName, serializeBackup(storedSlots));
     if (countSlots(storedSlots.unreadableSlots) > 0) {
       const slotNames = formatSlotNames(i18n, storedSlots.unreadableSlots);
-      showFailure({ key: 'authoring.backup.exportIncomplete', values: { slotNames } });
+      showErrorMessage({ key: 'authoring.backup.exportIncomplete', values: { slotNames } });
     }
   }
 
@@ -66,11 +66,11 @@ export function createBackupStore(dependencies: Dependencies): BackupStore {
     const file = await services.fileTransfer.pickFile();
     if (!file) return;
     if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) {
-      showFailure({ key: 'authoring.backup.errors.tooLarge' });
+      showErrorMessage({ key: 'authoring.backup.errors.tooLarge' });
       return;
     }
     const result = parseBackup(await file.readText());
-    if ('error' in result) showFailure(describeBackupError(result.error));
+    if ('error' in result) showErrorMessage(describeBackupError(result.error));
     else await confirmAndImport(result.buttonSet);
   }
 
@@ -83,7 +83,7 @@ export function createBackupStore(dependencies: Dependencies): BackupStore {
     const plan = planImport(slots.getState(), buttonSet);
     const changes = SLOT_CHANGES.filter((change) => countSlots(plan[change]) > 0);
     if (changes.length === 0) {
-      showMessage({ key: 'authoring.backup.unchanged' });
+      showInfoMessage({ key: 'authoring.backup.unchanged' });
       return;
     }
     const lines = changes.map((change) =>

@@ -64,7 +64,7 @@ export function createEditorStore<Draft extends object, Button extends SpeechBut
     /** Joint Map can also ask to save, and the invalid field is not visible from there. */
     function showDraftError(): void {
       const errorCode = get().errors.name ?? get().errors.text;
-      if (errorCode) messages.getState().showFailure({ key: `authoring.errors.${errorCode}` });
+      if (errorCode) messages.getState().showErrorMessage({ key: `authoring.errors.${errorCode}` });
     }
 
     return {

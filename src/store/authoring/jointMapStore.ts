@@ -61,7 +61,7 @@ export function createJointMapStore(dependencies: Dependencies): JointMapStore {
     },
 
     async readFromRobot() {
-      const { client } = session.getState();
+      const client = session.getState().getClient();
       if (!client || get().isReading) return;
       set({ isReading: true });
       try {
@@ -70,7 +70,7 @@ export function createJointMapStore(dependencies: Dependencies): JointMapStore {
           createJointAngles((jointName) => roundToStep(readings[jointName], READING_STEP_DEG)),
         );
       } catch (error) {
-        messages.getState().showError(error);
+        messages.getState().handleError(error);
       } finally {
         set({ isReading: false });
       }

@@ -41,7 +41,7 @@ interface Dependencies {
 /** Mirrors the 20 stored slots. The state changes only after storage has. */
 export function createSlotStore({ services, messages, i18n }: Dependencies): SlotStore {
   const { storage } = services;
-  const { showMessage, showFailure } = messages.getState();
+  const { showInfoMessage, showErrorMessage } = messages.getState();
 
   return createStore<SlotState>((set, get) => ({
     speechButtons: {},
@@ -53,7 +53,7 @@ export function createSlotStore({ services, messages, i18n }: Dependencies): Slo
       set(storedSlots);
       if (countSlots(storedSlots.unreadableSlots) > 0) {
         const slotNames = formatSlotNames(i18n, storedSlots.unreadableSlots);
-        showFailure({ key: 'authoring.slots.unreadable', values: { slotNames } });
+        showErrorMessage({ key: 'authoring.slots.unreadable', values: { slotNames } });
       }
     },
 
@@ -62,7 +62,10 @@ export function createSlotStore({ services, messages, i18n }: Dependencies): Slo
       try {
         await writeSlot(storage, kind, slot, button);
       } catch {
-        showFailure({ key: `authoring.slots.${button ? 'saveFailed' : 'clearFailed'}`, values });
+        showErrorMessage({
+          key: `authoring.slots.${button ? 'saveFailed' : 'clearFailed'}`,
+          values,
+        });
         return false;
       }
       set((state) => ({
@@ -72,14 +75,14 @@ export function createSlotStore({ services, messages, i18n }: Dependencies): Slo
           [kind]: state.unreadableSlots[kind].filter((otherSlot) => otherSlot !== slot),
         },
       }));
-      showMessage({ key: `authoring.slots.${button ? 'saved' : 'cleared'}`, values });
+      showInfoMessage({ key: `authoring.slots.${button ? 'saved' : 'cleared'}`, values });
       return true;
     },
 
     async saveSpeechButton(slot, draft) {
       const { button, errors } = validateSpeechDraft(slot, draft);
       const errorCode = errors.text ?? errors.name;
-      if (errorCode) showFailure({ key: `authoring.errors.${errorCode}` });
+      if (errorCode) showErrorMessage({ key: `authoring.errors.${errorCode}` });
       return button ? get().saveSlot('speech', slot, button) : false;
     },
 
@@ -89,11 +92,11 @@ export function createSlotStore({ services, messages, i18n }: Dependencies): Slo
       } catch {
         // multiSet is not atomic on iOS, so some of the slots may have been written.
         set(await readAllSlots(storage));
-        showFailure({ key: 'authoring.backup.writeFailed' });
+        showErrorMessage({ key: 'authoring.backup.writeFailed' });
         return false;
       }
       set({ ...buttonSet, unreadableSlots: { speech: [], action: [] } });
-      showMessage({ key: 'authoring.backup.imported' });
+      showInfoMessage({ key: 'authoring.backup.imported' });
       return true;
     },
   }));

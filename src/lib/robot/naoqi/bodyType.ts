@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { RobotError } from '../robotError';
-import type { NaoqiService } from './gatewayConnection';
+import type { NaoqiService } from './naoqiConnection';
 
 const BODY_TYPE_KEY = 'RobotConfig/Body/Type';
 const PEPPER_BODY_TYPES = ['juliette', 'pepper'];

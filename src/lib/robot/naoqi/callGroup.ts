@@ -1,7 +1,7 @@
 import { createEmitter } from '@/lib/emitter';
 
 import { RobotError } from '../robotError';
-import type { CallOutcome, GatewayCall } from './pendingCalls';
+import type { CallOutcome, NaoqiCall } from './naoqiConnection';
 
 const STOP_REPEAT_INTERVAL_MS = 100;
 export const STOP_TIMEOUT_MS = 3000;
@@ -18,7 +18,7 @@ export interface CallGroup {
    * Resolves when `call` settles: with its result, or with undefined if it failed or was stopped.
    * Reports a failure after acceptance, unless the call was stopped.
    */
-  trackCall: (call: GatewayCall) => Promise<unknown>;
+  trackCall: (call: NaoqiCall) => Promise<unknown>;
   /**
    * Sends the stop request before returning, and repeats it for at most `STOP_TIMEOUT_MS` while a
    * stopped call is pending. Resolves when the first request is accepted.
@@ -34,10 +34,10 @@ export interface CallGroup {
   isStopping: () => boolean;
 }
 
-export function createCallGroup(startStop: () => GatewayCall, reportError: ReportError): CallGroup {
-  const runningCalls = new Set<GatewayCall>();
-  const stoppedCalls = new Set<GatewayCall>();
-  const stopRequests = new Set<GatewayCall>();
+export function createCallGroup(startStop: () => NaoqiCall, reportError: ReportError): CallGroup {
+  const runningCalls = new Set<NaoqiCall>();
+  const stoppedCalls = new Set<NaoqiCall>();
+  const stopRequests = new Set<NaoqiCall>();
   const stopEndEmitter = createEmitter();
   let repeatTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -54,13 +54,13 @@ export function createCallGroup(startStop: () => GatewayCall, reportError: Repor
     repeatTimer = undefined;
   }
 
-  function removeCall(call: GatewayCall): void {
+  function removeCall(call: NaoqiCall): void {
     [runningCalls, stoppedCalls, stopRequests].forEach((calls) => calls.delete(call));
     if (stoppedCalls.size === 0) clearRepeatTimer();
     if (!isStopping()) stopEndEmitter.emit();
   }
 
-  function sendStopRequests(remainingMs: number): GatewayCall {
+  function sendStopRequests(remainingMs: number): NaoqiCall {
     const request = startStop();
     stopRequests.add(request);
     void request.outcome.then(() => removeCall(request));
@@ -73,7 +73,7 @@ export function createCallGroup(startStop: () => GatewayCall, reportError: Repor
     return request;
   }
 
-  function startStopping(): GatewayCall {
+  function startStopping(): NaoqiCall {
     runningCalls.forEach((call) => stoppedCalls.add(call));
     runningCalls.clear();
     const firstRequest = sendStopRequests(STOP_TIMEOUT_MS);
@@ -81,7 +81,7 @@ export function createCallGroup(startStop: () => GatewayCall, reportError: Repor
     return firstRequest;
   }
 
-  async function trackCall(call: GatewayCall): Promise<unknown> {
+  async function trackCall(call: NaoqiCall): Promise<unknown> {
     runningCalls.add(call);
     const outcome = await call.outcome;
     const wasStopped = stoppedCalls.has(call);

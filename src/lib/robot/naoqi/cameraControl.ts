@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
-import { COMMAND_TIMEOUT_MS, type CameraFrame } from '../robotClient';
+import type { CameraFrame } from '../robotCamera';
+import { COMMAND_TIMEOUT_MS } from '../robotClient';
 import { RobotError } from '../robotError';
-import {
-  openGatewayConnection,
-  readResult,
-  type GatewayConnection,
-  type NaoqiService,
-} from './gatewayConnection';
 import { convertToJpeg, getBase64Length, type Yuv422Image } from './jpegConversion';
+import {
+  type OpenNaoqiConnection,
+  readResult,
+  type NaoqiConnection,
+  type NaoqiService,
+} from './naoqiConnection';
 
 /** NAOqi derives each handle from this name by appending a suffix. */
 const SUBSCRIBER_NAME = 'TiltPad';
@@ -53,8 +54,7 @@ export interface CameraControl {
  * When `closeSignal` aborts, `getImage` rejects at once and its connection still unsubscribes.
  */
 export function createCameraControl(
-  ip: string,
-  port: number,
+  openConnection: OpenNaoqiConnection,
   closeSignal: AbortSignal,
 ): CameraControl {
   let pendingFrame: Promise<CameraFrame> | undefined;
@@ -86,7 +86,7 @@ export function createCameraControl(
 
   async function captureFrame(): Promise<CameraFrame> {
     throwIfClosed();
-    const connection = await openImageConnection(ip, port);
+    const connection = await openImageConnection(openConnection);
     const takenAt = new Date().toISOString();
     const image = await connection
       .lookUpService('ALVideoDevice')
@@ -106,12 +106,11 @@ export function createCameraControl(
   return { getImage };
 }
 
-/** Endpoint `1.0` sends pixels as base64, and endpoint `2` as a far longer integer array. */
-async function openImageConnection(ip: string, port: number): Promise<GatewayConnection> {
+async function openImageConnection(openConnection: OpenNaoqiConnection): Promise<NaoqiConnection> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), COMMAND_TIMEOUT_MS);
   try {
-    return await openGatewayConnection({ ip, port, endpoint: '1.0' }, controller.signal);
+    return await openConnection(controller.signal);
   } finally {
     clearTimeout(timer);
   }

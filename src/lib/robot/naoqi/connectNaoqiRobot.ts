@@ -1,8 +1,8 @@
 import type { RobotConnection } from '../robotClient';
 import { RobotError } from '../robotError';
 import { verifyPepperBody } from './bodyType';
-import { openGatewayConnection } from './gatewayConnection';
-import type { GatewayAddress } from './gatewaySocket';
+import { openGatewayConnection } from './gateway/gatewayConnection';
+import type { GatewayAddress } from './gateway/gatewaySocket';
 import { createNaoqiClient } from './naoqiClient';
 import { lookUpServices } from './naoqiServices';
 
@@ -21,7 +21,10 @@ export async function connectNaoqiRobot(
   if (signal.aborted) connection.closeConnection();
   try {
     const services = await lookUpServices(connection);
-    const client = createNaoqiClient(address, connection, services);
+    // Endpoint `1.0` sends pixels as base64, and endpoint `2` as a far longer integer array.
+    const client = createNaoqiClient(connection, services, (cameraSignal) =>
+      openGatewayConnection({ ...address, endpoint: '1.0' }, cameraSignal),
+    );
     const [, initialState] = await Promise.all([
       verifyPepperBody(services.memory),
       client.getState(),

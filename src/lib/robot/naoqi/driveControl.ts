@@ -5,7 +5,7 @@ import { clamp } from '@/lib/math';
 import type { Velocity } from '../robotClient';
 import { RobotError } from '../robotError';
 import { createCallGroup, STOP_TIMEOUT_MS, type ReportError } from './callGroup';
-import type { NaoqiService } from './gatewayConnection';
+import type { NaoqiService } from './naoqiConnection';
 
 /** A goal lies this far ahead, which limits travel after a link loss to 0.525 m. */
 const GOAL_HORIZON_SEC = 1.5;

@@ -8,13 +8,13 @@ import {
 } from '@/lib/joints/jointLimits';
 
 import { createCallGroup, STOP_TIMEOUT_MS, type CallGroup, type ReportError } from './callGroup';
-import type { NaoqiService } from './gatewayConnection';
 import {
   clampToHardwareRange,
   fromNaoqiAngle,
   getMinDurationSec,
   toNaoqiAngle,
 } from './jointHardware';
+import type { NaoqiService } from './naoqiConnection';
 
 /** An interpolation first waits for a gesture or another task that holds its joints. */
 const RESOURCE_TIMEOUT_MS = 30_000;
@@ -30,7 +30,7 @@ interface Interpolation {
 
 export interface JointControl {
   /** Resolves with 0 if a stop or a newer move discarded this move before it was sent. */
-  setJoints: (angles: Partial<JointAngles>, durationSec: number) => Promise<number>;
+  setJoints: (angles: Partial<JointAngles>, durationSec: number) => Promise<void>;
   getJoints: () => Promise<JointAngles>;
   /** Ends only this client's moves, so that it cannot abort a wake-up or a rest. */
   stopJoints: () => Promise<void>;
@@ -127,7 +127,8 @@ export function createJointControl(motion: NaoqiService, reportError: ReportErro
   }
 
   return {
-    setJoints: (angles, durationSec) => moveJoints(createTargets(angles), durationSec),
+    setJoints: async (angles, durationSec) =>
+      void (await moveJoints(createTargets(angles), durationSec)),
     getJoints: () => readAngles('sensors'),
     stopJoints: () => endMoves((callGroup) => callGroup.stopCalls()),
     releaseJoints: () => endMoves((callGroup) => callGroup.drainCalls()),

@@ -6,17 +6,16 @@ import { readBodyType } from './bodyType';
 import type { ReportError } from './callGroup';
 import { createCameraControl } from './cameraControl';
 import { createDriveControl } from './driveControl';
-import type { GatewayConnection } from './gatewayConnection';
-import type { GatewayAddress } from './gatewaySocket';
 import { createJointControl } from './jointControl';
+import type { NaoqiConnection, OpenNaoqiConnection } from './naoqiConnection';
 import type { NaoqiServices } from './naoqiServices';
 import { createSpeechControl } from './speechControl';
 import { createStateControl } from './stateControl';
 
 export function createNaoqiClient(
-  { ip, port }: GatewayAddress,
-  connection: GatewayConnection,
+  connection: NaoqiConnection,
   services: NaoqiServices,
+  openCameraConnection: OpenNaoqiConnection,
 ): RobotClient {
   const stateEmitter = createEmitter<RobotState>();
   const errorEmitter = createEmitter<{ error: RobotError; activity: RobotActivity }>();
@@ -38,7 +37,7 @@ export function createNaoqiClient(
   const drive = createDriveControl(services, createErrorReporter('drive'));
   const joints = createJointControl(services.motion, createErrorReporter('joints'));
   const speech = createSpeechControl(services, state.setSpeaking, createErrorReporter('speech'));
-  const camera = createCameraControl(ip, port, closeController.signal);
+  const camera = createCameraControl(openCameraConnection, closeController.signal);
 
   return {
     protocolType: 'naoqi',
@@ -75,7 +74,7 @@ export function createNaoqiClient(
     subscribeToState: stateEmitter.subscribe,
     subscribeToErrors: (listener) =>
       errorEmitter.subscribe(({ error, activity }) => listener(error, activity)),
-    subscribeToInboundMessages: connection.subscribeToFrames,
+    subscribeToInboundMessages: connection.subscribeToInboundMessages,
     subscribeToClose: connection.subscribeToClose,
     closeConnection() {
       connection.closeConnection();

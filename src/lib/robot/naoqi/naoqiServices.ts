@@ -1,4 +1,4 @@
-import type { GatewayConnection, NaoqiService } from './gatewayConnection';
+import type { NaoqiConnection, NaoqiService } from './naoqiConnection';
 
 const SERVICE_NAMES = {
   animatedSpeech: 'ALAnimatedSpeech',
@@ -14,7 +14,7 @@ const SERVICE_NAMES = {
 export type NaoqiServices = Record<keyof typeof SERVICE_NAMES, NaoqiService>;
 
 /** Sends the lookups together, so that they take one round trip. */
-export async function lookUpServices(connection: GatewayConnection): Promise<NaoqiServices> {
+export async function lookUpServices(connection: NaoqiConnection): Promise<NaoqiServices> {
   const lookups = Object.entries(SERVICE_NAMES).map(async ([key, serviceName]) => [
     key,
     await connection.lookUpService(serviceName),

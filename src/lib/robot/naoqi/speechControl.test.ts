@@ -143,5 +143,7 @@ test('reports a say that fails after its acknowledgement', async () => {
   await advanceUntilSettled(client.startSpeech(GREETING));
   await advanceTime(100);
 
-  expect(errors).toMatchObject([{ code: 'refused', refusalText: 'No voice installed' }]);
+  expect(errors).toMatchObject([
+    { code: 'refused', details: { refusalText: 'No voice installed' } },
+  ]);
 });

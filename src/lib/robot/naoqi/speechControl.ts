@@ -1,6 +1,6 @@
 import type { Utterance } from '../robotClient';
 import { createCallGroup, STOP_TIMEOUT_MS, type ReportError } from './callGroup';
-import type { NaoqiService } from './gatewayConnection';
+import type { NaoqiService } from './naoqiConnection';
 import { sanitizeSpeechText } from './speechText';
 
 /** Allows 200 characters that are each read as a word, such as digits or kanji. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { RobotState } from '../robotClient';
 import type { ReportError } from './callGroup';
-import type { NaoqiService } from './gatewayConnection';
+import type { NaoqiService } from './naoqiConnection';
 
 /** Twice the longest wake-up. */
 const TRANSITION_TIMEOUT_MS = 60_000;

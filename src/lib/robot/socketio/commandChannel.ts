@@ -31,7 +31,7 @@ function getAcknowledgementError(event: string, acknowledgement: unknown): Robot
   if (!result.success) return createInvalidReplyError(event);
   const refusalText = result.data?.error;
   if (typeof refusalText !== 'string') return undefined;
-  return new RobotError('refused', `Robot refused event=${event}`, refusalText || undefined);
+  return new RobotError('refused', `Robot refused event=${event}`, { refusalText });
 }
 
 export function createCommandChannel(socket: Socket): CommandChannel {

@@ -78,7 +78,10 @@ test('rejects when the robot refuses getState', async () => {
     socket.on('getState', (acknowledge) => acknowledge({ error: 'Busy' }));
   });
 
-  await expect(connectRobot()).rejects.toMatchObject({ code: 'refused', refusalText: 'Busy' });
+  await expect(connectRobot()).rejects.toMatchObject({
+    code: 'refused',
+    details: { refusalText: 'Busy' },
+  });
 });
 
 test('rejects a signal that has already aborted', async () => {

@@ -2,7 +2,8 @@ import type { Socket } from 'socket.io-client';
 
 import { createEmitter } from '@/lib/emitter';
 
-import type { CameraFrame, RobotClient, RobotState } from '../robotClient';
+import type { CameraFrame } from '../robotCamera';
+import type { RobotClient, RobotState } from '../robotClient';
 import type { RobotError } from '../robotError';
 import { createCommandChannel, createInvalidReplyError } from './commandChannel';
 import { imageSchema, jointsSchema, stateSchema } from './payloadSchemas';
@@ -98,10 +99,7 @@ export function createSocketIoClient(socket: Socket): RobotClient {
     stopSpeech: () => sendStateCommand('say', { text: '', animated: false }),
     setVolume: (value) =>
       sendStateCommand('setVolume', { value }, (state) => state.volume !== value),
-    async setJoints(angles, durationSec) {
-      await sendCommand('setJoints', { angles, durationSec });
-      return durationSec;
-    },
+    setJoints: (angles, durationSec) => sendCommand('setJoints', { angles, durationSec }),
     async getJoints() {
       const { angles } = await sendQuery('getJoints', 'joints', jointsSchema);
       return angles;

@@ -1,46 +1,29 @@
 import { z } from 'zod';
 
-import type { Unsubscribe } from '@/lib/emitter';
-
-import { COMMAND_TIMEOUT_MS } from '../robotClient';
-import { RobotError } from '../robotError';
+import { COMMAND_TIMEOUT_MS } from '../../robotClient';
+import {
+  type NaoqiCall,
+  type NaoqiConnection,
+  type NaoqiService,
+  readResult,
+} from '../naoqiConnection';
 import { DISCONNECT_FRAME, formatCallFrame, type CallFrame } from './gatewayFrames';
 import { openGatewaySocket, type GatewayAddress } from './gatewaySocket';
-import { createPendingCalls, type GatewayCall } from './pendingCalls';
+import { createPendingCalls } from './pendingCalls';
 
 const serviceSchema = z.object({ pyobject: z.int() });
-
-/** A proxy for one NAOqi service. Both methods write their frame before they return. */
-export interface NaoqiService {
-  /** Resolves with the validated result, or rejects after `COMMAND_TIMEOUT_MS`. */
-  callMethod: <Result>(
-    method: string,
-    args: unknown[],
-    resultSchema: z.ZodType<Result>,
-  ) => Promise<Result>;
-  /** Starts a long call, which has `completionTimeoutMs` from its acceptance to complete. */
-  startCall: (method: string, args: unknown[], completionTimeoutMs: number) => GatewayCall;
-}
-
-export interface GatewayConnection {
-  lookUpService: (serviceName: string) => Promise<NaoqiService>;
-  subscribeToFrames: (listener: () => void) => Unsubscribe;
-  subscribeToClose: (listener: () => void) => Unsubscribe;
-  isClosed: () => boolean;
-  closeConnection: () => void;
-}
 
 export async function openGatewayConnection(
   address: GatewayAddress,
   signal: AbortSignal,
-): Promise<GatewayConnection> {
+): Promise<NaoqiConnection> {
   const socket = await openGatewaySocket(address, signal);
   const pendingCalls = createPendingCalls();
   let nextCallId = 1;
   socket.subscribeToFrames(pendingCalls.handleFrame);
   socket.subscribeToClose(pendingCalls.abortCalls);
 
-  function sendCall(frame: Omit<CallFrame, 'callId'>, completionTimeoutMs: number): GatewayCall {
+  function sendCall(frame: Omit<CallFrame, 'callId'>, completionTimeoutMs: number): NaoqiCall {
     const callId = nextCallId++;
     const call = pendingCalls.addCall(callId, frame.method, completionTimeoutMs);
     if (socket.isClosed()) pendingCalls.abortCalls();
@@ -50,6 +33,7 @@ export async function openGatewayConnection(
 
   function createService(objectId: CallFrame['objectId']): NaoqiService {
     return {
+      hasMethod: () => true,
       callMethod(method, args, resultSchema) {
         const frame = { objectId, method, args, requestsAcknowledgement: false };
         return readResult(sendCall(frame, COMMAND_TIMEOUT_MS), method, resultSchema);
@@ -75,22 +59,9 @@ export async function openGatewayConnection(
 
   return {
     lookUpService,
-    subscribeToFrames: socket.subscribeToFrames,
+    subscribeToInboundMessages: socket.subscribeToFrames,
     subscribeToClose: socket.subscribeToClose,
     isClosed: socket.isClosed,
     closeConnection,
   };
-}
-
-/** Waits for `call` to complete and validates its result. */
-export async function readResult<Result>(
-  call: GatewayCall,
-  method: string,
-  resultSchema: z.ZodType<Result>,
-): Promise<Result> {
-  const { result, error } = await call.outcome;
-  if (error) throw error;
-  const parsedResult = resultSchema.safeParse(result);
-  if (parsedResult.success) return parsedResult.data;
-  throw new RobotError('invalidReply', `Invalid result for method=${method}`);
 }

@@ -1,12 +1,12 @@
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 
-import { RobotError } from '../robotError';
 import {
   HEARTBEAT_FRAME,
   parseFrame,
   type GatewayEndpoint,
   type InboundFrame,
 } from './gatewayFrames';
+import { RobotError } from '../../robotError';
 
 const HTTP_UNAUTHORIZED = 401;
 

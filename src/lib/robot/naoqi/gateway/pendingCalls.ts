@@ -1,26 +1,13 @@
-import { COMMAND_TIMEOUT_MS } from '../robotClient';
-import { RobotError } from '../robotError';
+import { COMMAND_TIMEOUT_MS } from '../../robotClient';
+import { RobotError } from '../../robotError';
+import type { CallOutcome, NaoqiCall } from '../naoqiConnection';
 import type { InboundFrame } from './gatewayFrames';
 
 const SETUP_WIZARD_PATTERN = /getting started wizard/i;
 
-export interface CallOutcome {
-  result?: unknown;
-  error?: RobotError;
-  /** If false, `acceptance` has rejected with `error`. */
-  wasAccepted: boolean;
-}
-
-export interface GatewayCall {
-  /** Resolves on the dispatch acknowledgement or the reply, within `COMMAND_TIMEOUT_MS`. */
-  acceptance: Promise<void>;
-  /** Resolves when the call completes, fails or times out. Never rejects. */
-  outcome: Promise<CallOutcome>;
-}
-
 /** Matches inbound frames to the calls of one connection and applies their timeouts. */
 export interface PendingCalls {
-  addCall: (callId: number, method: string, completionTimeoutMs: number) => GatewayCall;
+  addCall: (callId: number, method: string, completionTimeoutMs: number) => NaoqiCall;
   handleFrame: (frame: InboundFrame) => void;
   /** Fails every pending call with the code `disconnected`. */
   abortCalls: () => void;
@@ -37,7 +24,7 @@ interface PendingCall {
 export function createPendingCalls(): PendingCalls {
   const calls = new Map<number, PendingCall>();
 
-  function addCall(callId: number, method: string, completionTimeoutMs: number): GatewayCall {
+  function addCall(callId: number, method: string, completionTimeoutMs: number): NaoqiCall {
     let resolveOutcome: (outcome: CallOutcome) => void;
     const outcome = new Promise<CallOutcome>((resolve) => {
       resolveOutcome = resolve;
@@ -104,5 +91,5 @@ export function createPendingCalls(): PendingCalls {
 
 function createRefusalError(method: string, errorText: string | undefined): RobotError {
   const code = SETUP_WIZARD_PATTERN.test(errorText ?? '') ? 'setupWizardUnfinished' : 'refused';
-  return new RobotError(code, `Error reply for method=${method}`, errorText);
+  return new RobotError(code, `Error reply for method=${method}`, { refusalText: errorText });
 }

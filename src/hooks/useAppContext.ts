@@ -1,5 +1,4 @@
 import { createContext, use } from 'react';
-import { type ExtractState, useStore } from 'zustand';
 
 import type { AppServices } from '@/lib/services';
 import type { AppStores } from '@/store/appStores';
@@ -23,12 +22,4 @@ export function useAppServices(): AppServices {
 
 export function useAppStores(): AppStores {
   return useAppContext().stores;
-}
-
-/** Returns `selector` applied to the named store, and renders again when that value changes. */
-export function useAppStore<StoreName extends keyof AppStores, Selection>(
-  storeName: StoreName,
-  selector: (state: ExtractState<AppStores[StoreName]>) => Selection,
-): Selection {
-  return useStore(useAppStores()[storeName], selector);
 }

@@ -1,0 +1,4 @@
+import { createStoreHook } from './createStoreHook';
+
+export const useSlotStore = createStoreHook((stores) => stores.slots);
+export const useBackupStore = createStoreHook((stores) => stores.backup);

@@ -1,0 +1,3 @@
+import { createStoreHook } from './createStoreHook';
+
+export const useCameraStore = createStoreHook((stores) => stores.camera);

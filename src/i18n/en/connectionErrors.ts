@@ -1,0 +1,7 @@
+export const connectionErrorTexts = {
+  unreachable: 'Robot not reachable — same Wi-Fi?',
+  unauthorized: 'The robot asks for a login, which TiltPad does not support.',
+  unsupportedRobot: 'This robot is not a Pepper, so TiltPad cannot control it.',
+  setupWizardUnfinished: "Finish the setup wizard on the robot's tablet first.",
+  unsupportedProtocol: 'A device answered at this address, but not as a robot that TiltPad knows.',
+};

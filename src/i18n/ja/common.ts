@@ -1,0 +1,19 @@
+import type { commonTexts as englishTexts } from '../en/common';
+
+export const commonTexts: typeof englishTexts = {
+  common: {
+    back: '戻る',
+    cancel: 'キャンセル',
+    close: '閉じる',
+    on: 'オン',
+    off: 'オフ',
+    stop: 'STOP',
+    loading: '読み込み中',
+    dismissHint: 'メッセージを閉じます',
+  },
+  crash: {
+    title: '問題が発生しました',
+    message: '接続中のロボットには停止を指示しました。保存済みのボタンは残っています。',
+    restart: '再起動',
+  },
+};

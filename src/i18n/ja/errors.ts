@@ -1,0 +1,19 @@
+import { connectionErrorTexts } from './connectionErrors';
+import type { errorTexts as englishTexts } from '../en/errors';
+
+export const errorTexts: typeof englishTexts = {
+  errors: {
+    ...connectionErrorTexts,
+    timeout: 'ロボットから応答がありません。',
+    refused: 'ロボットが操作を拒否しました。',
+    refusedWithReason: 'ロボットが操作を拒否しました：{{reason}}',
+    disconnected: '接続が切れました',
+    invalidReply: 'ロボットの応答を読み取れません。',
+    invalidField: 'ロボットの「{{event}}」の「{{field}}」を読み取れません。',
+    languageUnavailable: 'このロボットは$t(speechLanguages.{{language}})を話せません。',
+    animationUnavailable: 'このボタンのPepper用アニメーションは、このロボットにありません。',
+    blockedByObstacle: 'ロボットの進路に障害物があります。',
+    chargingFlapOpen: '走行するには充電フラップを閉じてください。',
+    unexpected: '問題が発生しました。もう一度お試しください。',
+  },
+};

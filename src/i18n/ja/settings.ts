@@ -1,0 +1,31 @@
+import type { settingsTexts as englishTexts } from '../en/settings';
+
+export const settingsTexts: typeof englishTexts = {
+  settings: {
+    open: '設定',
+    title: '設定',
+    robotSection: 'ロボット',
+    buttonSection: 'ボタン',
+    notConnected: 'ロボット未接続',
+    recent: '最近：{{addresses}}',
+    protocol: { socketio: '方式：Socket.IO', naoqi: '方式：Pepperゲートウェイ' },
+    disconnect: '切断',
+    autonomousLife: '自律モード',
+    autonomousLifeHint: 'ロボットが自分で人に反応します',
+    motors: 'モーター',
+    awake: 'ロボットは起きています',
+    asleep: 'ロボットはスリープ中',
+    needsConnection: '先にロボットに接続してください',
+    speed: '走行速度',
+    speedHint: '低速は半分の速さで、混雑時向けです',
+    speedMode: { normal: '標準', slow: '低速' },
+    language: '言語',
+    languageOption: { system: '自動', en: 'English', ja: '日本語' },
+    speechSetup: 'セリフ設定',
+    actionSetup: 'アクション設定',
+    usedSlots: '10個中{{usedCount}}個を使用中',
+    jointMap: '関節マップ',
+    jointMapHint: 'ポーズを作って取り込みます',
+    saveFailed: '設定を保存できませんでした。TiltPadを閉じるまでは有効です。',
+  },
+};

@@ -1,0 +1,48 @@
+/** The only behaviors that the app runs on a Pepper. Any other path could start an application. */
+export const ANIMATION_PATHS = {
+  Hey_1: 'animations/Stand/Gestures/Hey_1',
+  Hey_3: 'animations/Stand/Gestures/Hey_3',
+  Hey_4: 'animations/Stand/Gestures/Hey_4',
+  Hey_6: 'animations/Stand/Gestures/Hey_6',
+  BowShort_1: 'animations/Stand/Gestures/BowShort_1',
+  You_1: 'animations/Stand/Gestures/You_1',
+  You_4: 'animations/Stand/Gestures/You_4',
+  Me_1: 'animations/Stand/Gestures/Me_1',
+  Me_2: 'animations/Stand/Gestures/Me_2',
+  Far_1: 'animations/Stand/Gestures/Far_1',
+  Far_2: 'animations/Stand/Gestures/Far_2',
+  Give_3: 'animations/Stand/Gestures/Give_3',
+  ShowTablet_2: 'animations/Stand/Gestures/ShowTablet_2',
+  ShowTablet_3: 'animations/Stand/Gestures/ShowTablet_3',
+  ShowFloor_1: 'animations/Stand/Gestures/ShowFloor_1',
+  ShowSky_1: 'animations/Stand/Gestures/ShowSky_1',
+  Everything_1: 'animations/Stand/Gestures/Everything_1',
+  Explain_1: 'animations/Stand/Gestures/Explain_1',
+  Yes_1: 'animations/Stand/Gestures/Yes_1',
+  Yes_2: 'animations/Stand/Gestures/Yes_2',
+  Yes_3: 'animations/Stand/Gestures/Yes_3',
+  No_1: 'animations/Stand/Gestures/No_1',
+  No_2: 'animations/Stand/Gestures/No_2',
+  No_3: 'animations/Stand/Gestures/No_3',
+  Enthusiastic_4: 'animations/Stand/Gestures/Enthusiastic_4',
+  Excited_1: 'animations/Stand/Gestures/Excited_1',
+  Desperate_1: 'animations/Stand/Gestures/Desperate_1',
+  CalmDown_1: 'animations/Stand/Gestures/CalmDown_1',
+  Please_1: 'animations/Stand/Gestures/Please_1',
+  Thinking_1: 'animations/Stand/Gestures/Thinking_1',
+  Thinking_3: 'animations/Stand/Gestures/Thinking_3',
+  IDontKnow_1: 'animations/Stand/Gestures/IDontKnow_1',
+  Choice_1: 'animations/Stand/Gestures/Choice_1',
+  Happy_4: 'animations/Stand/Emotions/Positive/Happy_4',
+  Hysterical_1: 'animations/Stand/Emotions/Positive/Hysterical_1',
+  Peaceful_1: 'animations/Stand/Emotions/Positive/Peaceful_1',
+  Embarrassed_1: 'animations/Stand/Emotions/Neutral/Embarrassed_1',
+  Bored_1: 'animations/Stand/Emotions/Negative/Bored_1',
+  Think_1: 'animations/Stand/Waiting/Think_1',
+  Think_2: 'animations/Stand/Waiting/Think_2',
+} as const;
+
+/** What a button stores and exports. */
+export type AnimationId = keyof typeof ANIMATION_PATHS;
+
+export const ANIMATION_IDS = Object.keys(ANIMATION_PATHS) as AnimationId[];
