@@ -64,8 +64,7 @@ export function createSayStore({ playback, slots, messages }: Dependencies): Say
       });
       await repeatUtterance(utterance);
     },
-    repeatUtterance: (utterance) =>
-      playback.getState().playSpeech({ ...utterance, name: utterance.text }),
+    repeatUtterance: (utterance) => playback.getState().playSpeech(utterance),
     saveUtterance(utterance) {
       // A slot counts as empty until its write resolves, so concurrent saves would share one.
       lastSave = lastSave.then(() => saveToEmptySlot(utterance));

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ButtonColumn } from '@/components/ui/ButtonColumn';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
-import { usePlaybackStore } from '@/hooks/stores/coreStores';
 import { useJointMapStore } from '@/hooks/stores/editorStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { useIsPlaying } from '@/hooks/useIsPlaying';
 import { STAND_POSTURE } from '@/lib/joints/postures';
 
 export function JointMapButtons({ onCapture }: { onCapture: () => void }): ReactNode {
@@ -15,7 +15,7 @@ export function JointMapButtons({ onCapture }: { onCapture: () => void }): React
   const readFromRobot = useJointMapStore((state) => state.readFromRobot);
   const sendToRobot = useJointMapStore((state) => state.sendToRobot);
   const isReading = useJointMapStore((state) => state.isReading);
-  const isSending = usePlaybackStore((state) => state.runningItem?.kind === 'pose');
+  const isSending = useIsPlaying(useJointMapStore((state) => state.sentAngles));
   const isConnected = useIsConnected();
   return (
     <ButtonColumn>

@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
-import { usePlaybackStore } from '@/hooks/stores/coreStores';
 import { useSayStore } from '@/hooks/stores/editorStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { useIsPlaying } from '@/hooks/useIsPlaying';
 import type { Utterance } from '@/lib/robot/robotClient';
 import { colors } from '@/theme';
 
@@ -43,7 +43,7 @@ function UtteranceRow({ utterance }: { utterance: Utterance }): ReactNode {
   const { t } = useTranslation();
   const { text } = utterance;
   const isConnected = useIsConnected();
-  const isRunning = usePlaybackStore((state) => state.runningItem?.name === text);
+  const isRunning = useIsPlaying(utterance);
   const repeatUtterance = useSayStore((state) => state.repeatUtterance);
   const saveUtterance = useSayStore((state) => state.saveUtterance);
   return (

@@ -8,9 +8,9 @@ import { ButtonColumn } from '@/components/ui/ButtonColumn';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { LcdPanel } from '@/components/ui/LcdPanel';
-import { usePlaybackStore } from '@/hooks/stores/coreStores';
 import { useEditorStore } from '@/hooks/stores/editorStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { useIsPlaying } from '@/hooks/useIsPlaying';
 import { useSlotStatus } from '@/hooks/useSlotStatus';
 import { useUnsavedEditGuard } from '@/hooks/useUnsavedEditGuard';
 import type { SlotKind } from '@/lib/slots/buttons';
@@ -38,9 +38,8 @@ export function SetupScreen({ kind, Page, extraButton, dialog }: SetupScreenProp
   const playDraft = useEditorStore(kind, (state) => state.playDraft);
   const saveDraft = useEditorStore(kind, (state) => state.saveDraft);
   const isConnected = useIsConnected();
-  const isPlaying = usePlaybackStore(
-    ({ runningItem }) => runningItem?.kind === kind && runningItem.slot === slot,
-  );
+  const playedButton = useEditorStore(kind, (state) => state.playedButton);
+  const isPlaying = useIsPlaying(playedButton) && playedButton?.slot === slot;
   const status = useSlotStatus(kind, slot);
   useUnsavedEditGuard(kind);
 

@@ -16,6 +16,8 @@ interface EditorState<Draft> {
   unsavedDraft: Draft | undefined;
   /** Set by Save, Test and Play, and then updated by each edit until the draft is valid. */
   errors: DraftErrors;
+  /** What Test or Play last passed to the player. */
+  playedButton: SpeechButton | ActionButton | undefined;
   getDraft: () => Draft;
   updateDraft: (changes: Partial<Draft>) => void;
   playDraft: () => Promise<void>;
@@ -70,6 +72,7 @@ export function createEditorStore<Draft extends object, Button extends SpeechBut
     return {
       slot: 1,
       ...UNEDITED_STATE,
+      playedButton: undefined,
       getDraft,
 
       updateDraft(changes) {
@@ -82,7 +85,9 @@ export function createEditorStore<Draft extends object, Button extends SpeechBut
 
       async playDraft() {
         const button = validateOpenDraft();
-        if (button) await playButton(button);
+        if (!button) return;
+        set({ playedButton: button });
+        await playButton(button);
       },
 
       async saveDraft() {

@@ -20,6 +20,8 @@ interface JointMapState {
   /** Kept between visits, because consecutive poses usually move the same joints. */
   selectedGroup: JointGroupName;
   isReading: boolean;
+  /** What Send last passed to the player. */
+  sentAngles: JointAngles | undefined;
   selectGroup: (group: JointGroupName) => void;
   setAngles: (changes: Partial<JointAngles>) => void;
   /** Asks which arm to copy. */
@@ -45,6 +47,7 @@ export function createJointMapStore(dependencies: Dependencies): JointMapStore {
     angles: ZERO_POSTURE,
     selectedGroup: 'head',
     isReading: false,
+    sentAngles: undefined,
     selectGroup: (selectedGroup) => set({ selectedGroup }),
     setAngles: (changes) => set({ angles: clampJointAngles({ ...get().angles, ...changes }) }),
 
@@ -76,6 +79,10 @@ export function createJointMapStore(dependencies: Dependencies): JointMapStore {
       }
     },
 
-    sendToRobot: () => playback.getState().playPose(get().angles, SEND_DURATION_SEC),
+    sendToRobot() {
+      const { angles } = get();
+      set({ sentAngles: angles });
+      return playback.getState().playPose(angles, SEND_DURATION_SEC);
+    },
   }));
 }
