@@ -3,6 +3,12 @@ export interface GatewayOptions {
   bodyType?: string;
   /** Makes `ALAutonomousLife.setState` fail, as it does until the tablet's setup is finished. */
   isSetupWizardUnfinished?: boolean;
+  /** '2.9' lacks ALBehaviorManager. Defaults to '2.5'. */
+  naoqiVersion?: '2.5' | '2.9';
+  /** Services whose lookup fails, such as 'ALAudioDevice'. */
+  absentServices?: string[];
+  /** Methods or single overloads, such as 'ALAnimatedSpeech._stopAll' or 'ALMotion.moveTo(fffm)'. */
+  absentMethods?: string[];
   /** Answers the handshake with HTTP 401. */
   requiresLogin?: boolean;
   /** The time before animated speech starts, in which `stopAll` has no effect. Defaults to 0. */

@@ -11,16 +11,62 @@ export interface Invocation {
   execute: () => unknown;
 }
 
-/** Throws if `args` does not match the method's signature. */
-export type NaoqiMethod = (args: unknown[]) => Invocation;
+/** In qi notation, such as `(fffm)` and `b`. */
+export interface MethodSignature {
+  parameterSignature: string;
+  returnSignature: string;
+}
+
+export interface Overload extends MethodSignature {
+  /** Returns undefined if `args` does not match this overload. */
+  matchArguments: (args: unknown[]) => Invocation | undefined;
+}
+
+export interface NaoqiMethod {
+  /** Throws if `args` matches no overload. */
+  (args: unknown[]): Invocation;
+  overloads?: Overload[];
+}
 
 export type ServiceMethods = Partial<Record<string, NaoqiMethod>>;
 
 export const NO_ARGUMENTS = z.tuple([]);
 
+type MethodBody<Args> = [argsSchema: z.ZodType<Args>, createInvocation: (args: Args) => Invocation];
+
 export function defineMethod<Args>(
-  argsSchema: z.ZodType<Args>,
-  createInvocation: (args: Args) => Invocation,
+  parameterSignature: string,
+  returnSignature: string,
+  ...body: MethodBody<Args>
+): NaoqiMethod;
+export function defineMethod<Args>(...body: MethodBody<Args>): NaoqiMethod;
+export function defineMethod<Args>(
+  ...definition: [string, string, ...MethodBody<Args>] | MethodBody<Args>
 ): NaoqiMethod {
-  return (args) => createInvocation(argsSchema.parse(args));
+  const [parameterSignature, returnSignature, argsSchema, createInvocation] =
+    definition.length === 4 ? definition : (['m', 'm', ...definition] as const);
+
+  function matchArguments(args: unknown[]): Invocation | undefined {
+    const parsedArgs = argsSchema.safeParse(args);
+    return parsedArgs.success ? createInvocation(parsedArgs.data) : undefined;
+  }
+
+  return createMethod([{ parameterSignature, returnSignature, matchArguments }]);
+}
+
+/** Returns one method with the overloads of all `methods`. */
+export function combineOverloads(...methods: NaoqiMethod[]): NaoqiMethod {
+  return createMethod(methods.flatMap(({ overloads = [] }) => overloads));
+}
+
+export function createMethod(overloads: Overload[]): NaoqiMethod {
+  function createInvocation(args: unknown[]): Invocation {
+    for (const { matchArguments } of overloads) {
+      const invocation = matchArguments(args);
+      if (invocation) return invocation;
+    }
+    throw new Error(`No overload accepts args=${JSON.stringify(args)}`);
+  }
+
+  return Object.assign(createInvocation, { overloads });
 }

@@ -1,5 +1,5 @@
 import type { GatewayOptions } from './gatewayOptions';
-import type { ServiceMethods } from './naoqiMethod';
+import { createMethod, type MethodSignature, type ServiceMethods } from './naoqiMethod';
 import type { SimulatedRobot } from '../robot/simulatedRobot';
 import type { TimerGroup } from '../timerGroup';
 import { createDriveMethods } from './services/driveMethods';
@@ -14,10 +14,17 @@ import {
 } from './services/statusServices';
 import { createVideoService } from './services/videoService';
 
+export interface NamedSignature extends MethodSignature {
+  methodName: string;
+}
+
 /** The NAOqi services of one robot, shared by all sessions. */
 export interface ServiceDirectory {
   /** Throws for an unknown `serviceName`. */
   getService: (serviceName: string) => ServiceMethods;
+  getServiceNames: () => string[];
+  /** Returns one entry per overload, in a stable order. Throws for an unknown `serviceName`. */
+  getMethodSignatures: (serviceName: string) => NamedSignature[];
   getCameraHandles: () => string[];
 }
 
@@ -30,6 +37,9 @@ export function createServiceDirectory(
     bodyType = 'juliette',
     isSetupWizardUnfinished = false,
     speechPreparationMs = 0,
+    naoqiVersion = '2.5',
+    absentServices = [],
+    absentMethods = [],
   } = options;
   const cameraHandles = new Set<string>();
   const services: Partial<Record<string, ServiceMethods>> = {
@@ -45,13 +55,51 @@ export function createServiceDirectory(
     ALVideoDevice: createVideoService(robot.camera, cameraHandles),
   };
 
+  const serviceNames = ['ALMemory', ...Object.keys(services)].filter(
+    (name) =>
+      !absentServices.includes(name) && !(naoqiVersion === '2.9' && name === 'ALBehaviorManager'),
+  );
+
   function getService(serviceName: string): ServiceMethods {
+    if (!serviceNames.includes(serviceName)) {
+      throw new Error(`Cannot find service '${serviceName}' in index`);
+    }
     // ALMemory counts the reads of one client, so each lookup gets its own.
-    if (serviceName === 'ALMemory') return createMemoryService(robot, bodyType);
-    const service = services[serviceName];
-    if (!service) throw new Error(`Unknown serviceName=${serviceName}`);
-    return service;
+    const methods = services[serviceName] ?? createMemoryService(robot, bodyType);
+    return omitMethods(serviceName, methods, absentMethods);
   }
 
-  return { getService, getCameraHandles: () => [...cameraHandles] };
+  function getMethodSignatures(serviceName: string): NamedSignature[] {
+    return Object.entries(getService(serviceName)).flatMap(([methodName, method]) =>
+      (method?.overloads ?? []).map(({ parameterSignature, returnSignature }) => ({
+        methodName,
+        parameterSignature,
+        returnSignature,
+      })),
+    );
+  }
+
+  return {
+    getService,
+    getServiceNames: () => serviceNames,
+    getMethodSignatures,
+    getCameraHandles: () => [...cameraHandles],
+  };
+}
+
+function omitMethods(
+  serviceName: string,
+  methods: ServiceMethods,
+  absentMethods: string[],
+): ServiceMethods {
+  const presentMethods: ServiceMethods = {};
+  for (const [methodName, method] of Object.entries(methods)) {
+    const fullName = `${serviceName}.${methodName}`;
+    if (absentMethods.includes(fullName)) continue;
+    const overloads = (method?.overloads ?? []).filter(
+      ({ parameterSignature }) => !absentMethods.includes(fullName + parameterSignature),
+    );
+    presentMethods[methodName] = createMethod(overloads);
+  }
+  return presentMethods;
 }

@@ -21,6 +21,8 @@ const moveConfigSchema = z
 export function createDriveMethods(base: Base): ServiceMethods {
   return {
     moveTo: defineMethod(
+      '(fffm)',
+      'b',
       z.tuple([z.number(), lateralSchema, z.number(), moveConfigSchema]),
       ([distanceM, , angleRad, { MaxVelXY, MaxVelTheta }]) => {
         const durationSec = Math.max(
@@ -39,11 +41,16 @@ export function createDriveMethods(base: Base): ServiceMethods {
         };
       },
     ),
-    move: defineMethod(z.tuple([z.number(), lateralSchema, z.number()]), ([linear, , turn]) => ({
-      command: { name: 'drive', payload: { linear, turn } },
-      execute: () => base.startMove({ linear, turn }, Infinity),
-    })),
-    stopMove: defineMethod(NO_ARGUMENTS, () => ({
+    move: defineMethod(
+      '(fff)',
+      'v',
+      z.tuple([z.number(), lateralSchema, z.number()]),
+      ([linear, , turn]) => ({
+        command: { name: 'drive', payload: { linear, turn } },
+        execute: () => base.startMove({ linear, turn }, Infinity),
+      }),
+    ),
+    stopMove: defineMethod('()', 'v', NO_ARGUMENTS, () => ({
       command: { name: 'stop' },
       execute: base.stopMove,
     })),

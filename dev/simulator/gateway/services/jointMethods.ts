@@ -7,12 +7,16 @@ import { fromNaoqiAngle, JOINT_HARDWARE, toNaoqiAngle } from '@/lib/robot/naoqi/
 import type { SimulatedRobot } from '../../robot/simulatedRobot';
 import { defineMethod, type ServiceMethods } from '../naoqiMethod';
 
-/** Removes the residue of the conversion from radians. */
-const ANGLE_STEP_DEG = 1e-6;
+/** Removes the residue of the conversion from 32-bit radians. */
+const ANGLE_STEP_DEG = 1e-4;
 
 const jointNamesSchema = z.array(z.enum(JOINT_NAMES)).min(1);
+const durationSchema = z
+  .number()
+  .positive()
+  .transform((durationSec) => roundToStep(durationSec, 1e-4));
 const interpolationSchema = z
-  .tuple([jointNamesSchema, z.array(z.number()), z.number().positive(), z.literal(true)])
+  .tuple([jointNamesSchema, z.array(z.number()), durationSchema, z.literal(true)])
   .refine(([jointNames, naoqiAngles]) => jointNames.length === naoqiAngles.length);
 
 interface Interpolation {
@@ -81,6 +85,8 @@ export function createJointMethods(robot: SimulatedRobot): ServiceMethods {
 
   return {
     angleInterpolation: defineMethod(
+      '(mmmb)',
+      'v',
       interpolationSchema,
       ([jointNames, naoqiAngles, durationSec]) => {
         const angles = convertToAppAngles(jointNames, naoqiAngles);
@@ -90,12 +96,19 @@ export function createJointMethods(robot: SimulatedRobot): ServiceMethods {
         };
       },
     ),
-    killTasksUsingResources: defineMethod(z.tuple([jointNamesSchema]), ([resourceNames]) => ({
-      faultName: 'stop',
-      execute: () => killInterpolations(resourceNames),
-    })),
+    killTasksUsingResources: defineMethod(
+      '([s])',
+      'v',
+      z.tuple([jointNamesSchema]),
+      ([resourceNames]) => ({
+        faultName: 'stop',
+        execute: () => killInterpolations(resourceNames),
+      }),
+    ),
     // The app reads the commanded angles as a step of `setJoints`, and the sensors for `getJoints`.
     getAngles: defineMethod(
+      '(mb)',
+      '[f]',
       z.tuple([jointNamesSchema, z.boolean()]),
       ([jointNames, usesSensors]) => ({
         command: usesSensors ? { name: 'getJoints' } : undefined,

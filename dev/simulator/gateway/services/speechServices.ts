@@ -49,16 +49,16 @@ export function createSpeechServices(
 
   return {
     ALTextToSpeech: {
-      say: defineMethod(z.tuple([z.string()]), ([text]) =>
+      say: defineMethod('(s)', 'v', z.tuple([z.string()]), ([text]) =>
         createSayInvocation({ text, animated: false }),
       ),
-      stopAll: defineMethod(NO_ARGUMENTS, () => ({
+      stopAll: defineMethod('()', 'v', NO_ARGUMENTS, () => ({
         command: { name: 'say', payload: { text: '', animated: false } },
         execute: stopAllUtterances,
       })),
     },
     ALAnimatedSpeech: {
-      say: defineMethod(animatedSaySchema, ([text]) =>
+      say: defineMethod('(sm)', 'v', animatedSaySchema, ([text]) =>
         createSayInvocation({ text, animated: true }),
       ),
     },

@@ -7,14 +7,17 @@ const BODY_TYPE_KEY = 'RobotConfig/Body/Type';
 const CHARGING_FLAP_KEY = 'Device/SubDeviceList/Platform/ILS/Sensor/Value';
 
 /** One `getState` takes four calls, of which only `robotIsWakeUp` is logged. */
-function defineStateGetter(execute: () => unknown): NaoqiMethod {
-  return defineMethod(NO_ARGUMENTS, () => ({ faultName: 'getState', execute }));
+function defineStateGetter(returnSignature: string, execute: () => unknown): NaoqiMethod {
+  return defineMethod('()', returnSignature, NO_ARGUMENTS, () => ({
+    faultName: 'getState',
+    execute,
+  }));
 }
 
 /** The stiffness methods of ALMotion. */
 export function createPowerMethods(robot: SimulatedRobot): ServiceMethods {
   function defineTransition(name: 'rest' | 'wake'): NaoqiMethod {
-    return defineMethod(NO_ARGUMENTS, () => ({
+    return defineMethod('()', 'v', NO_ARGUMENTS, () => ({
       command: { name },
       execute: () =>
         new Promise<void>((resolve) => robot.power.setAwake(name === 'wake', () => resolve())),
@@ -24,7 +27,7 @@ export function createPowerMethods(robot: SimulatedRobot): ServiceMethods {
   return {
     rest: defineTransition('rest'),
     wakeUp: defineTransition('wake'),
-    robotIsWakeUp: defineMethod(NO_ARGUMENTS, () => ({
+    robotIsWakeUp: defineMethod('()', 'b', NO_ARGUMENTS, () => ({
       command: { name: 'getState' },
       execute: () => robot.getStatus().awake,
     })),
@@ -46,18 +49,25 @@ export function createAutonomousLifeService(
   }
 
   return {
-    getState: defineStateGetter(() => (robot.getStatus().autonomousLife ? 'solitary' : 'disabled')),
-    setState: defineMethod(z.tuple([z.enum(['solitary', 'disabled'])]), ([lifeState]) => ({
-      command: { name: 'setAutonomousLife', payload: { on: lifeState === 'solitary' } },
-      execute: () => setLifeEnabled(lifeState === 'solitary'),
-    })),
+    getState: defineStateGetter('s', () =>
+      robot.getStatus().autonomousLife ? 'solitary' : 'disabled',
+    ),
+    setState: defineMethod(
+      '(s)',
+      'v',
+      z.tuple([z.enum(['solitary', 'disabled'])]),
+      ([lifeState]) => ({
+        command: { name: 'setAutonomousLife', payload: { on: lifeState === 'solitary' } },
+        execute: () => setLifeEnabled(lifeState === 'solitary'),
+      }),
+    ),
   };
 }
 
 export function createAudioService(robot: SimulatedRobot): ServiceMethods {
   return {
-    getOutputVolume: defineStateGetter(() => robot.getStatus().volume),
-    setOutputVolume: defineMethod(z.tuple([z.int().min(0).max(100)]), ([volume]) => ({
+    getOutputVolume: defineStateGetter('i', () => robot.getStatus().volume),
+    setOutputVolume: defineMethod('(i)', 'v', z.tuple([z.int().min(0).max(100)]), ([volume]) => ({
       command: { name: 'setVolume', payload: { value: volume } },
       execute: () => robot.updateStatus({ volume }),
     })),
@@ -66,7 +76,7 @@ export function createAudioService(robot: SimulatedRobot): ServiceMethods {
 
 export function createBatteryService(robot: SimulatedRobot): ServiceMethods {
   return {
-    getBatteryCharge: defineStateGetter(() => {
+    getBatteryCharge: defineStateGetter('i', () => {
       const { batteryPercent } = robot.getStatus();
       if (batteryPercent === undefined) throw new Error('No battery reading');
       return batteryPercent;
@@ -78,15 +88,20 @@ export function createBatteryService(robot: SimulatedRobot): ServiceMethods {
 export function createMemoryService(robot: SimulatedRobot, bodyType: string): ServiceMethods {
   let bodyTypeReadCount = 0;
   return {
-    getData: defineMethod(z.tuple([z.enum([BODY_TYPE_KEY, CHARGING_FLAP_KEY])]), ([key]) => {
-      if (key === CHARGING_FLAP_KEY) {
-        return { execute: () => Number(robot.getStatus().isChargingFlapOpen) };
-      }
-      bodyTypeReadCount += 1;
-      return {
-        command: bodyTypeReadCount > 1 ? { name: 'ping' } : undefined,
-        execute: () => bodyType,
-      };
-    }),
+    getData: defineMethod(
+      '(s)',
+      'm',
+      z.tuple([z.enum([BODY_TYPE_KEY, CHARGING_FLAP_KEY])]),
+      ([key]) => {
+        if (key === CHARGING_FLAP_KEY) {
+          return { execute: () => Number(robot.getStatus().isChargingFlapOpen) };
+        }
+        bodyTypeReadCount += 1;
+        return {
+          command: bodyTypeReadCount > 1 ? { name: 'ping' } : undefined,
+          execute: () => bodyType,
+        };
+      },
+    ),
   };
 }
