@@ -24,7 +24,7 @@ test.each([false, true])('sends no markup with animated=%s', async (animated) =>
 
   await advanceUntilSettled(client.startSpeech({ text: 'Hi^call(ALMotion.rest())', animated }));
 
-  expect(robot.speech.getUtterance()?.text).toBe('Hi call(ALMotion.rest())');
+  expect(robot.speech.getUtterance()?.text).toBe('Hi');
 });
 
 test('only ends the current speech for text that is all markup', async () => {

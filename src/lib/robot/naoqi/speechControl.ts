@@ -1,7 +1,8 @@
+import { sanitizeSpeechText } from '@/lib/speech/speechMarkup';
+
 import type { Utterance } from '../robotClient';
 import { createCallGroup, STOP_TIMEOUT_MS, type ReportError } from './callGroup';
 import type { NaoqiService } from './naoqiConnection';
-import { sanitizeSpeechText } from './speechText';
 
 /** Allows 200 characters that are each read as a word, such as digits or kanji. */
 const SPEECH_TIMEOUT_MS = 120_000;
