@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
 import { JOINT_LIMITS, JOINT_NAMES, type JointName } from '@/lib/joints/jointLimits';
+import { ANIMATION_IDS } from '@/lib/robot/animations';
+import { SPEECH_LANGUAGES } from '@/lib/speech/speechLanguages';
 
 import {
+  composeText,
   DELAY_RANGE_SEC,
   isBlank,
   MAX_NAME_LENGTH,
@@ -57,24 +60,37 @@ const timestampSchema = z
   .pipe(z.iso.datetime({ offset: true }));
 
 // zod measures strings in code points, as `countCodePoints` does.
-const textSchema = z.string().max(MAX_TEXT_LENGTH);
-const nameSchema = z
-  .string()
-  .max(MAX_NAME_LENGTH)
-  .refine((name) => !isBlank(name));
+const textSchema = z.string().overwrite(composeText).max(MAX_TEXT_LENGTH);
+
+export function createNameSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .overwrite(composeText)
+    .max(maxLength)
+    .refine((name) => !isBlank(name));
+}
+
+const commonFields = {
+  slot: slotSchema,
+  name: createNameSchema(MAX_NAME_LENGTH),
+  hasAutomaticName: z.boolean().optional(),
+  language: z.enum(SPEECH_LANGUAGES).optional(),
+};
 
 export const speechButtonSchema: z.ZodType<SpeechButton> = z.object({
-  slot: slotSchema,
-  name: nameSchema,
+  ...commonFields,
   text: textSchema.refine((text) => !isBlank(text)),
   animated: z.boolean(),
   updatedAt: timestampSchema,
 });
 
+function hasActionContent({ speechText, poses, animationId }: ActionButton): boolean {
+  return !isBlank(speechText) || poses.length > 0 || animationId !== undefined;
+}
+
 export const actionButtonSchema: z.ZodType<ActionButton> = z
   .object({
-    slot: slotSchema,
-    name: nameSchema,
+    ...commonFields,
     speechText: textSchema.default(''),
     delaySec: z
       .number()
@@ -82,14 +98,14 @@ export const actionButtonSchema: z.ZodType<ActionButton> = z
       .max(DELAY_RANGE_SEC.max)
       .multipleOf(TIME_STEP_SEC),
     moveWhileSpeaking: z.boolean().default(false),
+    excludesHead: z.boolean().optional(),
     poses: z
       .array(poseSchema)
       .max(MAX_POSE_COUNT)
       .superRefine(requireUniqueKey<Pose>('id'))
       .superRefine(requireUniqueKey<Pose>('order'))
       .transform(sortPoses),
+    animationId: z.enum(ANIMATION_IDS).optional(),
     updatedAt: timestampSchema,
   })
-  .refine(({ speechText, poses }) => !isBlank(speechText) || poses.length > 0, {
-    path: ['speechText'],
-  });
+  .refine(hasActionContent, { path: ['speechText'] });

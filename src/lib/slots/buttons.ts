@@ -19,6 +19,8 @@ export type SlotKind = (typeof SLOT_KINDS)[number];
 export interface SpeechButton {
   slot: number;
   name: string;
+  /** True if `name` is derived from the text. Undefined for a name that the author typed. */
+  hasAutomaticName?: boolean;
   text: string;
   animated: boolean;
   /** Undefined for the robot's own language. */
@@ -38,6 +40,8 @@ export interface Pose {
 export interface ActionButton {
   slot: number;
   name: string;
+  /** As for a speech button. */
+  hasAutomaticName?: boolean;
   /** Empty for an action without speech. */
   speechText: string;
   /** Undefined for the robot's own language. */
@@ -54,6 +58,8 @@ export interface ActionButton {
   updatedAt: string;
 }
 
+export type SlotButton = SpeechButton | ActionButton;
+
 /** Keyed by slot number. An empty slot has no button. */
 export type ButtonsBySlot<Button> = Partial<Record<number, Button>>;
 
@@ -64,11 +70,22 @@ export interface ButtonSet {
 
 export type SlotNumbersByKind = Record<SlotKind, number[]>;
 
-export function getButtons(
-  buttonSet: ButtonSet,
-  kind: SlotKind,
-): ButtonsBySlot<SpeechButton | ActionButton> {
+export function getButtons(buttonSet: ButtonSet, kind: SlotKind): ButtonsBySlot<SlotButton> {
   return kind === 'speech' ? buttonSet.speechButtons : buttonSet.actionButtons;
+}
+
+/** Returns the speech buttons and then the action buttons, each in slot order. */
+export function listButtons({ speechButtons, actionButtons }: ButtonSet): SlotButton[] {
+  const slotValues = [...Object.values(speechButtons), ...Object.values(actionButtons)];
+  return slotValues.filter((button) => button !== undefined);
+}
+
+export function getButtonKind(button: SlotButton): SlotKind {
+  return 'text' in button ? 'speech' : 'action';
+}
+
+export function getButtonText(button: SlotButton): string {
+  return 'text' in button ? button.text : button.speechText;
 }
 
 export function indexBySlot<Button extends { slot: number }>(
@@ -97,4 +114,13 @@ export function isBlank(text: string): boolean {
 
 export function countCodePoints(text: string): number {
   return [...text].length;
+}
+
+/**
+ * Joins decomposed letters, such as the kana that macOS stores. NFC lengthens a few scripts, so it
+ * applies only where it shortens: a text within a length limit stays within it.
+ */
+export function composeText(text: string): string {
+  const composedText = text.normalize('NFC');
+  return countCodePoints(composedText) < countCodePoints(text) ? composedText : text;
 }

@@ -1,0 +1,109 @@
+import fc from 'fast-check';
+
+import { putButton } from './automaticNames';
+import { listButtons } from './buttons';
+import { speechButtonSchema } from './buttonSchemas';
+import { PROPERTY_SEED, speechButtonArbitrary } from '../../../test/fixtures/buttonArbitraries';
+import { createActionButton, createSpeechButton } from '../../../test/fixtures/buttons';
+
+function createUnnamedButton(text: string, slot: number) {
+  return createSpeechButton({ slot, text, hasAutomaticName: true });
+}
+
+function putButtons(buttons) {
+  return listButtons(buttons.reduce(putButton, { speechButtons: {}, actionButtons: {} }));
+}
+
+function getNames(buttons) {
+  return putButtons(buttons).map(({ name }) => name);
+}
+
+function getNamesOfTexts(texts: string[]) {
+  return getNames(texts.map((text, index) => createUnnamedButton(text, index + 1)));
+}
+
+test.each([
+  ['Welcome!', 'Welcome!'],
+  ['The show starts at three.', 'The show'],
+  ['Good morning, everyone', 'Good morning'],
+  ['  Hi\nthere', 'Hi there'],
+  ['“Hello”, everybody said', 'Hello'],
+  ['A photographer is on the way', 'photographer'],
+  ['Congratulations to all', 'Congratulat…'],
+  ['🤖'.repeat(13), `${'🤖'.repeat(11)}…`],
+  ['こんにちは。ペッパーと申します。', 'こんにちは'],
+  ['受付で名札をお受け取りください。', '受付で名札を'],
+  ['ガイドツアーは三時に始まります。'.normalize('NFD'), 'ガイドツアーは三時に'],
+])('names the text %j as %j', (text, expectedName) => {
+  expect(getNamesOfTexts([text])).toEqual([expectedName]);
+});
+
+test.each([
+  [
+    ['The show starts at three.', 'The show starts at five.'],
+    ['at three', 'at five'],
+  ],
+  [
+    ['We are open until six today', 'We are open until five today', 'We are open until five daily'],
+    ['until six', 'five today', 'five daily'],
+  ],
+  [
+    ['Thank you very much', 'Thank you.'],
+    ['you very', 'Thank you'],
+  ],
+  [
+    ['次のステージショーは午後三時に始まります。', '次のステージショーは午後五時に始まります。'],
+    ['午後三時に始まります', '午後五時に始まります'],
+  ],
+])('names the similar texts %j after their difference', (texts, expectedNames) => {
+  expect(getNamesOfTexts(texts)).toEqual(expectedNames);
+});
+
+test('numbers the names of identical texts', () => {
+  expect(getNamesOfTexts(Array(3).fill('Thank you very much'))).toEqual([
+    'Thank you',
+    'Thank you 2',
+    'Thank you 3',
+  ]);
+});
+
+test('follows an edit of the text', () => {
+  const [savedButton] = putButtons([createUnnamedButton('The show starts at three.', 1)]);
+
+  expect(getNames([savedButton, { ...savedButton, text: 'Lunch is served' }])).toEqual([
+    'Lunch is',
+  ]);
+});
+
+test('never changes a typed name', () => {
+  const typedButton = createSpeechButton({ name: 'The show', text: 'The show starts at three.' });
+
+  const names = getNames([typedButton, createUnnamedButton('The show starts at five.', 2)]);
+
+  expect(names).toEqual(['The show', 'at five']);
+});
+
+test('keeps the default name of an action without text', () => {
+  const action = createActionButton({ name: 'Action 1', hasAutomaticName: true });
+
+  expect(getNames([action])).toEqual(['Action 1']);
+});
+
+test('gives any ten texts valid names that all differ', () => {
+  const similarText = fc.string({
+    unit: fc.constantFrom('The show ', 'starts ', '. ', '!', '次は', 'ご案内', 'incomprehensible '),
+    minLength: 1,
+  });
+  const anyText = speechButtonArbitrary.map(({ text }) => text);
+  const texts = fc.array(fc.oneof(similarText, anyText), { minLength: 10, maxLength: 10 });
+
+  fc.assert(
+    fc.property(texts, (values) => {
+      const buttons = putButtons(values.map((text, index) => createUnnamedButton(text, index + 1)));
+
+      expect(buttons.filter((button) => !speechButtonSchema.safeParse(button).success)).toEqual([]);
+      expect(new Set(buttons.map(({ name }) => name)).size).toBe(10);
+    }),
+    { seed: PROPERTY_SEED },
+  );
+});

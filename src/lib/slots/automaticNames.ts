@@ -1,0 +1,143 @@
+import {
+  composeText,
+  countCodePoints,
+  getButtonKind,
+  getButtonText,
+  listButtons,
+  MAX_NAME_LENGTH,
+  type ButtonSet,
+  type SlotButton,
+} from './buttons';
+
+/** A shorter start, such as "A" or "本日は", does not identify a line. */
+const MIN_NAME_LENGTH = 4;
+
+/**
+ * Japanese has no spaces, and Hermes has no `Intl.Segmenter`. A phrase ends after its punctuation,
+ * or after a particle that another script or the prefix お or ご follows.
+ */
+const WORD_BOUNDARY =
+  /(?<=[ 、。！？」』）])(?![ 、。！？」』）])|(?<=[はがをにでとものへやらてな])(?=[おご一-鿿ァ-ヺ0-9０-９A-Za-z「『（])/;
+const CLAUSE_END = /[,!?、。！？] ?$/;
+const OUTER_PUNCTUATION = /^[ "“‘(「『（]+|[ .,:;!?"”)…—–\-、。！？」』）]+$/g;
+
+/** Each word keeps the punctuation and the space that follow it. */
+function splitWords(text: string): string[] {
+  const spokenText = composeText(text).replace(/\s+/g, ' ').trim();
+  return spokenText.split(WORD_BOUNDARY).filter((word) => word !== '');
+}
+
+function joinWords(words: string[]): string {
+  const text = words.join('').trim();
+  return text.replace(OUTER_PUNCTUATION, '') || text;
+}
+
+/** Case and outer punctuation do not tell two buttons apart. */
+function isSameWording(first: string, second: string): boolean {
+  return joinWords([first]).toLowerCase() === joinWords([second]).toLowerCase();
+}
+
+function isWithinLength(words: string[], maxLength: number): boolean {
+  return countCodePoints(joinWords(words)) <= maxLength;
+}
+
+/** Only a first word that is longer than `maxLength` is cut. */
+function joinLeadingWords(words: string[], maxLength = MAX_NAME_LENGTH): string {
+  let wordCount = 0;
+  while (wordCount < words.length && isWithinLength(words.slice(0, wordCount + 1), maxLength)) {
+    wordCount += 1;
+  }
+  if (wordCount > 0) return joinWords(words.slice(0, wordCount));
+  return `${[...joinWords(words)].slice(0, maxLength - 1).join('')}…`;
+}
+
+function joinWordsEndingAt(words: string[], endIndex: number): string {
+  let startIndex = endIndex;
+  while (
+    startIndex > 0 &&
+    isWithinLength(words.slice(startIndex - 1, endIndex + 1), MAX_NAME_LENGTH)
+  ) {
+    startIndex -= 1;
+  }
+  return joinLeadingWords(words.slice(startIndex));
+}
+
+/** Returns the name of a line that no other line resembles. */
+function getLeadingName(words: string[]): string {
+  const wholeText = words.join('');
+  if (countCodePoints(wholeText) <= MAX_NAME_LENGTH) return wholeText;
+  const firstClause = words.slice(0, words.findIndex((word) => CLAUSE_END.test(word)) + 1);
+  const names = [firstClause, words, words.slice(1)]
+    .filter((candidateWords) => candidateWords.length > 0)
+    .map((candidateWords) => joinLeadingWords(candidateWords));
+  return names.find((name) => countCodePoints(name) >= MIN_NAME_LENGTH) ?? joinLeadingWords(words);
+}
+
+/** Returns the index of the first differing word, or of the last word if none differs. */
+function findDifferenceIndex(words: string[], otherWords: string[]): number {
+  const index = words.findIndex((word, index) => !isSameWording(word, otherWords[index] ?? ''));
+  return index === -1 ? words.length - 1 : index;
+}
+
+/** A button without spoken words is named after the default name that it was given. */
+function getNameWords(button: SlotButton): string[] {
+  const words = splitWords(getButtonText(button));
+  return words.length > 0 ? words : splitWords(button.name);
+}
+
+function listOtherButtons(buttonSet: ButtonSet, button: SlotButton): SlotButton[] {
+  return listButtons(buttonSet).filter(
+    (other) => other.slot !== button.slot || getButtonKind(other) !== getButtonKind(button),
+  );
+}
+
+/** Lists the buttons that compete for the leading name of `button` and say something else. */
+function listSimilarButtons(buttonSet: ButtonSet, button: SlotButton): SlotButton[] {
+  const words = getNameWords(button);
+  const leadingName = getLeadingName(words);
+  return listOtherButtons(buttonSet, button).filter((other) => {
+    const otherWords = getNameWords(other);
+    const otherName = other.hasAutomaticName ? getLeadingName(otherWords) : other.name;
+    const isSameLine = isSameWording(otherWords.join(''), words.join(''));
+    return !isSameLine && isSameWording(otherName, leadingName);
+  });
+}
+
+/**
+ * Returns whole words of the button's text that no other button of `buttonSet` has as its name: the
+ * first words, or those where it differs from similar lines. The last resort is a number.
+ */
+export function getAutomaticName(buttonSet: ButtonSet, button: SlotButton): string {
+  const words = getNameWords(button);
+  const differenceIndexes = listSimilarButtons(buttonSet, button).map((other) =>
+    findDifferenceIndex(words, getNameWords(other)),
+  );
+  const preferredName =
+    differenceIndexes.length > 0
+      ? joinWordsEndingAt(words, Math.max(...differenceIndexes))
+      : getLeadingName(words);
+
+  const otherButtons = listOtherButtons(buttonSet, button);
+  let name = preferredName;
+  for (let number = 2; otherButtons.some((other) => isSameWording(other.name, name)); number += 1) {
+    const suffix = ` ${number}`;
+    name = joinLeadingWords(splitWords(preferredName), MAX_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return name;
+}
+
+function putNamedButton(buttonSet: ButtonSet, source: SlotButton): ButtonSet {
+  const name = source.hasAutomaticName ? getAutomaticName(buttonSet, source) : source.name;
+  const button = { ...source, name };
+  const { speechButtons, actionButtons } = buttonSet;
+  return 'text' in button
+    ? { speechButtons: { ...speechButtons, [button.slot]: button }, actionButtons }
+    : { speechButtons, actionButtons: { ...actionButtons, [button.slot]: button } };
+}
+
+/** Puts `button` in its slot, and updates its automatic name and those of similar lines. */
+export function putButton(buttonSet: ButtonSet, button: SlotButton): ButtonSet {
+  const similarButtons = button.hasAutomaticName ? listSimilarButtons(buttonSet, button) : [];
+  // `button` comes last again, because a similar line may have given up the name that it needs.
+  return [button, ...similarButtons, button].reduce(putNamedButton, buttonSet);
+}
