@@ -27,6 +27,12 @@ const WAIT_FOR_LAYOUT_SCRIPT = `(async () => {
   for (let index = 0; index < 3; index += 1) await new Promise(requestAnimationFrame);
 })()`;
 
+/**
+ * Playwright clicks faster than a person, which the app would take for double taps. Without its
+ * mousedown, a click presses a button as a screen reader does. Touch input is unaffected.
+ */
+const SUPPRESS_MOUSE_DOWN_SCRIPT = `addEventListener('mousedown', (event) => event.stopPropagation(), true)`;
+
 /** Opens the dev entry in a new browser context with its own storage and its own simulator. */
 export async function openApp({ browser, url }, options = {}) {
   const { language = 'en', deviceScaleFactor = 1, robot, servicesScript = '{}' } = options;
@@ -67,6 +73,7 @@ export async function openApp({ browser, url }, options = {}) {
     (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
     await createStorageEntries(options),
   );
+  await page.addInitScript(SUPPRESS_MOUSE_DOWN_SCRIPT);
   await page.addInitScript({ path: path.join(__dirname, 'layoutAudit.js') });
   await setViewport(VIEWPORTS.phone);
   await page.goto(url);
