@@ -1,6 +1,6 @@
-import { AUTHORING_SCENE_GROUPS } from './authoringScenes';
+import { readdirSync } from 'node:fs';
+
 import { FULL_BUTTONS } from './buttonSets';
-import { OPERATION_SCENE_GROUPS } from './operationScenes';
 
 /** The longest values that a user can store. A group's own options take precedence. */
 export const FULL_CONTENT = {
@@ -11,6 +11,10 @@ export const FULL_CONTENT = {
 
 /**
  * A scene is one screen in one state. Each group starts on Connect in a new app instance and calls
- * `captureScene(name)` for each of its scenes.
+ * `captureScene(name)` for each of its scenes. Every `*Scenes.ts` file in this directory exports
+ * one array of groups.
  */
-export const SCENE_GROUPS = [...OPERATION_SCENE_GROUPS, ...AUTHORING_SCENE_GROUPS];
+export const SCENE_GROUPS = readdirSync(__dirname)
+  .filter((fileName) => fileName.endsWith('Scenes.ts'))
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest collects tests synchronously.
+  .flatMap((fileName) => Object.values(require(`./${fileName}`)).flat());

@@ -5,7 +5,7 @@ import { FULL_CONTENT } from '../scenes/sceneGroups';
 /** A layout that is still settling is measured again. A real defect persists. */
 const MAX_MEASUREMENT_COUNT = 10;
 
-async function findViewportDefects(app, viewport) {
+export async function findViewportDefects(app, viewport) {
   let defects;
   for (let count = 0; count < MAX_MEASUREMENT_COUNT && defects?.length !== 0; count += 1) {
     await app.setViewport(viewport);
