@@ -1,10 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_PHONE_WIDTH = 720;
-const MIN_TABLET_HEIGHT = 600;
+import { MIN_TABLET_SIZE } from '@/theme/consoleScale';
 
+/** Classifies the window by the room that it leaves after the console has been scaled. */
 export function useScreenClass(): 'smallPhone' | 'phone' | 'tablet' {
   const { width, height } = useWindowDimensions();
-  if (height >= MIN_TABLET_HEIGHT) return 'tablet';
-  return width >= MIN_PHONE_WIDTH ? 'phone' : 'smallPhone';
+  if (width < MIN_TABLET_SIZE.width) return 'smallPhone';
+  return height < MIN_TABLET_SIZE.height ? 'phone' : 'tablet';
 }

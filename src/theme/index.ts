@@ -2,6 +2,7 @@ export const colors = {
   screenBackground: '#D9D5CB',
   screenShadow: '#B9B4A8',
   scrim: 'rgba(30, 31, 38, 0.72)',
+  scrollTrack: 'rgba(29, 46, 26, 0.22)',
   primaryText: '#262A5E',
   panelBorder: '#4B4D5C',
 

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { sizes } from '@/theme';
+import { spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 /** The console buttons at the bottom right, beside the LCD. */
 export function ButtonColumn({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
   return <View style={styles.column}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
-  column: { width: 120, justifyContent: 'flex-end', gap: sizes.gap },
+const useStyles = createScaledStyles({
+  column: { width: 120, justifyContent: 'flex-end', gap: spacing.lg },
 });

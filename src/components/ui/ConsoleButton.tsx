@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, DISABLED_OPACITY, type fontSizes, sizes } from '@/theme';
+import { colors, DISABLED_OPACITY, type fontSizes, sizes, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 import type { IconName } from './iconPaths';
 import { PixelIcon } from './PixelIcon';
@@ -41,6 +42,7 @@ export function ConsoleButton({
   style,
   ...touchableProps
 }: ConsoleButtonProps): ReactNode {
+  const styles = useStyles();
   const { face, edge } = VARIANT_COLORS[variant];
   const contentColor = variant === 'warning' ? colors.lcdText : colors.buttonText;
   const borderRadius = BORDER_RADII[shape];
@@ -48,6 +50,7 @@ export function ConsoleButton({
     <Touchable
       aria-label={label}
       aria-busy={isPending}
+      isUnguarded={variant === 'stop'}
       needsOffscreenAlphaCompositing
       style={[styles.button, touchableProps.disabled && styles.disabled, style]}
       {...touchableProps}
@@ -77,21 +80,21 @@ export function ConsoleButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   button: {
     minWidth: sizes.touchTarget,
-    height: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     paddingBottom: sizes.buttonDepth,
   },
   disabled: { opacity: DISABLED_OPACITY },
   edge: { position: 'absolute', top: sizes.buttonDepth, right: 0, bottom: 0, left: 0 },
   face: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
-    paddingHorizontal: 8,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
   },
   pressed: { transform: [{ translateY: sizes.buttonDepth }] },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -1,17 +1,26 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, type Ref, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
-import { colors, sizes } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
+import { createScaledStyles, useConsoleScale } from '@/theme/consoleScale';
 
 import { ConsoleButton } from './ConsoleButton';
+import { LcdScrollView } from './LcdScrollView';
 import { PixelText } from './PixelText';
+
+/** The height that a title, a message, a text field and the buttons need one above the other. */
+const MIN_STACKED_HEIGHT = 280;
 
 export interface DialogAction {
   label: string;
   onPress: () => void;
+  disabled?: boolean;
+  isPending?: boolean;
 }
 
 interface ConsoleDialogProps {
@@ -21,6 +30,9 @@ interface ConsoleDialogProps {
   actions: DialogAction[];
   cancelLabel?: string;
   onCancel: () => void;
+  /** Keeps the dialog above the keyboard. Any other dialog dismisses the keyboard. */
+  hasTextField?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -31,30 +43,55 @@ export function ConsoleDialog({
   actions,
   cancelLabel,
   onCancel,
+  hasTextField = false,
+  scrollViewRef,
   children,
 }: ConsoleDialogProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const scale = useConsoleScale();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   useHardwareBack(onCancel);
-  useEffect(() => Keyboard.dismiss(), []);
+  useAnnouncement(title);
+  useEffect(() => {
+    if (!hasTextField) Keyboard.dismiss();
+  }, [hasTextField]);
 
+  // A phone's landscape keyboard leaves room only for the field, with the buttons beside it.
+  const coveredHeight = hasTextField ? keyboardHeight : 0;
+  const isCompact = coveredHeight > 0 && windowHeight - coveredHeight < MIN_STACKED_HEIGHT * scale;
+  const gap = spacing.lg * scale;
   const padding = {
-    paddingTop: insets.top + sizes.gap,
-    paddingBottom: insets.bottom + sizes.gap,
+    paddingTop: insets.top + gap,
+    paddingBottom: Math.max(insets.bottom, coveredHeight) + gap,
     paddingHorizontal:
-      Math.max(insets.left, insets.right, sizes.gap) + sizes.stopButtonWidth + sizes.gap,
+      Math.max(insets.left, insets.right, gap) + sizes.stopButtonWidth * scale + gap,
   };
+  const hasMessage = message !== undefined && !isCompact;
   return (
     <View style={[StyleSheet.absoluteFill, styles.scrim, padding]}>
-      <View role="dialog" aria-label={title} onAccessibilityEscape={onCancel} style={styles.dialog}>
-        <ScrollView bounces={false} style={styles.display} contentContainerStyle={styles.content}>
-          <PixelText role="heading" size="large">
-            {title}
-          </PixelText>
-          {message !== undefined && <PixelText color={colors.lcdMutedText}>{message}</PixelText>}
-          {children}
-        </ScrollView>
-        <View style={styles.actions}>
+      <View
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={onCancel}
+        style={[styles.dialog, isCompact && styles.compactDialog]}
+      >
+        <View style={[styles.display, isCompact && styles.compactDisplay]}>
+          {!isCompact && (
+            <PixelText role="heading" size="large">
+              {title}
+            </PixelText>
+          )}
+          {(hasMessage || Boolean(children)) && (
+            <LcdScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+              {hasMessage && <PixelText color={colors.lcdMutedText}>{message}</PixelText>}
+              {children}
+            </LcdScrollView>
+          )}
+        </View>
+        <View style={[styles.actions, isCompact && styles.compactActions]}>
           <ConsoleButton
             label={cancelLabel ?? t('common.cancel')}
             onPress={onCancel}
@@ -74,26 +111,32 @@ export function ConsoleDialog({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   dialog: {
     width: '100%',
     maxWidth: 456,
     maxHeight: '100%',
-    gap: sizes.gap,
-    padding: 10,
+    gap: spacing.lg,
+    padding: spacing.lg,
     backgroundColor: colors.screenBackground,
     borderRadius: 14,
-    borderBottomRightRadius: 32,
+    borderBottomRightRadius: 30,
   },
+  compactDialog: { flex: 1, flexDirection: 'row' },
   display: {
-    flexGrow: 0,
+    flexShrink: 1,
+    gap: spacing.lg,
+    padding: spacing.xl,
     backgroundColor: colors.lcdBackground,
     borderColor: colors.panelBorder,
     borderWidth: 6,
     borderRadius: 8,
   },
-  content: { gap: sizes.gap, padding: 12 },
-  actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: sizes.gap },
+  compactDisplay: { flex: 1, padding: spacing.md },
+  // The padding leaves room for the outline of a focused text field.
+  content: { gap: spacing.lg, padding: 1 },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.lg },
+  compactActions: { flexDirection: 'column-reverse' },
   action: { minWidth: 112, flexShrink: 1 },
 });

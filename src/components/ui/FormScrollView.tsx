@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 /** The height below the header on the smallest supported screen, less a home indicator. */
@@ -16,6 +19,7 @@ interface FormScrollViewProps {
  * view around each field.
  */
 export function FormScrollView({ style, children }: FormScrollViewProps): ReactNode {
+  const styles = useStyles();
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_GAP}
@@ -28,7 +32,7 @@ export function FormScrollView({ style, children }: FormScrollViewProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   scrollContent: { flexGrow: 1 },
   form: { flex: 1, minHeight: MIN_FORM_HEIGHT },
 });

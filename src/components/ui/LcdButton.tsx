@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { colors, DISABLED_OPACITY, type fontSizes, sizes } from '@/theme';
+import { colors, DISABLED_OPACITY, type fontSizes, sizes, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 import type { IconName } from './iconPaths';
 import { PixelIcon } from './PixelIcon';
@@ -27,6 +27,7 @@ export function LcdButton({
   style,
   ...touchableProps
 }: LcdButtonProps): ReactNode {
+  const styles = useStyles();
   const contentColor = appearance === 'inverted' ? colors.lcdBackground : colors.lcdText;
   return (
     <Touchable
@@ -46,22 +47,22 @@ export function LcdButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   button: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
-    paddingHorizontal: 6,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
     borderColor: colors.lcdText,
     borderWidth: sizes.lcdLineWidth,
   },
   disabled: { opacity: DISABLED_OPACITY },
   raised: { backgroundColor: colors.lcdButton, borderBottomWidth: sizes.buttonDepth },
   inverted: { backgroundColor: colors.lcdText },
-  outlined: { backgroundColor: colors.lcdInput, borderWidth: 4, paddingHorizontal: 4 },
+  outlined: { backgroundColor: colors.lcdInput, borderWidth: 4, paddingHorizontal: spacing.sm },
   dotted: { borderStyle: 'dotted', borderColor: colors.lcdMutedText },
   pressed: { borderTopWidth: 5, borderBottomWidth: 1 },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 interface LcdPanelProps {
   contentStyle?: StyleProp<ViewStyle>;
@@ -10,6 +11,7 @@ interface LcdPanelProps {
 
 /** The green display in its dark bezel. It fills the free space of its parent. */
 export function LcdPanel({ contentStyle, children }: LcdPanelProps): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.bezel}>
       <View style={[styles.display, contentStyle]}>{children}</View>
@@ -17,7 +19,7 @@ export function LcdPanel({ contentStyle, children }: LcdPanelProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   bezel: {
     flex: 1,
     padding: 7,
@@ -27,7 +29,7 @@ const styles = StyleSheet.create({
   },
   display: {
     flex: 1,
-    padding: 6,
+    padding: spacing.md,
     backgroundColor: colors.lcdBackground,
     borderColor: colors.lcdShadow,
     borderTopWidth: 2,

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+
+import { spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 import { LcdButton } from './LcdButton';
 
@@ -18,6 +21,7 @@ export function LcdRadioGroup<Value extends string>({
   getOptionLabel,
   onChange,
 }: LcdRadioGroupProps<Value>): ReactNode {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -28,6 +32,7 @@ export function LcdRadioGroup<Value extends string>({
           label={getOptionLabel(option)}
           labelSize="body"
           appearance={option === value ? 'inverted' : 'raised'}
+          isRepeatable
           onPress={() => onChange(option)}
         />
       ))}
@@ -35,6 +40,6 @@ export function LcdRadioGroup<Value extends string>({
   );
 }
 
-const styles = StyleSheet.create({
-  group: { flexDirection: 'row', gap: 3 },
+const useStyles = createScaledStyles({
+  group: { flexDirection: 'row', gap: spacing.xs },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { colors, DISABLED_OPACITY, sizes } from '@/theme';
+import { colors, DISABLED_OPACITY, sizes, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 import { PixelText } from './PixelText';
 import { Spinner } from './Spinner';
@@ -19,6 +19,7 @@ interface LcdSwitchProps {
   isPending?: boolean;
 }
 
+/** A touch selects the half that it lands on. A screen reader or a keyboard toggles one switch. */
 export function LcdSwitch({
   label,
   value,
@@ -26,7 +27,13 @@ export function LcdSwitch({
   disabled = false,
   isPending = false,
 }: LcdSwitchProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
+
+  function selectValue(selectedValue: boolean): void {
+    if (selectedValue !== value) onChange(selectedValue);
+  }
+
   return (
     <Touchable
       role="switch"
@@ -37,35 +44,41 @@ export function LcdSwitch({
       onPress={() => onChange(!value)}
       style={[styles.track, disabled && !isPending && styles.disabled]}
     >
-      {(isPressed) =>
-        [false, true].map((sideValue) => {
-          const isCurrent = sideValue === value;
-          return (
-            <View
-              key={String(sideValue)}
-              style={[styles.side, isPressed && styles.pressed, isCurrent && styles.current]}
-            >
-              {isPending && !isCurrent ? (
-                <Spinner />
-              ) : (
-                <PixelText color={isCurrent ? colors.lcdBackground : colors.lcdMutedText}>
-                  {t(sideValue ? 'common.on' : 'common.off')}
-                </PixelText>
-              )}
-            </View>
-          );
-        })
-      }
+      {[false, true].map((sideValue) => {
+        const isCurrent = sideValue === value;
+        return (
+          <Touchable
+            key={String(sideValue)}
+            role="none"
+            accessible={false}
+            tabIndex={-1}
+            isRepeatable
+            disabled={disabled}
+            onPress={() => selectValue(sideValue)}
+            style={[styles.side, isCurrent && styles.current]}
+            pressedStyle={!isCurrent && styles.pressed}
+          >
+            {isPending && !isCurrent ? (
+              <Spinner />
+            ) : (
+              <PixelText color={isCurrent ? colors.lcdBackground : colors.lcdMutedText}>
+                {t(sideValue ? 'common.on' : 'common.off')}
+              </PixelText>
+            )}
+          </Touchable>
+        );
+      })}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   track: { flexDirection: 'row' },
   disabled: { opacity: DISABLED_OPACITY },
   side: {
-    width: 46,
-    height: sizes.touchTarget,
+    minWidth: 46,
+    paddingHorizontal: spacing.xxs,
+    minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderColor: colors.lcdText,

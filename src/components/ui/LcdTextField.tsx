@@ -1,17 +1,12 @@
-import { type ReactNode, useState } from 'react';
-import {
-  type StyleProp,
-  StyleSheet,
-  TextInput,
-  type TextInputProps,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type ReactNode, use, useState } from 'react';
+import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { countCodePoints } from '@/lib/slots/buttons';
-import { colors, fonts, fontSizes, sizes } from '@/theme';
+import { colors, fonts, fontSizes, sizes, spacing } from '@/theme';
+import { createScaledStyles, useConsoleScale } from '@/theme/consoleScale';
+import { MaxFontScaleContext } from '@/theme/fontScale';
 
-import { MAX_FONT_SCALE, PixelText } from './PixelText';
+import { PixelText } from './PixelText';
 
 interface LcdTextFieldProps extends Omit<
   TextInputProps,
@@ -37,6 +32,9 @@ export function LcdTextField({
   style,
   ...inputProps
 }: LcdTextFieldProps): ReactNode {
+  const styles = useStyles();
+  const scale = useConsoleScale();
+  const maxFontScale = use(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(inputProps.value);
   const error = errorMessage !== undefined && (
@@ -60,13 +58,13 @@ export function LcdTextField({
       <TextInput
         aria-label={label}
         disableFullscreenUI
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         cursorColor={colors.lcdText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
-          { fontSize: fontSizes[textSize] },
+          { fontSize: fontSizes[textSize] * scale },
           textSize === 'small' && styles.narrow,
           inputProps.multiline && styles.multiline,
           isFocused && styles.focused,
@@ -79,12 +77,12 @@ export function LcdTextField({
   );
 }
 
-const styles = StyleSheet.create({
-  field: { gap: 2 },
+const useStyles = createScaledStyles({
+  field: { gap: spacing.xxs },
   labelRow: { flexDirection: 'row', justifyContent: 'space-between' },
   input: {
     minHeight: sizes.touchTarget,
-    paddingHorizontal: 8,
+    paddingHorizontal: spacing.lg,
     paddingVertical: 0,
     backgroundColor: colors.lcdInput,
     borderColor: colors.lcdText,
@@ -92,8 +90,8 @@ const styles = StyleSheet.create({
     color: colors.lcdText,
     fontFamily: fonts.text,
   },
-  narrow: { paddingHorizontal: 3 },
-  multiline: { flex: 1, paddingVertical: 6, textAlignVertical: 'top' },
+  narrow: { paddingHorizontal: spacing.xs },
+  multiline: { flex: 1, paddingVertical: spacing.md, textAlignVertical: 'top' },
   focused: { outlineColor: colors.lcdText, outlineStyle: 'solid', outlineWidth: 1 },
   invalid: { borderColor: colors.lcdErrorText },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { colors } from '@/theme';
+import { useConsoleScale } from '@/theme/consoleScale';
 
 import { ICON_PATHS, type IconName } from './iconPaths';
 
@@ -12,8 +13,15 @@ interface PixelIconProps {
 }
 
 export function PixelIcon({ name, size = 24, color = colors.lcdText }: PixelIconProps): ReactNode {
+  const length = size * useConsoleScale();
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" fill={color} style={{ minWidth: size }}>
+    <Svg
+      width={length}
+      height={length}
+      viewBox="0 0 24 24"
+      fill={color}
+      style={{ minWidth: length }}
+    >
       {ICON_PATHS[name].map((pathData) => (
         <Path key={pathData} d={pathData} />
       ))}

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, fonts, fontSizes } from '@/theme';
+import { useConsoleScale } from '@/theme/consoleScale';
+import { MaxFontScaleContext } from '@/theme/fontScale';
 
 const LINE_HEIGHT_RATIO = 1.2;
-/** The console's controls have fixed positions, which larger text would overflow. */
-export const MAX_FONT_SCALE = 1.15;
 
 interface PixelTextProps extends TextProps {
   size?: keyof typeof fontSizes;
@@ -18,11 +18,12 @@ export function PixelText({
   style,
   ...textProps
 }: PixelTextProps): ReactNode {
-  const fontSize = fontSizes[size];
+  const fontSize = fontSizes[size] * useConsoleScale();
+  const maxFontScale = use(MaxFontScaleContext);
   const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[styles.text, { color, fontSize, lineHeight }, style]}
       {...textProps}
     />

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { colors, sizes } from '@/theme';
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 import { PixelIcon } from './PixelIcon';
 import { PixelText } from './PixelText';
@@ -23,6 +24,7 @@ export function SettingsRow({
   onPress,
   children,
 }: SettingsRowProps): ReactNode {
+  const styles = useStyles();
   function renderContent(isPressed: boolean): ReactNode {
     return (
       <View style={[styles.row, isPressed && styles.pressed]}>
@@ -65,10 +67,10 @@ export function SettingsRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   container: { flexGrow: 1, maxHeight: 88 },
   button: { flexGrow: 1 },
-  row: { flexGrow: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: sizes.gap },
+  row: { flexGrow: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   pressed: { backgroundColor: colors.lcdButton },
   text: { flex: 1 },
 });

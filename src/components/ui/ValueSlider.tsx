@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 
 import { clamp, roundToStep } from '@/lib/math';
 import { colors, DISABLED_OPACITY, sizes } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 const THUMB_WIDTH = 16;
 const ACCESSIBILITY_STEP = 5;
@@ -40,10 +41,12 @@ export function ValueSlider({
   onCommit,
   onCancel,
 }: ValueSliderProps): ReactNode {
+  const styles = useStyles();
   const [width, setWidth] = useState(0);
 
   function getValueAt(x: number): number {
-    const ratio = (x - THUMB_WIDTH / 2) / Math.max(width - THUMB_WIDTH, 1);
+    const thumbWidth = styles.thumb.width;
+    const ratio = (x - thumbWidth / 2) / Math.max(width - thumbWidth, 1);
     return clamp(roundToStep(min + ratio * (max - min), 1), min, max);
   }
 
@@ -98,7 +101,7 @@ export function ValueSlider({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   slider: { height: sizes.touchTarget, justifyContent: 'center' },
   disabled: { opacity: DISABLED_OPACITY },
   lcdTrack: { height: 10, borderColor: colors.lcdText, borderWidth: sizes.lcdLineWidth },
