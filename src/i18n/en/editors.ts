@@ -34,6 +34,28 @@ export const editorTexts = {
     clearTitle: 'Clear {{slotName}}?',
     clearMessage: 'The button will be empty. This cannot be undone.',
   },
+  language: {
+    label: 'Speech language',
+    robotDefault: 'Robot’s own',
+    installationHint: 'The robot must have the language installed.',
+    missingHint: 'Dotted languages are not on this robot.',
+    missing: 'Not on this robot',
+  },
+  templates: {
+    title: 'Templates',
+    names: {
+      wave: 'Wave',
+      bow: 'Bow',
+      pointLeft: 'Point left',
+      pointRight: 'Point right',
+      present: 'Present',
+      nod: 'Nod',
+      shakeHead: 'Shake head',
+      shrug: 'Shrug',
+      highFive: 'High five',
+      cheer: 'Cheer',
+    },
+  },
   poses: {
     heading: 'Poses',
     label: 'Pose {{order}}: {{duration}}, {{summary}}',

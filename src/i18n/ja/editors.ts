@@ -36,6 +36,28 @@ export const editorTexts: typeof englishTexts = {
     clearTitle: '{{slotName}}を消去しますか？',
     clearMessage: 'ボタンは空になります。元には戻せません。',
   },
+  language: {
+    label: '話す言語',
+    robotDefault: 'ロボットの言語',
+    installationHint: 'ロボットに入っている言語だけ話せます。',
+    missingHint: '点線の言語はこのロボットにありません。',
+    missing: 'このロボットにはありません',
+  },
+  templates: {
+    title: 'テンプレート',
+    names: {
+      wave: '手を振る',
+      bow: 'おじぎ',
+      pointLeft: '左を指す',
+      pointRight: '右を指す',
+      present: '紹介する',
+      nod: 'うなずく',
+      shakeHead: '首を振る',
+      shrug: 'お手上げ',
+      highFive: 'ハイタッチ',
+      cheer: 'ばんざい',
+    },
+  },
   poses: {
     heading: 'ポーズ',
     label: 'ポーズ{{order}}：{{duration}}、{{summary}}',
