@@ -3,26 +3,38 @@ import type { KeyValueStorage } from '@/lib/services';
 export interface FakeStorage extends KeyValueStorage {
   values: Map<string, string>;
   setWriteFailing: (isWriteFailing: boolean) => void;
+  /** Rejects every write after `keyCount` more keys have changed, also within one batch. */
+  interruptAfter: (keyCount: number) => void;
 }
 
-export function createFakeStorage(): FakeStorage {
-  const values = new Map<string, string>();
-  let isWriteFailing = false;
+export function createFakeStorage(entries: Iterable<[string, string]> = []): FakeStorage {
+  const values = new Map(entries);
+  let remainingKeyCount = Infinity;
 
-  function writeEntries(entries: [string, string][]): Promise<void> {
-    if (isWriteFailing) return Promise.reject(new Error('The fake storage rejected the write'));
-    entries.forEach(([key, value]) => values.set(key, value));
-    return Promise.resolve();
+  /** An undefined value removes its key. */
+  async function writeEntries(changedEntries: [string, string?][]): Promise<void> {
+    for (const [key, value] of changedEntries) {
+      if (remainingKeyCount === 0) throw new Error(`The fake storage rejected key=${key}`);
+      remainingKeyCount -= 1;
+      if (value === undefined) values.delete(key);
+      else values.set(key, value);
+    }
   }
 
-  return {
+  const storage = {
     values,
-    getItem: (key) => Promise.resolve(values.get(key) ?? null),
-    setItem: (key, value) => writeEntries([[key, value]]),
-    removeItem: async (key) => void values.delete(key),
+    getAllKeys: () => Promise.resolve([...values.keys()]),
+    getItem: (key: string) => Promise.resolve(values.get(key) ?? null),
+    setItem: (key: string, value: string) => writeEntries([[key, value]]),
+    removeItem: (key: string) => writeEntries([[key]]),
     multiSet: writeEntries,
-    setWriteFailing(nextIsWriteFailing) {
-      isWriteFailing = nextIsWriteFailing;
+    multiRemove: (keys: string[]) => writeEntries(keys.map((key) => [key])),
+    setWriteFailing(isWriteFailing: boolean) {
+      remainingKeyCount = isWriteFailing ? 0 : Infinity;
+    },
+    interruptAfter(keyCount: number) {
+      remainingKeyCount = keyCount;
     },
   };
+  return storage;
 }

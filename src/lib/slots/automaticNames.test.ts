@@ -28,6 +28,7 @@ test.each([
   ['Good morning, everyone', 'Good morning'],
   ['  Hi\nthere', 'Hi there'],
   ['“Hello”, everybody said', 'Hello'],
+  ['\\rspd=80\\ Good \\pau=400\\ day ^start(animations/Stand/Gestures/Hey_1)', 'Good day'],
   ['A photographer is on the way', 'photographer'],
   ['Congratulations to all', 'Congratulat…'],
   ['🤖'.repeat(13), `${'🤖'.repeat(11)}…`],

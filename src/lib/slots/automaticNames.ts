@@ -1,3 +1,5 @@
+import { getSpokenText } from '@/lib/speech/speechMarkup';
+
 import {
   composeText,
   countCodePoints,
@@ -81,7 +83,7 @@ function findDifferenceIndex(words: string[], otherWords: string[]): number {
 
 /** A button without spoken words is named after the default name that it was given. */
 function getNameWords(button: SlotButton): string[] {
-  const words = splitWords(getButtonText(button));
+  const words = splitWords(getSpokenText(getButtonText(button)));
   return words.length > 0 ? words : splitWords(button.name);
 }
 
