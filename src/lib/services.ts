@@ -31,6 +31,7 @@ export interface TiltSensor {
 
 export interface NetworkInfo {
   hasWifi: boolean;
+  /** The app's connections use mobile data, because binding them to Wi-Fi failed. */
   isCellularDefaultRoute: boolean;
 }
 
@@ -57,6 +58,8 @@ export interface SecureStorage {
 }
 
 export interface Reporter {
+  /** True if the reports leave the phone. */
+  sendsReports?: boolean;
   /** Records a non-fatal error. */
   reportError: (error: unknown) => void;
 }

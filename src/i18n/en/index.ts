@@ -1,3 +1,4 @@
+import { aboutTexts } from './about';
 import { buttonSetTexts } from './buttonSets';
 import { cameraTexts } from './camera';
 import { commonTexts } from './common';
@@ -10,6 +11,7 @@ import { settingsTexts } from './settings';
 import { speechLanguages } from './speechLanguages';
 
 export const en = {
+  ...aboutTexts,
   ...cameraTexts,
   ...commonTexts,
   ...connectTexts,

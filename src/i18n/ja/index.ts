@@ -1,4 +1,5 @@
 import type { en } from '../en';
+import { aboutTexts } from './about';
 import { buttonSetTexts } from './buttonSets';
 import { cameraTexts } from './camera';
 import { commonTexts } from './common';
@@ -12,6 +13,7 @@ import { speechLanguages } from './speechLanguages';
 
 /** Model-translated. The annotation makes a missing key a type error. */
 export const ja: typeof en = {
+  ...aboutTexts,
   ...cameraTexts,
   ...commonTexts,
   ...connectTexts,
