@@ -27,6 +27,8 @@ export interface TiltSensor {
   lockOrientation: () => Promise<void>;
   /** Allows both landscape sides again. */
   unlockOrientation: () => Promise<void>;
+  /** A component that the app keeps mounted, where only a React hook can read the landscape side. */
+  RotationObserver?: () => null;
 }
 
 export interface NetworkInfo {

@@ -20,7 +20,12 @@ export const FIREBASE_FILES = {
 
 const projectRoots = [];
 
-/** Runs `expo prebuild` in a temporary copy of the configuration, with `extraFiles` added. */
+async function runAutolinking(projectRoot, command, platform) {
+  const commandArguments = [command, '--json', '--platform', platform];
+  return JSON.parse(await runOffline(projectRoot, 'expo-modules-autolinking', commandArguments));
+}
+
+/** Runs `expo prebuild` in a temporary copy of the configuration, with `extraFiles` written over it. */
 export async function generateNativeProject(extraFiles = {}) {
   const projectRoot = await createTemporaryDirectory();
   projectRoots.push(projectRoot);
@@ -30,17 +35,19 @@ export async function generateNativeProject(extraFiles = {}) {
     ...PROJECT_ENTRIES.map((entry) =>
       cp(path.join(REPOSITORY_ROOT, entry), resolvePath(entry), { recursive: true }),
     ),
-    ...Object.entries(extraFiles).map(([name, text]) => writeFile(resolvePath(name), text)),
   ]);
+  for (const [name, text] of Object.entries(extraFiles)) await writeFile(resolvePath(name), text);
   await runOffline(projectRoot, 'expo', ['prebuild', '--no-install']);
 
   return {
     resolvePath,
     readText: (filePath) => readFile(resolvePath(filePath), 'utf8'),
     async getLinkedPackages(platform) {
-      const commandArguments = ['react-native-config', '--json', '--platform', platform];
-      const output = await runOffline(projectRoot, 'expo-modules-autolinking', commandArguments);
-      return Object.keys(JSON.parse(output).dependencies);
+      const [{ dependencies }, { modules: expoModules }] = await Promise.all([
+        runAutolinking(projectRoot, 'react-native-config', platform),
+        runAutolinking(projectRoot, 'resolve', platform),
+      ]);
+      return [...Object.keys(dependencies), ...expoModules.map(({ packageName }) => packageName)];
     },
   };
 }

@@ -6,6 +6,7 @@ import {
   generateNativeProject,
   removeNativeProjects,
 } from './generateNativeProject';
+import packageJson from '../../package.json';
 
 const FIREBASE_PACKAGES = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
 
@@ -18,6 +19,7 @@ describe.each([
   let project;
   let manifest;
   let infoPlist;
+  let linkedPackages;
 
   function getPermissionNames({ isBlocked }) {
     return manifest.manifest['uses-permission']
@@ -26,11 +28,59 @@ describe.each([
   }
 
   beforeAll(async () => {
-    project = await generateNativeProject(usesFirebase ? FIREBASE_FILES : {});
+    project = await generateNativeProject({
+      'package.json': JSON.stringify({ ...packageJson, version: '2.13.4' }),
+      ...(usesFirebase && FIREBASE_FILES),
+    });
     manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(
       project.resolvePath('android/app/src/main/AndroidManifest.xml'),
     );
     infoPlist = plist.parse(await project.readText('ios/TiltPad/Info.plist'));
+    linkedPackages = {
+      android: await project.getLinkedPackages('android'),
+      ios: await project.getLinkedPackages('ios'),
+    };
+  });
+
+  test('Android derives its version code from the package version', async () => {
+    const buildScript = await project.readText('android/app/build.gradle');
+
+    expect(buildScript).toMatch(/versionCode 2013004\s+versionName "2.13.4"/);
+  });
+
+  test('iOS derives its build number from the package version', () => {
+    expect(infoPlist).toMatchObject({
+      CFBundleShortVersionString: '2.13.4',
+      CFBundleVersion: '2013004',
+    });
+  });
+
+  test('Android minifies a release build', async () => {
+    const properties = await project.readText('android/gradle.properties');
+
+    expect(properties).toContain('android.enableMinifyInReleaseBuilds=true');
+    expect(properties).toContain('android.enableShrinkResourcesInReleaseBuilds=true');
+  });
+
+  test('iOS uses the scene life cycle', async () => {
+    const appDelegate = await project.readText('ios/TiltPad/AppDelegate.swift');
+
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
+  test('a development build shows no Tools button', () => {
+    const key = 'EXDevMenuShowFloatingActionButton';
+
+    expect(AndroidConfig.Manifest.getMainApplicationMetaDataValue(manifest, key)).toBe('false');
+    expect(infoPlist[key]).toBe(false);
+  });
+
+  test('iOS declares only exempt encryption', () => {
+    expect(infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
   });
 
   test('Android allows cleartext connections', () => {
@@ -49,9 +99,13 @@ describe.each([
 
   test('Android blocks the permissions that dependencies add', () => {
     expect(getPermissionNames({ isBlocked: true })).toEqual([
+      'ACCESS_FINE_LOCATION',
       'ACTIVITY_RECOGNITION',
+      'CHANGE_WIFI_STATE',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
       'WRITE_EXTERNAL_STORAGE',
     ]);
   });
@@ -75,20 +129,23 @@ describe.each([
     expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: true });
   });
 
-  test('iOS asks for no permission but the local network', () => {
+  test('iOS has permission texts for the local network and motion only', () => {
     const permissionKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
-    expect(permissionKeys).toEqual(['NSLocalNetworkUsageDescription']);
+    expect(permissionKeys).toEqual(['NSLocalNetworkUsageDescription', 'NSMotionUsageDescription']);
   });
 
-  test('iOS explains the permission in English and Japanese', async () => {
-    const japaneseTexts = await project.readText(
-      'ios/TiltPad/Supporting/ja.lproj/InfoPlist.strings',
-    );
+  test.each(['NSLocalNetworkUsageDescription', 'NSMotionUsageDescription'])(
+    'iOS has %s in English and Japanese',
+    async (key) => {
+      const japaneseTexts = await project.readText(
+        'ios/TiltPad/Supporting/ja.lproj/InfoPlist.strings',
+      );
 
-    expect(infoPlist.NSLocalNetworkUsageDescription).toMatch(/^TiltPad connects to your robot/);
-    expect(japaneseTexts).toMatch(/^NSLocalNetworkUsageDescription = "ロボット/);
-  });
+      expect(infoPlist[key]).toMatch(/^TiltPad .* your robot/);
+      expect(japaneseTexts).toContain(`${key} = "ロボット`);
+    },
+  );
 
   test('iOS allows both landscape sides only, also on iPad', () => {
     expect(infoPlist.UISupportedInterfaceOrientations).toEqual([
@@ -99,17 +156,22 @@ describe.each([
     expect(infoPlist.UIRequiresFullScreen).toBe(true);
   });
 
-  test.each(['android', 'ios'])(
-    'autolinking on %s follows the Firebase files',
-    async (platform) => {
-      const linkedPackages = await project.getLinkedPackages(platform);
+  test.each(['android', 'ios'])('%s links the TLS socket and secure storage', (platform) => {
+    expect(linkedPackages[platform]).toEqual(
+      expect.arrayContaining(['expo-secure-store', 'react-native-tcp-socket']),
+    );
+  });
 
-      expect(linkedPackages).toContain('react-native-gesture-handler');
-      expect(linkedPackages.filter((name) => name.includes('firebase'))).toEqual(
-        usesFirebase ? FIREBASE_PACKAGES : [],
-      );
-    },
-  );
+  test('only Android links the Wi-Fi binding library', () => {
+    expect(linkedPackages.android).toContain('react-native-wifi-reborn');
+    expect(linkedPackages.ios).not.toContain('react-native-wifi-reborn');
+  });
+
+  test.each(['android', 'ios'])('autolinking on %s follows the Firebase files', (platform) => {
+    expect(linkedPackages[platform].filter((name) => name.includes('firebase'))).toEqual(
+      usesFirebase ? FIREBASE_PACKAGES : [],
+    );
+  });
 
   test.each([
     ['com.google.gms.google-services', 'android/app/build.gradle'],
