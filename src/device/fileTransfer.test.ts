@@ -7,6 +7,8 @@ import { fileTransfer } from './fileTransfer';
 jest.mock('expo-document-picker');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+afterEach(() => jest.restoreAllMocks());
+
 test('shares the latest text when the file name is reused', async () => {
   await fileTransfer.shareFile('buttons.json', '{"text":"A longer first export"}');
 
@@ -26,6 +28,17 @@ test('reads a picked file whose provider reports no size', async () => {
 
   expect(pickedFile.sizeBytes).toBe(12);
   expect(await pickedFile.readText()).toBe('ようこそ');
+});
+
+test('replaces the invalid bytes of a picked file that is not text', async () => {
+  const file = new File(Paths.cache, 'picture.png');
+  file.write(Uint8Array.of(0x89, 0x50, 0x4e, 0x47));
+  jest.spyOn(File.prototype, 'text').mockRejectedValue(new Error('Unknown text encoding'));
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ uri: file.uri }] });
+
+  const pickedFile = await fileTransfer.pickFile();
+
+  expect(await pickedFile.readText()).toBe('\uFFFDPNG');
 });
 
 test('resolves with undefined when the picker is cancelled', async () => {

@@ -20,8 +20,12 @@ export const fileTransfer: FileTransfer = {
     if (!asset) {
       return undefined;
     }
-    // The size comes from the copy, because a document provider can omit asset.size.
     const file = new File(asset.uri);
-    return { sizeBytes: file.size, readText: () => file.text() };
+    return {
+      // The size comes from the copy, because a document provider can omit asset.size.
+      sizeBytes: file.size,
+      // On iOS, file.text() rejects for a file that is not Unicode text.
+      readText: async () => new TextDecoder().decode(await file.bytes()),
+    };
   },
 };

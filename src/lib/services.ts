@@ -49,7 +49,9 @@ export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;
+  getAllKeys: () => Promise<readonly string[]>;
   multiSet: (entries: [key: string, value: string][]) => Promise<void>;
+  multiRemove: (keys: string[]) => Promise<void>;
 }
 
 /** Encrypted by the system and left out of backups. */
@@ -74,7 +76,7 @@ export interface Haptics {
 
 export interface PickedFile {
   sizeBytes: number;
-  /** Reads the whole file as UTF-8. */
+  /** Reads the whole file as UTF-8. Invalid bytes become U+FFFD. */
   readText: () => Promise<string>;
 }
 
