@@ -10,3 +10,7 @@ declare class TextEncoder {
 declare class TextDecoder {
   decode(bytes: Uint8Array | ArrayBuffer): string;
 }
+
+declare namespace AbortSignal {
+  function any(signals: AbortSignal[]): AbortSignal;
+}

@@ -1,6 +1,6 @@
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CameraDisplay } from '@/components/camera/CameraDisplay';
 import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
@@ -9,18 +9,23 @@ import { ButtonColumn } from '@/components/ui/ButtonColumn';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { useCameraStore } from '@/hooks/stores/cameraStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
-import { sizes } from '@/theme';
+import { spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 export default function CameraSheet(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isConnected = useIsConnected();
   const status = useCameraStore((state) => state.status);
   const fetchFrame = useCameraStore((state) => state.fetchFrame);
+  const clearFrame = useCameraStore((state) => state.clearFrame);
 
-  // A layout effect, so that the previous frame is never painted as the current one.
-  useLayoutEffect(() => {
-    void fetchFrame();
-  }, [fetchFrame]);
+  // Also after a reconnection, which replaces the failure that the lost link caused.
+  useEffect(() => {
+    if (isConnected) void fetchFrame();
+  }, [isConnected, fetchFrame]);
+
+  useEffect(() => clearFrame, [clearFrame]);
 
   return (
     <ConsoleScreen header={<TitleHeader isSheet title={t('camera.title')} />}>
@@ -39,6 +44,6 @@ export default function CameraSheet(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  body: { flex: 1, flexDirection: 'row', gap: sizes.gap },
+const useStyles = createScaledStyles({
+  body: { flex: 1, flexDirection: 'row', gap: spacing.lg },
 });

@@ -1,6 +1,6 @@
 import { createServer } from 'node:http';
 
-import { Server, type Socket } from 'socket.io';
+import { Server, type ServerOptions, type Socket } from 'socket.io';
 
 import { connectSocketIoRobot } from '@/lib/robot/socketio/connectSocketIoRobot';
 
@@ -16,9 +16,12 @@ afterEach(async () => {
 });
 
 /** Starts a Socket.IO server that does only what `handleConnection` makes it do. */
-export async function startScriptedRobot(handleConnection: (socket: Socket) => void) {
+export async function startScriptedRobot(
+  handleConnection: (socket: Socket) => void,
+  options?: Partial<ServerOptions>,
+) {
   const httpServer = createServer();
-  const server = new Server(httpServer);
+  const server = new Server(httpServer, options);
   server.on('connection', handleConnection);
   servers.push(server);
   const port = await startListening(httpServer);

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { encode } from 'jpeg-js';
 
 import { drawHall } from './hall';
@@ -18,14 +20,36 @@ export interface Camera {
   captureJpeg: () => CameraImage;
 }
 
+interface CachedView {
+  viewpoint: Viewpoint;
+  rgba: CameraImage;
+  jpeg?: CameraImage;
+}
+
+function renderView(viewpoint: Viewpoint): CameraImage {
+  const pixels = new DataView(new ArrayBuffer(FRAME_WIDTH * FRAME_HEIGHT * 4));
+  drawHall(pixels, viewpoint);
+  drawVisitors(pixels, viewpoint);
+  return { width: FRAME_WIDTH, height: FRAME_HEIGHT, data: Buffer.from(pixels.buffer) };
+}
+
+/** Renders and encodes a view only once, because both block the event loop. */
 export function createCamera(getViewpoint: () => Viewpoint): Camera {
-  function captureRgba(): CameraImage {
+  let cachedView: CachedView | undefined;
+
+  function getView(): CachedView {
     const viewpoint = getViewpoint();
-    const pixels = new DataView(new ArrayBuffer(FRAME_WIDTH * FRAME_HEIGHT * 4));
-    drawHall(pixels, viewpoint);
-    drawVisitors(pixels, viewpoint);
-    return { width: FRAME_WIDTH, height: FRAME_HEIGHT, data: Buffer.from(pixels.buffer) };
+    if (!cachedView || !isDeepStrictEqual(viewpoint, cachedView.viewpoint)) {
+      cachedView = { viewpoint, rgba: renderView(viewpoint) };
+    }
+    return cachedView;
   }
 
-  return { captureRgba, captureJpeg: () => encode(captureRgba(), JPEG_QUALITY) };
+  function captureJpeg(): CameraImage {
+    const view = getView();
+    view.jpeg ??= encode(view.rgba, JPEG_QUALITY);
+    return view.jpeg;
+  }
+
+  return { captureRgba: () => getView().rgba, captureJpeg };
 }

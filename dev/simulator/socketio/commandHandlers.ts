@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { JOINT_NAMES } from '@/lib/joints/jointLimits';
+import { SPEECH_LANGUAGES } from '@/lib/speech/speechLanguages';
 
 import type { CommandName } from '../robot/commandLog';
 import type { SimulatedRobot } from '../robot/simulatedRobot';
@@ -16,7 +17,11 @@ const BLOCK_REASON_TEXTS: Record<BlockReason, string> = {
 };
 
 const driveSchema = z.object({ linear: z.number(), turn: z.number() });
-const saySchema = z.object({ text: z.string(), animated: z.boolean() });
+const saySchema = z.object({
+  text: z.string(),
+  animated: z.boolean(),
+  language: z.enum(SPEECH_LANGUAGES).optional(),
+});
 const setVolumeSchema = z.object({ value: z.int().min(0).max(100) });
 const setAutonomousLifeSchema = z.object({ on: z.boolean() });
 const setJointsSchema = z.object({
@@ -32,15 +37,22 @@ export interface CommandResult {
 /** Throws a `ZodError` for an invalid payload. Returns nothing for a plain acceptance. */
 type CommandHandler = (payload: unknown) => CommandResult | void;
 
-export type CommandHandlers = Record<CommandName, CommandHandler>;
+export type CommandHandlers = Record<CommandName, CommandHandler> & { disconnect: () => void };
 
+/** Returns the handlers of one socket. */
 export function createCommandHandlers(robot: SimulatedRobot, isMinimal: boolean): CommandHandlers {
+  let isDriving = false;
+
   return {
+    disconnect() {
+      if (isDriving) robot.base.stopMove();
+    },
     drive(payload) {
       const velocity = driveSchema.parse(payload);
       const blockReason = getBlockReason(robot.getStatus());
       if (blockReason) return { refusalText: BLOCK_REASON_TEXTS[blockReason] };
-      robot.base.startMove(velocity, DRIVE_WATCHDOG_MS);
+      robot.base.startMove(velocity, DRIVE_WATCHDOG_MS, () => (isDriving = false));
+      isDriving = true;
     },
     stop() {
       robot.base.stopMove();

@@ -19,6 +19,7 @@ async function connectSocket(options = {}) {
 }
 
 afterEach(async () => {
+  jest.useRealTimers();
   socket.disconnect();
   await simulator.close();
 });
@@ -32,13 +33,25 @@ test('stops the wheels 500 ms after the last drive', async () => {
   expect(simulator.robot.base.getPosition().xM).toBeCloseTo(0.175);
 });
 
-test('stops the wheels on disconnect', async () => {
+test('stops the wheels when the driving socket disconnects', async () => {
   await connectSocket();
-  simulator.robot.base.startMove(FULL_SPEED, Infinity);
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'Date'] });
+  await socket.emitWithAck('drive', FULL_SPEED);
 
   socket.disconnect();
 
   await waitUntil(() => expect(simulator.robot.base.isMoving()).toBe(false));
+});
+
+test("keeps another phone's drive when a socket that drove earlier disconnects", async () => {
+  await connectSocket();
+  await socket.emitWithAck('drive', FULL_SPEED);
+  simulator.robot.base.startMove(FULL_SPEED, Infinity);
+
+  socket.disconnect();
+
+  await waitUntil(() => expect(simulator.getConnectionCount()).toBe(0));
+  expect(simulator.robot.base.isMoving()).toBe(true);
 });
 
 test('emits the state on connection and on a change', async () => {

@@ -64,7 +64,7 @@ function serveSocket(
   }
   socket.on('disconnect', () => {
     delayTimers.clearTimers();
-    robot.base.stopMove();
+    handlers.disconnect();
   });
   if (!isMinimal) {
     socket.emit('state', robot.getState());

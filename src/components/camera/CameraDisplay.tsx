@@ -1,16 +1,18 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { LcdPanel } from '@/components/ui/LcdPanel';
 import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
 import { Spinner } from '@/components/ui/Spinner';
 import { useCameraStore } from '@/hooks/stores/cameraStores';
+import { spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 export function CameraDisplay(): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const status = useCameraStore((state) => state.status);
   const frame = useCameraStore((state) => state.frame);
   const rejectFrame = useCameraStore((state) => state.rejectFrame);
@@ -31,7 +33,7 @@ export function CameraDisplay(): ReactNode {
           <Image
             accessible
             accessibilityLabel={t('camera.frame')}
-            source={{ uri: `data:image/jpeg;base64,${frame.jpeg}` }}
+            source={{ uri: frame.uri }}
             // Frames show visitors, so they are never written to the disk cache.
             cachePolicy="none"
             contentFit="contain"
@@ -40,7 +42,7 @@ export function CameraDisplay(): ReactNode {
           />
           <PixelText>
             {t('camera.takenAt', {
-              time: new Date(frame.takenAt).toLocaleTimeString(i18n.language),
+              time: new Date(frame.takenAt).toLocaleTimeString(),
             })}
           </PixelText>
         </>
@@ -49,7 +51,7 @@ export function CameraDisplay(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  display: { alignItems: 'center', justifyContent: 'center', gap: 4 },
+const useStyles = createScaledStyles({
+  display: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   frame: { flex: 1, alignSelf: 'stretch' },
 });

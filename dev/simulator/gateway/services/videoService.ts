@@ -1,79 +1,105 @@
 import { z } from 'zod';
 
-import type { Camera } from '../../camera/camera';
+import type { Camera, CameraImage } from '../../camera/camera';
 import { defineMethod, NO_ARGUMENTS, type ServiceMethods } from '../naoqiMethod';
 
 const MAX_SUBSCRIPTIONS_PER_NAME = 6;
-const VGA_RESOLUTION = 2;
-const YUV422_COLOR_SPACE = 9;
+const WIDTHS_BY_RESOLUTION_ID = { 7: 80, 0: 160, 1: 320, 2: 640 };
 const RGB_COLOR_SPACE = 11;
+const BGR_COLOR_SPACE = 13;
+const LAYER_COUNT = 3;
 
+const resolutionIdSchema = z.literal([7, 0, 1, 2]);
 const handleSchema = z.tuple([z.string()]);
+const setResolutionSchema = z.tuple([z.string(), resolutionIdSchema]);
 /** Name, camera index, resolution, color space and frames per second. */
 const subscribeSchema = z.tuple([
   z.string(),
   z.literal(0),
-  z.literal(VGA_RESOLUTION),
-  z.literal([YUV422_COLOR_SPACE, RGB_COLOR_SPACE]),
+  resolutionIdSchema,
+  z.literal([RGB_COLOR_SPACE, BGR_COLOR_SPACE]),
   z.int().min(1).max(30),
 ]);
 
+interface Subscription {
+  resolutionId: keyof typeof WIDTHS_BY_RESOLUTION_ID;
+  colorSpace: number;
+}
+
 /** ALVideoDevice. `handles` holds its subscriptions, which outlive a connection. */
 export function createVideoService(camera: Camera, handles: Set<string>): ServiceMethods {
-  const colorSpaces = new Map<string, number>();
+  const subscriptions = new Map<string, Subscription>();
 
   /** Returns an empty handle when `name` has no subscription left. */
-  function addSubscription(name: string, colorSpace: number): string {
+  function addSubscription(name: string, subscription: Subscription): string {
     for (let index = 0; index < MAX_SUBSCRIPTIONS_PER_NAME; index++) {
       const handle = `${name}_${index}`;
       if (handles.has(handle)) continue;
       handles.add(handle);
-      colorSpaces.set(handle, colorSpace);
+      subscriptions.set(handle, subscription);
       return handle;
     }
     return '';
   }
 
+  function removeSubscription(handle: string): boolean {
+    subscriptions.delete(handle);
+    return handles.delete(handle);
+  }
+
+  function setResolution(handle: string, resolutionId: Subscription['resolutionId']): boolean {
+    const subscription = subscriptions.get(handle);
+    if (subscription) subscription.resolutionId = resolutionId;
+    return subscription !== undefined;
+  }
+
   function captureImage(handle: string): unknown[] | null {
-    if (!handles.has(handle)) return null;
-    const { width, height, data } = camera.captureRgba();
-    const colorSpace = colorSpaces.get(handle);
-    const pixels = colorSpace === RGB_COLOR_SPACE ? convertToRgb(data) : convertToYuv422(data);
-    const layerCount = pixels.length / (width * height);
+    const subscription = subscriptions.get(handle);
+    if (!subscription) return null;
+    const { resolutionId, colorSpace } = subscription;
+    const width = WIDTHS_BY_RESOLUTION_ID[resolutionId];
+    const pixels = samplePixels(camera.captureRgba(), width, colorSpace);
+    const height = pixels.length / LAYER_COUNT / width;
     // The timestamp is 0 s and 0 µs, as on a robot whose clock was never set.
-    return [width, height, layerCount, colorSpace, 0, 0, pixels];
+    return [width, height, LAYER_COUNT, colorSpace, 0, 0, pixels];
   }
 
   return {
-    getSubscribers: defineMethod(NO_ARGUMENTS, () => ({ execute: () => [...handles] })),
-    subscribeCamera: defineMethod(subscribeSchema, ([name, , , colorSpace]) => ({
-      execute: () => addSubscription(name, colorSpace),
+    getSubscribers: defineMethod('()', 'm', NO_ARGUMENTS, () => ({ execute: () => [...handles] })),
+    subscribeCamera: defineMethod(
+      '(siiii)',
+      's',
+      subscribeSchema,
+      ([name, , resolutionId, colorSpace]) => ({
+        execute: () => addSubscription(name, { resolutionId, colorSpace }),
+      }),
+    ),
+    setResolution: defineMethod('(si)', 'b', setResolutionSchema, ([handle, resolutionId]) => ({
+      execute: () => setResolution(handle, resolutionId),
     })),
-    unsubscribe: defineMethod(handleSchema, ([handle]) => ({
-      execute: () => handles.delete(handle),
+    unsubscribe: defineMethod('(s)', 'b', handleSchema, ([handle]) => ({
+      execute: () => removeSubscription(handle),
     })),
-    getImageRemote: defineMethod(handleSchema, ([handle]) => ({
+    getImageRemote: defineMethod('(s)', 'm', handleSchema, ([handle]) => ({
       command: { name: 'getImage' },
       execute: () => captureImage(handle),
     })),
   };
 }
 
-function convertToRgb(rgba: Uint8Array): Uint8ClampedArray {
-  return new Uint8ClampedArray(rgba).filter((_, offset) => offset % 4 !== 3);
-}
-
-/** Applies full-range BT.601, and takes the chroma of each pair from its first pixel. */
-function convertToYuv422(rgba: Uint8Array): Uint8ClampedArray {
-  const yuv = new Uint8ClampedArray(rgba.length / 2);
-  for (let offset = 0; offset < rgba.length; offset += 4) {
-    const red = rgba[offset]!;
-    const blue = rgba[offset + 2]!;
-    const luma = 0.299 * red + 0.587 * rgba[offset + 1]! + 0.114 * blue;
-    yuv[offset / 2] = luma;
-    if (offset % 8 !== 0) continue;
-    yuv[offset / 2 + 1] = 128 + 0.564 * (blue - luma);
-    yuv[offset / 2 + 3] = 128 + 0.713 * (red - luma);
+/** Scales `image` down to `width` without filtering, as NAOqi does. */
+function samplePixels(image: CameraImage, width: number, colorSpace: number): Uint8ClampedArray {
+  const step = image.width / width;
+  const pixels = new Uint8ClampedArray(width * (image.height / step) * LAYER_COUNT);
+  const firstChannel = colorSpace === RGB_COLOR_SPACE ? 0 : 2;
+  let offset = 0;
+  for (let row = 0; row < image.height; row += step) {
+    for (let column = 0; column < image.width; column += step) {
+      const rgbaOffset = (row * image.width + column) * 4;
+      pixels[offset++] = image.data[rgbaOffset + firstChannel]!;
+      pixels[offset++] = image.data[rgbaOffset + 1]!;
+      pixels[offset++] = image.data[rgbaOffset + 2 - firstChannel]!;
+    }
   }
-  return yuv;
+  return pixels;
 }

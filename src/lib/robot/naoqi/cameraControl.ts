@@ -1,124 +1,102 @@
-import { z } from 'zod';
+import { runOnAbort } from '@/lib/abortSignals';
 
-import type { CameraFrame } from '../robotCamera';
-import { COMMAND_TIMEOUT_MS } from '../robotClient';
+import type { CameraFrame, RobotCamera, VideoSource } from '../robotCamera';
+import { COMMAND_TIMEOUT_MS, CONNECT_TIMEOUT_MS } from '../robotClient';
 import { RobotError } from '../robotError';
-import { convertToJpeg, getBase64Length, type Yuv422Image } from './jpegConversion';
-import {
-  type OpenNaoqiConnection,
-  readResult,
-  type NaoqiConnection,
-  type NaoqiService,
-} from './naoqiConnection';
+import { subscribeToCamera } from './camera/cameraSubscription';
+import { endedSubscriberNames, removeStaleSubscriptions } from './camera/staleSubscriptions';
+import type { NaoqiService, OpenNaoqiConnection } from './naoqiConnection';
 
-/** NAOqi derives each handle from this name by appending a suffix. */
-const SUBSCRIBER_NAME = 'TiltPad';
-const TOP_CAMERA_INDEX = 0;
-const VGA_RESOLUTION = 2;
-const YUV422_COLOR_SPACE = 9;
-const FRAMES_PER_SEC = 5;
-const SUBSCRIBE_ARGUMENTS = [
-  SUBSCRIBER_NAME,
-  TOP_CAMERA_INDEX,
-  VGA_RESOLUTION,
-  YUV422_COLOR_SPACE,
-  FRAMES_PER_SEC,
-];
+interface SourceOptions {
+  frameWidths: VideoSource['frameWidths'];
+  timeoutMs: number;
+}
 
-const IMAGE_WIDTH = 640;
-const IMAGE_HEIGHT = 480;
-/** The transfer takes 6.7 s at 1 Mbit/s. */
-const IMAGE_TIMEOUT_MS = 15_000;
+/** The transfer takes 10 s at 1 Mbit/s. */
+const STILL_OPTIONS: SourceOptions = { frameWidths: [640], timeoutMs: 25_000 };
+const STREAM_OPTIONS: SourceOptions = {
+  frameWidths: [80, 160, 320],
+  timeoutMs: COMMAND_TIMEOUT_MS,
+};
 
-/** Width, height, layer count, color space, seconds, microseconds and pixels. */
-const imageSchema = z
-  .tuple([
-    z.literal(IMAGE_WIDTH),
-    z.literal(IMAGE_HEIGHT),
-    z.number(),
-    z.literal(YUV422_COLOR_SPACE),
-    z.number(),
-    z.number(),
-    z.string().length(getBase64Length(IMAGE_WIDTH, IMAGE_HEIGHT)),
-  ])
-  .rest(z.unknown())
-  .transform((fields): Yuv422Image => ({ width: fields[0], height: fields[1], pixels: fields[6] }));
-
-export interface CameraControl {
-  /** Concurrent calls share one frame. */
-  getImage: () => Promise<CameraFrame>;
+interface VideoConnection {
+  video: NaoqiService;
+  closeConnection: () => void;
 }
 
 /**
- * Fetches each frame over a connection of its own, so that control replies do not queue behind it.
- * When `closeSignal` aborts, `getImage` rejects at once and its connection still unsubscribes.
+ * Gives each still picture and each stream one connection of its own, so that control replies do
+ * not queue behind a frame. When `closeSignal` aborts, a pending frame rejects at once and its
+ * connection still unsubscribes.
  */
 export function createCameraControl(
   openConnection: OpenNaoqiConnection,
   closeSignal: AbortSignal,
-): CameraControl {
-  let pendingFrame: Promise<CameraFrame> | undefined;
+): Required<RobotCamera> {
+  async function openSource(options: SourceOptions, endSignal: AbortSignal): Promise<VideoSource> {
+    const { frameWidths, timeoutMs } = options;
+    const signal = AbortSignal.any([closeSignal, endSignal]);
+    if (signal.aborted) throw createClosedError();
+    const { video, closeConnection } = await connectToVideoDevice(openConnection, signal);
 
-  function throwIfClosed(): void {
-    if (closeSignal.aborted) throw createClosedError();
+    // A failed cleanup is repeated with the next source, so its error is not needed.
+    const cleanup = Promise.allSettled([removeStaleSubscriptions(video)]);
+    const subscription = subscribeToCamera(video, frameWidths[0]);
+    runOnAbort(signal, () => {
+      void Promise.allSettled([cleanup, subscription.endSubscription()]).then(closeConnection);
+    });
+    return {
+      frameWidths,
+      fetchFrame: (width) => rejectOnAbort(subscription.fetchFrame(width, timeoutMs), signal),
+    };
   }
 
-  async function readImage(video: NaoqiService): Promise<Yuv422Image> {
-    // Subscriptions outlive a lost connection, and one name can be subscribed only six times.
-    const handles = await video.callMethod('getSubscribers', [], z.array(z.string()));
-    const staleHandles = handles.filter((handle) => handle.startsWith(SUBSCRIBER_NAME));
-    throwIfClosed();
-    await Promise.all(staleHandles.map((handle) => removeSubscription(video, handle)));
-
-    const handle = await video.callMethod(
-      'subscribeCamera',
-      SUBSCRIBE_ARGUMENTS,
-      z.string().min(1),
-    );
+  async function getImage(): Promise<CameraFrame> {
+    const controller = new AbortController();
     try {
-      throwIfClosed();
-      const call = video.startCall('getImageRemote', [handle], IMAGE_TIMEOUT_MS);
-      return await rejectOnAbort(readResult(call, 'getImageRemote', imageSchema), closeSignal);
+      const source = await openSource(STILL_OPTIONS, controller.signal);
+      return await source.fetchFrame(source.frameWidths[0]);
     } finally {
-      await removeSubscription(video, handle);
+      controller.abort();
     }
   }
 
-  async function captureFrame(): Promise<CameraFrame> {
-    throwIfClosed();
-    const connection = await openImageConnection(openConnection);
-    const takenAt = new Date().toISOString();
-    const image = await connection
-      .lookUpService('ALVideoDevice')
-      .then(readImage)
-      .finally(connection.closeConnection);
-    throwIfClosed();
-    return { jpeg: await convertToJpeg(image), width: image.width, height: image.height, takenAt };
+  async function cleanUpAfterLinkLoss(): Promise<void> {
+    const { video, closeConnection } = await connectToVideoDevice(openConnection, closeSignal);
+    await removeStaleSubscriptions(video).finally(closeConnection);
   }
 
-  function getImage(): Promise<CameraFrame> {
-    pendingFrame ??= rejectOnAbort(captureFrame(), closeSignal).finally(() => {
-      pendingFrame = undefined;
-    });
-    return pendingFrame;
-  }
+  if (endedSubscriberNames.size > 0) void Promise.allSettled([cleanUpAfterLinkLoss()]);
 
-  return { getImage };
+  return { getImage, openVideoSource: (signal) => openSource(STREAM_OPTIONS, signal) };
 }
 
-async function openImageConnection(openConnection: OpenNaoqiConnection): Promise<NaoqiConnection> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), COMMAND_TIMEOUT_MS);
+/** `signal` aborts the attempt and has no effect on an open connection. */
+async function connectToVideoDevice(
+  openConnection: OpenNaoqiConnection,
+  signal: AbortSignal,
+): Promise<VideoConnection> {
+  const attempt = new AbortController();
+  const timer = setTimeout(() => attempt.abort(), CONNECT_TIMEOUT_MS);
+  const removeAbortListener = runOnAbort(signal, () => attempt.abort());
   try {
-    return await openConnection(controller.signal);
+    const { lookUpService, closeConnection } = await openConnection(attempt.signal);
+    runOnAbort(attempt.signal, closeConnection);
+    return { video: await lookUpService('ALVideoDevice'), closeConnection };
+  } catch (error) {
+    if (signal.aborted) throw createClosedError();
+    if (attempt.signal.aborted) {
+      throw new RobotError(
+        'timeout',
+        `No camera connection within timeoutMs=${CONNECT_TIMEOUT_MS}`,
+      );
+    }
+    attempt.abort();
+    throw error;
   } finally {
     clearTimeout(timer);
+    removeAbortListener();
   }
-}
-
-async function removeSubscription(video: NaoqiService, handle: string): Promise<void> {
-  // After a failure the handle is stale, and the next capture removes it.
-  await video.callMethod('unsubscribe', [handle], z.unknown()).catch(() => undefined);
 }
 
 function createClosedError(): RobotError {
@@ -127,8 +105,7 @@ function createClosedError(): RobotError {
 
 function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const handleAbort = (): void => reject(createClosedError());
-    signal.addEventListener('abort', handleAbort);
-    void promise.then(resolve, reject).then(() => signal.removeEventListener('abort', handleAbort));
+    const removeAbortListener = runOnAbort(signal, () => reject(createClosedError()));
+    void promise.then(resolve, reject).then(removeAbortListener);
   });
 }

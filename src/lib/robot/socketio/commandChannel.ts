@@ -5,33 +5,35 @@ import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 
 import { COMMAND_TIMEOUT_MS } from '../robotClient';
 import { RobotError } from '../robotError';
-import { acknowledgementSchema } from './payloadSchemas';
+import { getAcknowledgementError } from './acknowledgement';
+import { createPayloadError } from './payloadSchemas';
+
+/** Tells the reply to a query from the late replies to earlier ones. */
+export interface ReplyCounter {
+  /** Called also for a query that has timed out. */
+  countAcceptance: () => void;
+  isReplyMissing: () => boolean;
+}
 
 /** Both send functions emit before they return, and reject with a `RobotError`. */
 export interface CommandChannel {
   /** Resolves on the acknowledgement. */
   sendCommand: (event: string, payload?: object) => Promise<void>;
   /** Resolves when both the acknowledgement and `replyEvent` have arrived, in either order. */
-  sendQuery: <Reply>(event: string, replyEvent: string, schema: ZodType<Reply>) => Promise<Reply>;
+  sendQuery: <Reply>(
+    event: string,
+    replyEvent: string,
+    schema: ZodType<Reply>,
+    replyCounter?: ReplyCounter,
+  ) => Promise<Reply>;
   /** Rejects pending and later commands. */
   closeChannel: () => void;
+  subscribeToClose: (listener: () => void) => Unsubscribe;
   isOpen: () => boolean;
-}
-
-export function createInvalidReplyError(event: string): RobotError {
-  return new RobotError('invalidReply', `Invalid payload for event=${event}`);
 }
 
 function createDisconnectedError(event: string): RobotError {
   return new RobotError('disconnected', `Connection closed before a reply to event=${event}`);
-}
-
-function getAcknowledgementError(event: string, acknowledgement: unknown): RobotError | undefined {
-  const result = acknowledgementSchema.safeParse(acknowledgement);
-  if (!result.success) return createInvalidReplyError(event);
-  const refusalText = result.data?.error;
-  if (typeof refusalText !== 'string') return undefined;
-  return new RobotError('refused', `Robot refused event=${event}`, { refusalText });
 }
 
 export function createCommandChannel(socket: Socket): CommandChannel {
@@ -65,8 +67,8 @@ export function createCommandChannel(socket: Socket): CommandChannel {
     onAccept: () => void,
     onError: (error: RobotError) => void,
   ): void {
-    socket.emit(event, ...args, (acknowledgement: unknown) => {
-      const error = getAcknowledgementError(event, acknowledgement);
+    socket.emit(event, ...args, (...acknowledgementArgs: unknown[]) => {
+      const error = getAcknowledgementError(event, acknowledgementArgs);
       if (error) onError(error);
       else onAccept();
     });
@@ -82,6 +84,7 @@ export function createCommandChannel(socket: Socket): CommandChannel {
     event: string,
     replyEvent: string,
     schema: ZodType<Reply>,
+    replyCounter?: ReplyCounter,
   ): Promise<Reply> {
     let removeReplyListener: (() => void) | undefined;
     return runRequest<Reply>(event, (resolve, reject) => {
@@ -90,10 +93,10 @@ export function createCommandChannel(socket: Socket): CommandChannel {
       let latestReply: { payload: unknown } | undefined;
 
       function settleIfComplete(): void {
-        if (!isAccepted || !latestReply) return;
+        if (!isAccepted || !latestReply || replyCounter?.isReplyMissing()) return;
         const result = schema.safeParse(latestReply.payload);
         if (result.success) resolve(result.data);
-        else reject(createInvalidReplyError(replyEvent));
+        else reject(createPayloadError(replyEvent, result.error));
       }
 
       function handleReply(payload: unknown): void {
@@ -103,6 +106,7 @@ export function createCommandChannel(socket: Socket): CommandChannel {
 
       function handleAccept(): void {
         isAccepted = true;
+        replyCounter?.countAcceptance();
         settleIfComplete();
       }
 
@@ -117,5 +121,11 @@ export function createCommandChannel(socket: Socket): CommandChannel {
     closeEmitter.emit();
   }
 
-  return { sendCommand, sendQuery, closeChannel, isOpen: () => isOpen };
+  return {
+    sendCommand,
+    sendQuery,
+    closeChannel,
+    subscribeToClose: closeEmitter.subscribe,
+    isOpen: () => isOpen,
+  };
 }

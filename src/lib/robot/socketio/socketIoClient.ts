@@ -2,11 +2,11 @@ import type { Socket } from 'socket.io-client';
 
 import { createEmitter } from '@/lib/emitter';
 
-import type { CameraFrame } from '../robotCamera';
-import type { RobotClient, RobotState } from '../robotClient';
+import type { RobotClient, RobotState, Utterance } from '../robotClient';
 import type { RobotError } from '../robotError';
-import { createCommandChannel, createInvalidReplyError } from './commandChannel';
-import { imageSchema, jointsSchema, stateSchema } from './payloadSchemas';
+import { createCommandChannel } from './commandChannel';
+import { createImageRequester } from './imageRequests';
+import { createPayloadError, jointsSchema, stateSchema } from './payloadSchemas';
 
 function closeSocket(socket: Socket): void {
   const { engine } = socket.io;
@@ -22,14 +22,14 @@ function closeSocket(socket: Socket): void {
 }
 
 export function createSocketIoClient(socket: Socket): RobotClient {
-  const { sendCommand, sendQuery, closeChannel, isOpen } = createCommandChannel(socket);
+  const channel = createCommandChannel(socket);
+  const { sendCommand, sendQuery, closeChannel, isOpen } = channel;
   const stateEmitter = createEmitter<RobotState>();
   const errorEmitter = createEmitter<RobotError>();
   const inboundMessageEmitter = createEmitter();
   const closeEmitter = createEmitter();
   let latestState: RobotState | undefined;
   let isInvalidStateReported = false;
-  let pendingImage: Promise<CameraFrame> | undefined;
 
   function handleState(payload: unknown): void {
     const result = stateSchema.safeParse(payload);
@@ -37,7 +37,7 @@ export function createSocketIoClient(socket: Socket): RobotClient {
       latestState = result.data;
       stateEmitter.emit(result.data);
     } else if (!isInvalidStateReported) {
-      errorEmitter.emit(createInvalidReplyError('state'));
+      errorEmitter.emit(createPayloadError('state', result.error));
     }
     isInvalidStateReported = !result.success;
   }
@@ -79,12 +79,10 @@ export function createSocketIoClient(socket: Socket): RobotClient {
     if (latestState && isOutdated?.(latestState)) await stateRefresh;
   }
 
-  /** Concurrent calls share one request, because a frame delays the replies behind it. */
-  function getImage(): Promise<CameraFrame> {
-    pendingImage ??= sendQuery('getImage', 'image', imageSchema).finally(() => {
-      pendingImage = undefined;
-    });
-    return pendingImage;
+  function startSpeech({ text, animated, language }: Utterance): Promise<void> {
+    // JSON leaves out an undefined `language`.
+    const payload = { text, animated, language };
+    return sendStateCommand('say', payload, (state) => state.speaking === false);
   }
 
   socket.on('state', handleState).on('disconnect', handleDisconnect);
@@ -94,20 +92,16 @@ export function createSocketIoClient(socket: Socket): RobotClient {
     protocolType: 'socketio',
     sendDriveCommand: ({ linear, turn }) => sendCommand('drive', { linear, turn }),
     stopMotion: () => sendCommand('stop'),
-    startSpeech: ({ text, animated }) =>
-      sendStateCommand('say', { text, animated }, (state) => state.speaking === false),
+    startSpeech,
     stopSpeech: () => sendStateCommand('say', { text: '', animated: false }),
     setVolume: (value) =>
       sendStateCommand('setVolume', { value }, (state) => state.volume !== value),
     setJoints: (angles, durationSec) => sendCommand('setJoints', { angles, durationSec }),
-    async getJoints() {
-      const { angles } = await sendQuery('getJoints', 'joints', jointsSchema);
-      return angles;
-    },
+    getJoints: () => sendQuery('getJoints', 'joints', jointsSchema),
     setAwake: (awake) => sendStateCommand(awake ? 'wake' : 'rest'),
     setAutonomousLife: (enabled) => sendStateCommand('setAutonomousLife', { on: enabled }),
     getState,
-    getImage,
+    getImage: createImageRequester(socket, channel),
     sendPing: () => sendCommand('ping'),
     subscribeToState: stateEmitter.subscribe,
     subscribeToErrors: errorEmitter.subscribe,
