@@ -1,7 +1,7 @@
 import { toDegrees } from '@/lib/math';
 import type { Tilt } from '@/lib/services';
 
-import type { DeviceVector } from './upVector';
+import type { DeviceVector } from './deviceVector';
 
 /** In free fall the accelerometer measures only noise. */
 const MIN_MAGNITUDE_G = 0.3;
