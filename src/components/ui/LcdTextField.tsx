@@ -1,18 +1,20 @@
 import { type ReactNode, use, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
+import { useUncontrolledText } from '@/hooks/useUncontrolledText';
 import { countCodePoints } from '@/lib/slots/buttons';
 import { colors, fonts, fontSizes, sizes, spacing } from '@/theme';
 import { createScaledStyles, useConsoleScale } from '@/theme/consoleScale';
-import { MaxFontScaleContext } from '@/theme/fontScale';
+import { MaxFontScaleContext, useFontScale } from '@/theme/fontScale';
 
 import { PixelText } from './PixelText';
 
 interface LcdTextFieldProps extends Omit<
   TextInputProps,
-  'style' | 'maxLength' | 'onFocus' | 'onBlur'
+  'style' | 'defaultValue' | 'maxLength' | 'onFocus' | 'onBlur'
 > {
   label: string;
+  /** The caller stores typed text at once and unchanged. Any other value restarts the input. */
   value: string;
   /** Shown as a counter only. Enforcing it during typing would break input method editors. */
   lengthLimit?: number;
@@ -25,6 +27,9 @@ interface LcdTextFieldProps extends Omit<
 
 export function LcdTextField({
   label,
+  value,
+  onChangeText,
+  autoFocus = false,
   lengthLimit,
   errorMessage,
   errorPosition = 'below',
@@ -35,17 +40,34 @@ export function LcdTextField({
   const styles = useStyles();
   const scale = useConsoleScale();
   const maxFontScale = use(MaxFontScaleContext);
-  const [isFocused, setIsFocused] = useState(false);
-  const length = countCodePoints(inputProps.value);
+  const [isFocused, setIsFocused] = useState(autoFocus);
+  const fontSize = fontSizes[textSize] * scale;
+  const { inputKey, defaultValue, recordTypedText } = useUncontrolledText(
+    value,
+    fontSize * useFontScale(),
+  );
+
+  function handleChangeText(text: string): void {
+    recordTypedText(text);
+    onChangeText?.(text);
+  }
+
+  const length = countCodePoints(value);
   const error = errorMessage !== undefined && (
-    <PixelText role="alert" size="small" color={colors.lcdErrorText}>
+    <PixelText role="alert" size="small" color={colors.lcdErrorText} style={styles.label}>
       {errorMessage}
     </PixelText>
   );
   return (
     <View style={[styles.field, style]}>
       <View style={styles.labelRow}>
-        {errorPosition === 'label' && error ? error : <PixelText size="small">{label}</PixelText>}
+        {errorPosition === 'label' && error ? (
+          error
+        ) : (
+          <PixelText size="small" style={styles.label}>
+            {label}
+          </PixelText>
+        )}
         {lengthLimit !== undefined && (
           <PixelText
             size="small"
@@ -56,7 +78,11 @@ export function LcdTextField({
         )}
       </View>
       <TextInput
+        key={inputKey}
         aria-label={label}
+        defaultValue={defaultValue}
+        autoFocus={isFocused}
+        onChangeText={handleChangeText}
         disableFullscreenUI
         maxFontSizeMultiplier={maxFontScale}
         cursorColor={colors.lcdText}
@@ -64,7 +90,7 @@ export function LcdTextField({
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
-          { fontSize: fontSizes[textSize] * scale },
+          { fontSize },
           textSize === 'small' && styles.narrow,
           inputProps.multiline && styles.multiline,
           isFocused && styles.focused,
@@ -80,6 +106,7 @@ export function LcdTextField({
 const useStyles = createScaledStyles({
   field: { gap: spacing.xxs },
   labelRow: { flexDirection: 'row', justifyContent: 'space-between' },
+  label: { flexShrink: 1 },
   input: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
+import { useSliderGesture } from '@/hooks/useSliderGesture';
 import { clamp, roundToStep } from '@/lib/math';
 import { colors, DISABLED_OPACITY, sizes } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
@@ -57,17 +58,7 @@ export function ValueSlider({
     onCommit?.(adjustedValue);
   }
 
-  const pan = Gesture.Pan()
-    .withTestId(`slider-${label}`)
-    .enabled(!disabled)
-    .minDistance(0)
-    .runOnJS(true)
-    .onBegin(({ x }) => onChange(getValueAt(x)))
-    .onUpdate(({ x }) => onChange(getValueAt(x)))
-    // A tap without movement ends as FAILED and still sets the value.
-    .onFinalize(({ x, state }) =>
-      state === State.CANCELLED ? onCancel?.() : onCommit?.(getValueAt(x)),
-    );
+  const pan = useSliderGesture({ label, disabled, getValueAt, onChange, onCommit, onCancel });
 
   const isLcd = appearance === 'lcd';
   const thumbLeft = `${((value - min) / (max - min)) * 100}%` as const;

@@ -3,15 +3,53 @@ import { AppState, DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-/** Presses the control with this accessible name, once it exists. */
+/** A position in the window and a time, by which the app recognises a double tap. */
+interface Tap {
+  x: number;
+  y: number;
+  timeMs: number;
+}
+
+// Keeps a test's first tap apart from the last tap of the previous test.
+let tapEpochMs = 0;
+beforeEach(() => {
+  tapEpochMs += 60_000;
+});
+
+/** fireEvent.press would call the onPress prop of any parent component, even an unconnected one. */
+function emitPress(element, position = {}) {
+  let responder = element;
+  while (!responder.props.onResponderGrant) responder = responder.parent;
+  const event = {
+    persist() {},
+    currentTarget: { measure() {} },
+    nativeEvent: { touches: [], ...position },
+  };
+  responder.props.onResponderGrant(event);
+  responder.props.onResponderRelease(event);
+}
+
+/** Presses the control with this accessible name, once it exists. It is never half of a double tap. */
 export async function pressControl(name: string | RegExp) {
   const control = await screen.findByLabelText(name);
   expect(control).toBeEnabled();
-  // fireEvent.press would call the onPress prop of any parent component, even an unconnected one.
-  const event = { persist() {}, currentTarget: { measure() {} }, nativeEvent: { touches: [] } };
+  await act(async () => emitPress(control));
+}
+
+/** Runs `emitEvents` at `timeMs` on the clock of the current test's taps. */
+function emitAtTime(timeMs: number, emitEvents: () => void) {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(tapEpochMs + timeMs);
+  emitEvents();
+  clock.mockRestore();
+}
+
+/** Makes each of `taps` on the button that contains `element`, with no render between them. */
+export async function tapElement(element, ...taps: Tap[]) {
+  expect(element).toBeEnabled();
   await act(async () => {
-    control.props.onResponderGrant(event);
-    control.props.onResponderRelease(event);
+    for (const { x, y, timeMs } of taps) {
+      emitAtTime(timeMs, () => emitPress(element, { pageX: x, pageY: y }));
+    }
   });
 }
 
@@ -69,15 +107,34 @@ export async function cancelPad(side: 'left' | 'right') {
   await emitGestureState(`drive-pad-${side}`, State.ACTIVE, State.CANCELLED);
 }
 
+/** Gives a slider a width, and returns the position of `ratio` of its range. */
+async function layOutSlider(label: string, ratio: number) {
+  const thumbWidth = 16;
+  const rangeWidth = 1000;
+  const nativeEvent = { layout: { width: rangeWidth + thumbWidth } };
+  await act(async () => fireEvent(screen.getByLabelText(label), 'layout', { nativeEvent }));
+  return thumbWidth / 2 + ratio * rangeWidth;
+}
+
+/** Taps a slider as iOS can report it: the gesture fails, and its final position is 0. */
+export async function tapSlider(
+  label: string,
+  ratio: number,
+  tap: Tap = { x: 0, y: 0, timeMs: 0 },
+) {
+  const testId = `slider-${label}`;
+  const x = await layOutSlider(label, ratio);
+  const { onBegin } = getByGestureTestId(testId).handlers;
+  await act(async () =>
+    emitAtTime(tap.timeMs, () => onBegin({ x, absoluteX: tap.x, absoluteY: tap.y })),
+  );
+  await emitGestureState(testId, State.BEGAN, State.FAILED, { x: 0 });
+}
+
 /** Drags a slider from its start to `ratio` of its range. Returns a function that ends the touch. */
 export async function holdSlider(label: string, ratio: number) {
   const testId = `slider-${label}`;
-  const thumbWidth = 16;
-  const rangeWidth = 1000;
-  fireEvent(screen.getByLabelText(label), 'layout', {
-    nativeEvent: { layout: { width: rangeWidth + thumbWidth } },
-  });
-  const x = thumbWidth / 2 + ratio * rangeWidth;
+  const x = await layOutSlider(label, ratio);
   await emitGestureState(testId, State.UNDETERMINED, State.BEGAN, { x: 0 });
   await emitGestureEvent('onGestureHandlerEvent', testId, { state: State.ACTIVE, x });
   return (finalState: State = State.END) =>
