@@ -1,17 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { Errata } from 'yoga-layout/load';
 
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { RobotError } from '@/lib/robot/robotError';
 
 import { createActionButton } from '../fixtures/buttons';
+import { findLayoutDefects } from './support/layoutDefects';
 import { renderApp, renderConnectedApp, ROBOT_IP } from './support/renderApp';
 import { layOutPager } from './support/setupActions';
 import { connectToAddress, enterText, pressControl } from './support/userActions';
 import { computeLayout } from './support/yogaLayout';
 
-const [WIDTH, HEIGHT] = [640, 360];
+const WINDOWS = {
+  smallPhone: { width: 640, height: 360, fontScale: 1 },
+  largestText: { width: 640, height: 360, fontScale: 2 },
+  tablet: { width: 1180, height: 820, fontScale: 1 },
+};
 
 const SCREEN_OPENERS = {
   async 'Connect after a failed attempt'() {
@@ -46,29 +50,53 @@ const SCREEN_OPENERS = {
     renderApp({ location: '/joint-map' }).then(() => pressControl('CAP')),
 };
 
-beforeAll(() =>
-  Dimensions.set({ window: { width: WIDTH, height: HEIGHT, scale: 2, fontScale: 1 } }),
-);
+function resizeWindow(window) {
+  return act(async () => Dimensions.set({ window: { ...window, scale: 2 } }));
+}
 
-// React Native runs Yoga with all its legacy errata, so the browser's layout tests hold for a phone
-// only if the errata change nothing.
+async function measureLineHeight(text: string, window) {
+  await resizeWindow(window);
+  const boxes = await computeLayout();
+  return boxes.find((box) => box.type === 'Text' && box.text === text).measureText(Infinity).height;
+}
+
+beforeEach(() => resizeWindow(WINDOWS.smallPhone));
+
 test.each(Object.entries(SCREEN_OPENERS))(
-  'Yoga lays out %s as standard flexbox does',
+  'on %s nothing is collapsed, clipped, overlapping or too small to touch',
   async (_title, openScreen) => {
     await openScreen();
 
-    const [phoneLayout, standardLayout] = await Promise.all([
-      computeLayout(WIDTH, HEIGHT, Errata.All),
-      computeLayout(WIDTH, HEIGHT, Errata.None),
-    ]);
+    const defects = [];
+    for (const [windowName, window] of Object.entries(WINDOWS)) {
+      await resizeWindow(window);
+      const windowDefects = findLayoutDefects(await computeLayout());
+      defects.push(...windowDefects.map((defect) => `${windowName}: ${defect}`));
+    }
 
-    expect(phoneLayout).toEqual(standardLayout);
-    expect(phoneLayout.sizes.filter(({ width, height }) => width === 0 || height === 0)).toEqual(
-      [],
-    );
-    expect(phoneLayout.unequalFlexRowCount).toBe(0);
+    expect(defects).toEqual([]);
   },
 );
+
+test.each([
+  ['Settings', 'Motors'],
+  ['Speech Setup', 'Spoken text'],
+  ['Action Setup', 'Spoken text'],
+])('text on %s follows the system size to 150 percent', async (title, text) => {
+  await SCREEN_OPENERS[title]();
+  const defaultHeight = await measureLineHeight(text, WINDOWS.smallPhone);
+
+  expect(await measureLineHeight(text, WINDOWS.largestText)).toBe(defaultHeight * 1.5);
+});
+
+test('text grows when the window is resized from a phone to a tablet', async () => {
+  await SCREEN_OPENERS.Settings();
+  const phoneHeight = await measureLineHeight('Motors', WINDOWS.smallPhone);
+
+  const tabletHeight = await measureLineHeight('Motors', WINDOWS.tablet);
+
+  expect(tabletHeight / phoneHeight).toBeCloseTo(1.5, 1);
+});
 
 function findNearestScrollView(element) {
   return element.type === 'RCTScrollView' ? element : findNearestScrollView(element.parent);

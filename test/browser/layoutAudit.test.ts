@@ -32,7 +32,17 @@ test('accepts a list that scrolls', async () => {
   expect(await findDefects(html)).toEqual([]);
 });
 
+test('accepts line breaks between words and in Japanese', async () => {
+  const html = '<div style="width: 70px">Good morning いらっしゃいませこちらへ</div>';
+
+  expect(await findDefects(html)).toEqual([]);
+});
+
 test.each([
+  [
+    'text "Photograph" breaks inside the word "Photograph"',
+    '<div style="width: 50px; overflow-wrap: break-word">Photograph</div>',
+  ],
   ['the page is empty', ''],
   ['control "A" measures 43x44', '<div role="button" style="width: 43px">A</div>'],
   ['text "A" has font size 11', '<div style="font-size: 11px">A</div>'],

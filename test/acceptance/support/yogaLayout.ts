@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import {
   Align,
   Edge,
-  type Errata,
+  Errata,
   FlexDirection,
   Gutter,
   Justify,
@@ -13,6 +13,9 @@ import {
   PositionType,
   Wrap,
 } from 'yoga-layout/load';
+
+/** Lengths that differ by no more than this many points count as equal. */
+export const TOLERANCE = 0.5;
 
 const NUMERIC_STYLE_KEYS = [
   'width',
@@ -30,6 +33,7 @@ const NUMERIC_STYLE_KEYS = [
 const ENUM_STYLE_KEYS = {
   flexDirection: FlexDirection,
   flexWrap: Wrap,
+  alignContent: Align,
   alignItems: Align,
   alignSelf: Align,
   justifyContent: Justify,
@@ -66,65 +70,94 @@ function applyStyle(node, style) {
   if (style.position === 'absolute') node.setPositionType(PositionType.Absolute);
 }
 
-/** Assumes Latin text, whose characters are half as wide as the font size. */
-function createTextMeasurer(text: string, { fontSize, lineHeight }, maxLineCount = Infinity) {
-  const characterWidth = fontSize / 2;
-  return (availableWidth: number, widthMode: MeasureMode) => {
-    const fullWidth = text.length * characterWidth;
+function getTextContent(element) {
+  return typeof element === 'string'
+    ? element
+    : (element.children ?? []).map(getTextContent).join('');
+}
+
+/** In the text font, Latin characters are half as wide as the font size and others are as wide. */
+function measureTextWidth(text: string, fontSize: number) {
+  return [...text].reduce((width, character) => width + (character <= '~' ? 0.5 : 1) * fontSize, 0);
+}
+
+/** Breaks lines after a Latin word or any other character, and inside a word that fits no line. */
+function countLines(text: string, fontSize: number, maxWidth: number) {
+  let lineCount = 1;
+  let lineWidth = 0;
+  for (const word of text.match(/[!-~]+ *|[^]/gu) ?? []) {
+    const wordWidth = measureTextWidth(word.trimEnd(), fontSize);
+    if (word === '\n' || (lineWidth > 0 && lineWidth + wordWidth > maxWidth)) {
+      lineCount += 1;
+      lineWidth = 0;
+    }
+    if (wordWidth > maxWidth) lineCount += Math.ceil(wordWidth / maxWidth) - 1;
+    if (word !== '\n') lineWidth += measureTextWidth(word, fontSize);
+  }
+  return lineCount;
+}
+
+function createTextMeasurer(text: string, style, props) {
+  const {
+    allowFontScaling = true,
+    maxFontSizeMultiplier = Infinity,
+    numberOfLines = Infinity,
+  } = props;
+  const fontScale = allowFontScaling
+    ? Math.min(Dimensions.get('window').fontScale, maxFontSizeMultiplier)
+    : 1;
+  const fontSize = style.fontSize * fontScale;
+  const fullWidth = Math.max(...text.split('\n').map((line) => measureTextWidth(line, fontSize)));
+  return (availableWidth: number, widthMode?: MeasureMode) => {
     const width =
       widthMode === MeasureMode.Undefined ? fullWidth : Math.min(fullWidth, availableWidth);
-    const lineCount = Math.ceil(fullWidth / Math.max(width, characterWidth));
-    return { width, height: lineHeight * Math.min(lineCount, maxLineCount) };
+    const lineCount = countLines(text, fontSize, width + TOLERANCE);
+    return { width, height: style.lineHeight * fontScale * Math.min(lineCount, numberOfLines) };
   };
 }
 
-/** Yoga adds a child's flex share to its minWidth, while a browser takes the larger of the two. */
-function hasUnequalFlexMinimums(style, children) {
-  if (style.flexDirection !== 'row' || !children) return false;
-  const childStyles = children.map((child) => StyleSheet.flatten([child.props.style]));
-  return new Set(childStyles.filter(({ flex }) => flex).map(({ minWidth }) => minWidth)).size > 1;
-}
-
-/** Lays out the rendered screens with Yoga. `sizes` lists each text and each named view. */
-export async function computeLayout(width: number, height: number, errata: Errata) {
+/**
+ * Lays out the rendered screens in the current window as a phone does. Returns a box for each host
+ * view, parents first, with its `rect` in window coordinates.
+ */
+export async function computeLayout() {
   const yoga = await loadYoga();
   const config = yoga.Config.create();
-  config.setErrata(errata);
-  const nodes = [];
-  let unequalFlexRowCount = 0;
+  // React Native keeps all of Yoga's differences from standard flexbox.
+  config.setErrata(Errata.All);
+  config.setPointScaleFactor(0);
+  const boxes = [];
 
-  function createNode({ type, props, children }, containerStyle?) {
+  function createNode(element, parent?) {
+    const { type, props, children } = element;
     const node = yoga.Node.create(config);
     const style = StyleSheet.flatten([
       BUILT_IN_STYLES[type],
       props.style,
       props.jestAnimatedStyle?.value,
-      containerStyle,
+      parent?.props.contentContainerStyle,
     ]);
+    const box = { type, props, style, parent, node, text: getTextContent(element) };
+    boxes.push(box);
     applyStyle(node, style);
-    if (hasUnequalFlexMinimums(style, children)) unequalFlexRowCount += 1;
-    const name = type === 'Text' ? children.join('') : props.accessibilityLabel;
-    nodes.push({ name, node });
     if (type === 'Text') {
-      node.setMeasureFunc(createTextMeasurer(name, style, props.numberOfLines));
-    } else if (type !== 'RNSVGSvgView') {
-      children?.forEach((child, index) =>
-        node.insertChild(createNode(child, props.contentContainerStyle), index),
-      );
+      box.measureText = createTextMeasurer(box.text, style, props);
+      node.setMeasureFunc(box.measureText);
+    } else if (type !== 'RNSVGSvgView' && type !== 'TextInput') {
+      children?.forEach((child, index) => node.insertChild(createNode(child, box), index));
     }
     return node;
   }
 
   const root = createNode({ type: 'Window', props: {}, children: [screen.toJSON()].flat() });
-  root.calculateLayout(width, height);
-  return {
-    sizes: nodes
-      .filter(({ name }) => name)
-      .map(({ name, node }) => ({
-        name,
-        width: node.getComputedWidth(),
-        height: node.getComputedHeight(),
-      })),
-    unequalFlexRowCount,
-  };
+  const window = Dimensions.get('window');
+  root.calculateLayout(window.width, window.height);
+  for (const box of boxes) {
+    const { left, top, width, height } = box.node.getComputedLayout();
+    const x = left + (box.parent?.rect.x ?? 0);
+    const y = top + (box.parent?.rect.y ?? 0);
+    box.rect = { x, y, width, height };
+  }
+  root.freeRecursive();
+  return boxes;
 }

@@ -5,6 +5,7 @@ const MIN_FONT_SIZE_PX = 12;
 const TOLERANCE_PX = 1;
 /** Only an utterance of the maximum length may scroll in its field or end in an ellipsis. */
 const MIN_CLIPPABLE_LENGTH = 200;
+const WORD_PATTERN = /[\p{Script=Latin}\d]+/gu;
 const CONTROL_SELECTOR = [
   'input',
   'textarea',
@@ -78,6 +79,24 @@ function findSizeDefect({ element, rect, fontSizePx }) {
   return isValueClipped ? 'clips its value' : undefined;
 }
 
+/** Japanese may break between any two characters, so only Latin words and numbers are checked. */
+function findBrokenWordDefect({ element, fontSizePx }) {
+  if (fontSizePx === undefined) {
+    return undefined;
+  }
+  const range = document.createRange();
+  for (const node of element.childNodes) {
+    for (const { 0: word, index } of node.nodeValue?.matchAll(WORD_PATTERN) ?? []) {
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) {
+        return `breaks inside the word "${word}"`;
+      }
+    }
+  }
+  return undefined;
+}
+
 function hasVisibleBounds(element, style) {
   return (
     style.overflow !== 'visible' ||
@@ -148,7 +167,9 @@ globalThis.findLayoutDefects = function findLayoutDefects({ left, right, top, bo
     return ['the page is empty'];
   }
   const itemDefects = items.flatMap((item) =>
-    [findSizeDefect(item), item.defect].filter(Boolean).map((defect) => `${item.name} ${defect}`),
+    [findSizeDefect(item), findBrokenWordDefect(item), item.defect]
+      .filter(Boolean)
+      .map((defect) => `${item.name} ${defect}`),
   );
   return [...new Set([...itemDefects, ...findOverlaps(items)])];
 };

@@ -2,22 +2,27 @@ import path from 'node:path';
 
 import { createI18n } from '@/i18n';
 import { addRecentConnection } from '@/lib/network/recentConnections';
-import { writeAllSlots } from '@/lib/slots/slotStorage';
 import { serializeValue } from '@/lib/storedValue';
 
 import { VIEWPORTS } from './viewports';
 import { startSimulator } from '../../../dev/simulator/startSimulator';
+import { createFakeStorage } from '../../fakes/fakeStorage';
+import { storeButtonSets } from '../../fixtures/storedSets';
 
-async function createStorageEntries({ buttons, recentAddresses = [], rawStorage = {} }) {
+async function createStorageEntries({
+  buttons,
+  otherSets = [],
+  recentAddresses = [],
+  rawStorage = {},
+}) {
   const recentConnections = recentAddresses.reduceRight(
     (connections, ip) => addRecentConnection(connections, ip, new Date()),
     [],
   );
   const entries = [['tiltpad.recentConnections', serializeValue(recentConnections)]];
-  if (buttons) {
-    await writeAllSlots({ multiSet: async (slotEntries) => entries.push(...slotEntries) }, buttons);
-  }
-  return [...entries, ...Object.entries(rawStorage)];
+  const storage = createFakeStorage();
+  await storeButtonSets(storage, [buttons, ...otherSets]);
+  return [...entries, ...storage.values, ...Object.entries(rawStorage)];
 }
 
 /** Safe-area insets arrive after a CSS transition, and onLayout results two frames later. */
