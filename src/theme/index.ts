@@ -51,8 +51,6 @@ export const sizes = {
   stopButtonWidth: 76,
   lcdLineWidth: 2,
   gap: 8,
-  screenPaddingTop: 4,
-  screenPaddingBottom: 6,
   headerGap: 6,
 } as const;
 

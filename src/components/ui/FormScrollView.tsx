@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-
-import { spacing } from '@/theme';
-import { createScaledStyles } from '@/theme/consoleScale';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { useScrollMetrics } from '@/hooks/useScrollMetrics';
+import { createScaledStyles } from '@/theme/consoleScale';
+
+import { SCROLL_BAR_WIDTH, ScrollBar } from './ScrollBar';
 
 /** The height below the header on the smallest supported screen, less a home indicator. */
 const MIN_FORM_HEIGHT = 279;
@@ -20,19 +22,28 @@ interface FormScrollViewProps {
  */
 export function FormScrollView({ style, children }: FormScrollViewProps): ReactNode {
   const styles = useStyles();
+  const { isScrollable, scrollProps, ...scrollBarProps } = useScrollMetrics();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_GAP}
-      keyboardShouldPersistTaps="handled"
-      bounces={false}
-      contentContainerStyle={styles.scrollContent}
-    >
-      <View style={[styles.form, style]}>{children}</View>
-    </KeyboardAwareScrollView>
+    <View style={styles.container}>
+      {' '}
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_GAP}
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        contentContainerStyle={styles.scrollContent}
+        {...scrollProps}
+      >
+        <View style={[styles.form, style]}>{children}</View>
+      </KeyboardAwareScrollView>
+      {isScrollable && <ScrollBar {...scrollBarProps} style={styles.scrollBar} />}
+    </View>
   );
 }
 
 const useStyles = createScaledStyles({
+  container: { flex: 1 },
+  // In the screen's padding, so that the form keeps its width.
+  scrollBar: { right: -SCROLL_BAR_WIDTH - 1 },
   scrollContent: { flexGrow: 1 },
   form: { flex: 1, minHeight: MIN_FORM_HEIGHT },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { colors, spacing } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
 import { PixelIcon } from './PixelIcon';
@@ -68,9 +68,16 @@ export function SettingsRow({
 }
 
 const useStyles = createScaledStyles({
-  container: { flexGrow: 1, maxHeight: 88 },
+  container: { flexGrow: 1 },
   button: { flexGrow: 1 },
-  row: { flexGrow: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  row: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xxs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+  },
   pressed: { backgroundColor: colors.lcdButton },
   text: { flex: 1 },
 });

@@ -9,6 +9,7 @@ export const commonTexts = {
     loading: 'Loading',
     dismissHint: 'Dismisses the message',
   },
+  settingsSections: { robot: 'ROBOT', driving: 'DRIVING', buttons: 'BUTTONS', app: 'APP' },
   crash: {
     title: 'TiltPad hit a problem',
     message: 'A connected robot was told to stop. Your saved buttons are safe.',
