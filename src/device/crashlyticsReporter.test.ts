@@ -14,9 +14,14 @@ const PRIVATE_TEXT = /192\.168|Welcome/;
 const originalHandler = ErrorUtils.getGlobalHandler();
 const sdkHandler = jest.fn();
 
+globalThis.HermesInternal = { enablePromiseRejectionTracker: jest.fn() };
+
 function createReporter({ isLinked = true } = {}) {
   jest.spyOn(TurboModuleRegistry, 'get').mockReturnValueOnce(isLinked ? {} : null);
-  jest.mocked(getCrashlytics).mockImplementation(() => ErrorUtils.setGlobalHandler(sdkHandler));
+  jest.mocked(getCrashlytics).mockImplementation(() => {
+    ErrorUtils.setGlobalHandler(sdkHandler);
+    return { isCrashlyticsCollectionEnabled: true };
+  });
   return createCrashlyticsReporter();
 }
 
@@ -39,6 +44,19 @@ test('does not use the SDK in a build without Firebase', () => {
 
   expect(getCrashlytics).not.toHaveBeenCalled();
   expect(recordError).not.toHaveBeenCalled();
+});
+
+test.each([true, false])('sendsReports follows isLinked=%s', (isLinked) => {
+  expect(createReporter({ isLinked }).sendsReports).toBe(isLinked);
+});
+
+test('records an unhandled rejection without its message', () => {
+  createReporter();
+  const [{ onUnhandled }] = HermesInternal.enablePromiseRejectionTracker.mock.lastCall;
+
+  onUnhandled(0, new RangeError('Welcome to 192.168.1.40'));
+
+  expect(recordError).toHaveBeenCalledWith(expect.anything(), new Error('RangeError'));
 });
 
 test.each([
