@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 import { DEFAULT_ROBOT_PORTS, type RobotPorts } from '@/lib/robot/connectRobot';
 import type { AppServices, Reporter } from '@/lib/services';
@@ -10,16 +11,24 @@ import { createNetworkStatus } from './networkStatus';
 import { createDeviceRobotConnector } from './robotConnector';
 import { secureStorage } from './secureStorage';
 import { createTiltSensor } from './tiltSensor';
+import { createWifiBinding } from './wifiBinding';
+import { createWifiBoundConnector } from './wifiBoundConnector';
 
 /** `reporter` is a parameter because Crashlytics replaces the global error handler. */
 export function createDeviceServices(
   reporter: Reporter,
   ports: RobotPorts = DEFAULT_ROBOT_PORTS,
 ): AppServices {
+  const connectRobot = createDeviceRobotConnector(ports);
+  const wifiBinding = createWifiBinding(reporter);
   return {
-    connectRobot: createDeviceRobotConnector(ports),
+    // iOS routes the Wi-Fi subnet over Wi-Fi whatever the default route is.
+    connectRobot:
+      Platform.OS === 'android'
+        ? createWifiBoundConnector(connectRobot, wifiBinding)
+        : connectRobot,
     tiltSensor: createTiltSensor(),
-    networkStatus: createNetworkStatus(),
+    networkStatus: createNetworkStatus(wifiBinding.hasBindingFailed),
     storage: AsyncStorage,
     secureStorage,
     reporter,

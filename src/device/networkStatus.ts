@@ -1,10 +1,15 @@
 import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 import { Linking, Platform } from 'react-native';
 
-import type { NetworkInfo, NetworkStatus } from '@/lib/services';
+import type { NetworkStatus } from '@/lib/services';
 
 /** iOS reports this for an interface without an address. Android omits the field. */
 const UNSPECIFIED_ADDRESS = '0.0.0.0';
+
+interface SystemNetworkState {
+  hasWifi: boolean;
+  defaultRouteType: NetInfoStateType;
+}
 
 /** Reads the Wi-Fi interface itself, which is not the default route on a router without internet. */
 async function hasWifiAddress(): Promise<boolean> {
@@ -13,21 +18,25 @@ async function hasWifiAddress(): Promise<boolean> {
   return Boolean(ipAddress) && ipAddress !== UNSPECIFIED_ADDRESS;
 }
 
-async function getNetworkInfo(): Promise<NetworkInfo> {
+export async function getSystemNetworkState(): Promise<SystemNetworkState> {
   // fetch() returns a cached state, which misses a network change made in the background on iOS.
-  const defaultRoute = await NetInfo.refresh();
+  const { type } = await NetInfo.refresh();
   return {
-    hasWifi: defaultRoute.type === NetInfoStateType.wifi || (await hasWifiAddress()),
-    isCellularDefaultRoute: defaultRoute.type === NetInfoStateType.cellular,
+    hasWifi: type === NetInfoStateType.wifi || (await hasWifiAddress()),
+    defaultRouteType: type,
   };
 }
 
-export function createNetworkStatus(): NetworkStatus {
+export function createNetworkStatus(hasWifiBindingFailed: () => boolean): NetworkStatus {
   // By default netinfo polls a Google URL on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     requiresLocalNetworkPermission: Platform.OS === 'ios',
-    getNetworkInfo,
+    async getNetworkInfo() {
+      const { hasWifi, defaultRouteType } = await getSystemNetworkState();
+      const isCellular = defaultRouteType === NetInfoStateType.cellular;
+      return { hasWifi, isCellularDefaultRoute: isCellular && hasWifiBindingFailed() };
+    },
     openSystemSettings: () => Linking.openSettings(),
   };
 }
