@@ -27,6 +27,7 @@ export const colors = {
   lcdShadow: '#A0AD7B',
   lcdButton: '#A9BC77',
   lcdInput: '#D6E1B0',
+  lcdPlaceholderText: '#53643E',
   lcdMutedText: '#364826',
   lcdText: '#1D2E1A',
   lcdErrorText: '#8A1410',

@@ -85,6 +85,7 @@ export function LcdTextField({
         onChangeText={handleChangeText}
         disableFullscreenUI
         maxFontSizeMultiplier={maxFontScale}
+        placeholderTextColor={colors.lcdPlaceholderText}
         cursorColor={colors.lcdText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
