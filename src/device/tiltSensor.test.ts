@@ -83,11 +83,11 @@ describe.each([true, false])('hasGyroscope=%s', (hasGyroscope) => {
     );
   });
 
-  test('reports a fall within 0.24 s', async () => {
+  test('reports a fall within 0.3 s', async () => {
     const { emitSamples, readings } = await subscribeToSensor({ hasGyroscope });
     emitSamples(FORWARD);
 
-    emitSamples(FORWARD, 0.24, () => [0, 0, -1]);
+    emitSamples(FORWARD, 0.3, () => [0, 0, -1]);
 
     expect(readings.at(-1)).toEqual({ status: 'unstable' });
   });

@@ -2,10 +2,10 @@ import { createVector, type DeviceVector, getMagnitude } from './deviceVector';
 import { createLowPassFilter, createVectorFilter } from './filters';
 
 const MAX_FREE_FALL_G = 0.35;
-/** A drop of 20 cm. Each running step is weightless for up to 0.15 s. */
-const MIN_FREE_FALL_SEC = 0.2;
+/** A drop of 30 cm. Each running step is in free fall for up to 0.2 s. */
+const MIN_FREE_FALL_SEC = 0.25;
 
-/** The mean acceleration apart from gravity. Running reaches 0.9 g, and a shake of ±2.5 g 1.6 g. */
+/** The mean linear acceleration is about 1 g for running, and 1.6 g for a ±2.5 g shake. */
 const MIN_SHAKE_G = 1.2;
 const SHAKE_TIME_CONSTANT_SEC = 0.3;
 const GRAVITY_TIME_CONSTANT_SEC = 0.5;

@@ -15,10 +15,10 @@ function createSample(up, acceleration = up) {
   return { up, acceleration };
 }
 
-/** 2.8 steps a second, airborne for 40 % of each. The vertical mean is 1 g. */
+/** 2.8 steps a second, airborne for 45 % of each. The vertical mean is 1 g. */
 function getRunningAcceleration(timeSec) {
   const stepPhase = (timeSec * 2.8) % 1;
-  const z = stepPhase < 0.6 ? 2.6 * Math.sin((Math.PI * stepPhase) / 0.6) : 0;
+  const z = stepPhase < 0.55 ? 2.86 * Math.sin((Math.PI * stepPhase) / 0.55) : 0;
   return { x: 0, y: 0.3 * Math.sin(2 * Math.PI * stepPhase), z };
 }
 
