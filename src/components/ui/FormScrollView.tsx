@@ -25,7 +25,6 @@ export function FormScrollView({ style, children }: FormScrollViewProps): ReactN
   const { isScrollable, scrollProps, ...scrollBarProps } = useScrollMetrics();
   return (
     <View style={styles.container}>
-      {' '}
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_GAP}
         keyboardShouldPersistTaps="handled"
