@@ -7,17 +7,18 @@ import { registerApp } from '@/registerApp';
 
 import { createBrowserServices } from './browser/browserServices';
 import { enableKeyboardPads } from './browser/keyboardPads';
-import { SIMULATOR_GATEWAY_PORT } from './simulator/ports';
+import { SIMULATOR_GATEWAY_PORT, TLS_BRIDGE_PORT } from './simulator/ports';
 
 declare global {
   /** A browser test sets this before the bundle loads. */
   var devOverrides: { ports?: RobotPorts; services?: Partial<AppServices> } | undefined;
 }
 
-const gatewayPort = Number(process.env.EXPO_PUBLIC_GATEWAY_PORT ?? SIMULATOR_GATEWAY_PORT);
-const ports = globalThis.devOverrides?.ports ?? { ...DEFAULT_ROBOT_PORTS, gatewayPort };
-const consoleReporter: Reporter = { reportError: (error) => console.error(error) };
 const isBrowser = Platform.OS === 'web';
+const qiPort = isBrowser ? TLS_BRIDGE_PORT : DEFAULT_ROBOT_PORTS.qiPort;
+const gatewayPort = Number(process.env.EXPO_PUBLIC_GATEWAY_PORT ?? SIMULATOR_GATEWAY_PORT);
+const ports = globalThis.devOverrides?.ports ?? { ...DEFAULT_ROBOT_PORTS, gatewayPort, qiPort };
+const consoleReporter: Reporter = { reportError: (error) => console.error(error) };
 
 if (isBrowser) {
   enableKeyboardPads();

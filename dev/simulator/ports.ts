@@ -2,3 +2,6 @@
 export const SIMULATOR_GATEWAY_PORT = 8002;
 
 export const STATUS_PAGE_PORT = 8766;
+
+/** Takes the place of the qi port for the browser preview. */
+export const TLS_BRIDGE_PORT = 9504;

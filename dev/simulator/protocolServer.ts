@@ -1,4 +1,4 @@
-/** A server for one wire protocol, listening on an ephemeral loopback port. */
+/** A server for one wire protocol. */
 export interface ProtocolServer {
   port: number;
   /** Closes the server's sockets and clears its timers. */

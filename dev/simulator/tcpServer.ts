@@ -1,5 +1,7 @@
 import { once } from 'node:events';
-import type { AddressInfo, Server } from 'node:net';
+import type { AddressInfo, Server, Socket } from 'node:net';
+
+import type { ProtocolServer } from './protocolServer';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
@@ -16,4 +18,24 @@ export async function startListening(
 /** Resolves when the server's last connection has closed. */
 export async function stopListening(server: Server): Promise<void> {
   if (server.listening) await once(server.close(), 'close');
+}
+
+/** Starts `server`, and returns a handle whose `close` also destroys its connections. */
+export async function startTcpServer(
+  server: Server,
+  port?: number,
+  host?: string,
+): Promise<ProtocolServer> {
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.on('error', () => socket.destroy()).on('close', () => sockets.delete(socket));
+  });
+  return {
+    port: await startListening(server, port, host),
+    close() {
+      sockets.forEach((socket) => socket.destroy());
+      return stopListening(server);
+    },
+  };
 }

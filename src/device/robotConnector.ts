@@ -1,6 +1,13 @@
 import { createRobotConnector, type RobotPorts } from '@/lib/robot/connectRobot';
 import type { ConnectRobot } from '@/lib/robot/robotClient';
+import type { Reporter } from '@/lib/services';
 
-export function createDeviceRobotConnector(ports: RobotPorts): ConnectRobot {
-  return createRobotConnector(ports);
+import { secureStorage } from './secureStorage';
+import { connectTls } from './tlsSocket';
+
+export function createDeviceRobotConnector(
+  ports: RobotPorts,
+  reporter: Reporter = { reportError: () => undefined },
+): ConnectRobot {
+  return createRobotConnector(ports, { connectTls, secureStorage, reporter });
 }

@@ -1,14 +1,15 @@
-import { createRobotConnector } from '@/lib/robot/connectRobot';
 import type { RobotState } from '@/lib/robot/robotClient';
 import type { RobotError } from '@/lib/robot/robotError';
 
+import { createSimulatorConnector } from '../../dev/simulator/simulatorConnector';
 import { startSimulator, type SimulatorOptions } from '../../dev/simulator/startSimulator';
 
 /** Every contract test runs against each of these robots. */
 export const ROBOT_CASES: [name: string, options: SimulatorOptions][] = [
   ['Socket.IO robot', { protocolType: 'socketio' }],
   ['minimal Socket.IO robot', { protocolType: 'socketio', isMinimal: true }],
-  ['stock Pepper', { protocolType: 'naoqi' }],
+  ['Pepper 2.5', { protocolType: 'naoqi' }],
+  ['Pepper 2.9', { protocolType: 'naoqi', naoqiVersion: '2.9' }],
 ];
 
 const teardowns: (() => unknown)[] = [];
@@ -22,10 +23,7 @@ afterEach(async () => {
 export async function connectToSimulator(options: SimulatorOptions = {}) {
   const simulator = await startSimulator(options);
   teardowns.push(simulator.close);
-  const connectRobot = createRobotConnector({
-    socketIoPort: simulator.port,
-    gatewayPort: simulator.port,
-  });
+  const connectRobot = await createSimulatorConnector(simulator);
   const controller = new AbortController();
   const { client, initialState } = await connectRobot('127.0.0.1', controller.signal);
   teardowns.push(client.closeConnection);

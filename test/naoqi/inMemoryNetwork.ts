@@ -1,4 +1,4 @@
-import type { Gateway } from '../../dev/simulator/gateway/gateway';
+import { type Gateway, isOriginAllowed } from '../../dev/simulator/gateway/gateway';
 import type { GatewaySession } from '../../dev/simulator/gateway/gatewaySession';
 
 export interface InMemoryNetwork {
@@ -35,8 +35,12 @@ export function installInMemoryNetwork(gateway: Gateway, oneWayDelayMs: number):
 
     constructor(url: string) {
       network.openSockets.add(this);
+      // As on Android, Origin keeps a default port that is in the URL, and Host omits it.
+      const origin = `http://${url.split('/')[2]}`;
+      const { host, pathname } = new URL(url);
       scheduleDelivery(() => {
-        this.session = gateway.openSession(new URL(url).pathname, {
+        if (!isOriginAllowed(origin, host)) return scheduleDelivery(() => this.onclose?.());
+        this.session = gateway.openSession(pathname, {
           send: (frame) => scheduleDelivery(() => this.receiveFrame(frame)),
           close: () => scheduleDelivery(() => this.onclose?.()),
         });

@@ -1,4 +1,4 @@
-import { connectNaoqiRobot } from '@/lib/robot/naoqi/connectNaoqiRobot';
+import { connectGatewayRobot } from '@/lib/robot/naoqi/connectNaoqiRobot';
 import type { RobotClient, RobotState, Velocity } from '@/lib/robot/robotClient';
 import type { RobotError } from '@/lib/robot/robotError';
 
@@ -34,7 +34,7 @@ export function createPepper({ oneWayDelayMs = 20, ...options }: PepperOptions =
 /** Connects the app's client to the Pepper that was created last, and records its events. */
 export async function connectClient(signal = new AbortController().signal) {
   const { client, initialState } = await advanceUntilSettled(
-    connectNaoqiRobot(PEPPER_IP, 80, signal),
+    connectGatewayRobot(PEPPER_IP, 80, signal),
   );
   const errors: RobotError[] = [];
   const states: RobotState[] = [];

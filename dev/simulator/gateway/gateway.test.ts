@@ -102,7 +102,7 @@ test('allows six camera subscriptions of one name across connections', async () 
 
   for (let index = 0; index < 7; index++) {
     const { session, sendCall } = openSession(gateway, 'ALVideoDevice');
-    const getReply = sendCall('subscribeCamera', ['Viewer', 0, 2, 9, 5]);
+    const getReply = sendCall('subscribeCamera', ['Viewer', 0, 2, 13, 5]);
     await advanceTime(0);
     replies.push(getReply());
     session.handleClose();

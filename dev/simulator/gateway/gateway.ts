@@ -4,18 +4,11 @@ import type { GatewayEndpoint } from '@/lib/robot/naoqi/gateway/gatewayFrames';
 
 import type { CommandFaults } from '../commandFaults';
 import type { GatewayOptions } from './gatewayOptions';
-import {
-  startGatewaySession,
-  type CallRecord,
-  type GatewaySession,
-  type SessionSocket,
-} from './gatewaySession';
-import { createServiceDirectory } from './serviceDirectory';
+import { startGatewaySession, type GatewaySession, type SessionSocket } from './gatewaySession';
+import { type CallRecord, createNaoqiRuntime } from '../naoqiRuntime';
 import type { SimulatedRobot } from '../robot/simulatedRobot';
-import { createTimerGroup } from '../timerGroup';
 
 const HANDSHAKE_PATH_PATTERN = /^\/libs\/qimessaging\/(1\.0|2)\/socket\.io\/1\/(\?|$)/;
-const MAX_CALL_RECORD_COUNT = 1000;
 
 /** A Pepper's JSON gateway without its network, so that tests can also run it on fake timers. */
 export interface Gateway {
@@ -28,21 +21,18 @@ export interface Gateway {
   clearTimers: () => void;
 }
 
+/** The gateway refuses a WebSocket with HTTP 403 unless the text of these headers matches. */
+export function isOriginAllowed(origin: string | undefined, host: string | undefined): boolean {
+  return origin === undefined || origin === `http://${host}`;
+}
+
 export function createGateway(
   robot: SimulatedRobot,
   faults: CommandFaults,
   options: GatewayOptions = {},
 ): Gateway {
-  const timers = createTimerGroup();
-  const directory = createServiceDirectory(robot, timers, options);
-  const context = { directory, faults, timers, commandLog: robot.commandLog, recordCall };
+  const runtime = createNaoqiRuntime(robot, faults, options);
   const endpointsBySocketPath = new Map<string, GatewayEndpoint>();
-  const callRecords: CallRecord[] = [];
-
-  function recordCall(record: CallRecord): void {
-    callRecords.push(record);
-    if (callRecords.length > MAX_CALL_RECORD_COUNT) callRecords.shift();
-  }
 
   return {
     handleHandshake(path) {
@@ -58,10 +48,10 @@ export function createGateway(
     openSession(path, socket) {
       const endpoint = endpointsBySocketPath.get(path);
       endpointsBySocketPath.delete(path);
-      return endpoint && startGatewaySession(context, endpoint, socket);
+      return endpoint && startGatewaySession(runtime, endpoint, socket);
     },
-    getCallRecords: () => [...callRecords],
-    getCameraHandles: directory.getCameraHandles,
-    clearTimers: timers.clearTimers,
+    getCallRecords: runtime.getCallRecords,
+    getCameraHandles: runtime.directory.getCameraHandles,
+    clearTimers: runtime.clearTimers,
   };
 }

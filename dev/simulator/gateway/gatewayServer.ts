@@ -1,13 +1,15 @@
-import { createServer } from 'node:http';
+import { createServer, type IncomingMessage } from 'node:http';
 
 import { WebSocketServer, type WebSocket } from 'ws';
 
 import type { CommandFaults } from '../commandFaults';
 import type { ProtocolServer } from '../protocolServer';
 import type { SimulatedRobot } from '../robot/simulatedRobot';
-import { startListening, stopListening } from '../tcpServer';
-import { createGateway, type Gateway } from './gateway';
+import { startTcpServer } from '../tcpServer';
+import { createGateway, type Gateway, isOriginAllowed } from './gateway';
 import type { GatewayOptions } from './gatewayOptions';
+
+const HTTP_FORBIDDEN = 403;
 
 const RESPONSE_HEADERS = {
   'Content-Type': 'text/plain; charset=UTF-8',
@@ -16,6 +18,11 @@ const RESPONSE_HEADERS = {
   // An idle keep-alive socket would count as an open connection of the app.
   Connection: 'close',
 };
+
+function isUpgradeAllowed({ headers }: IncomingMessage): boolean {
+  const isBrowserPreview = headers['user-agent']?.startsWith('Mozilla/') ?? false;
+  return isBrowserPreview || isOriginAllowed(headers.origin, headers.host);
+}
 
 function serveSocket(gateway: Gateway, socket: WebSocket, path: string): void {
   // A protocol violation also closes the socket, which ends the session.
@@ -37,18 +44,13 @@ export async function startGatewayServer(
     const { status, body } = gateway.handleHandshake(request.url ?? '');
     response.writeHead(status, RESPONSE_HEADERS).end(body);
   });
-  const socketServer = new WebSocketServer({ server: httpServer });
+  const socketServer = new WebSocketServer({
+    server: httpServer,
+    verifyClient: ({ req }, respond) => respond(isUpgradeAllowed(req), HTTP_FORBIDDEN),
+  });
   socketServer.on('connection', (socket, request) =>
     serveSocket(gateway, socket, request.url ?? ''),
   );
-
-  return {
-    port: await startListening(httpServer),
-    close() {
-      gateway.clearTimers();
-      socketServer.clients.forEach((socket) => socket.terminate());
-      httpServer.closeAllConnections();
-      return stopListening(httpServer);
-    },
-  };
+  httpServer.on('close', gateway.clearTimers);
+  return startTcpServer(httpServer);
 }

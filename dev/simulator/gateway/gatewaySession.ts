@@ -1,31 +1,14 @@
 import type { GatewayEndpoint } from '@/lib/robot/naoqi/gateway/gatewayFrames';
 
-import { DEFAULT_REFUSAL_TEXT, type CommandFault, type CommandFaults } from '../commandFaults';
-import type { Invocation, ServiceMethods } from './naoqiMethod';
+import type { CreateInvocation, NaoqiRuntime } from '../naoqiRuntime';
 import { formatResultFrame, parseCallFrame, type CallRequest } from './serverFrames';
-import type { ServiceDirectory } from './serviceDirectory';
-import type { CommandLog } from '../robot/commandLog';
-import type { TimerGroup } from '../timerGroup';
 
 const HEARTBEAT_INTERVAL_MS = 12_000;
 const MAX_UNANSWERED_HEARTBEAT_COUNT = 2;
-const MALFORMED_RESULT = ['malformed'];
 
-export interface CallRecord {
-  endpoint: GatewayEndpoint;
-  /** Service and method, such as `ALMotion.moveTo`. */
-  name: string;
-  args: unknown[];
-  /** On the `performance.now()` clock. */
-  receivedAtMs: number;
-}
-
-export interface SessionContext {
-  directory: ServiceDirectory;
-  faults: CommandFaults;
-  commandLog: CommandLog;
-  timers: TimerGroup;
-  recordCall: (record: CallRecord) => void;
+interface GatewayObject {
+  serviceName: string;
+  methods: Partial<Record<string, CreateInvocation>>;
 }
 
 export interface SessionSocket {
@@ -40,11 +23,11 @@ export interface GatewaySession {
 }
 
 export function startGatewaySession(
-  context: SessionContext,
+  runtime: NaoqiRuntime,
   endpoint: GatewayEndpoint,
   socket: SessionSocket,
 ): GatewaySession {
-  const objects = new Map<number | string, { serviceName: string; methods: ServiceMethods }>();
+  const objects = new Map<number | string, GatewayObject>();
   const heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
   let unansweredHeartbeatCount = 0;
   let nextObjectId = 0;
@@ -72,43 +55,25 @@ export function startGatewaySession(
   }
 
   function lookUpService(serviceName: string): unknown {
-    objects.set(nextObjectId, { serviceName, methods: context.directory.getService(serviceName) });
+    objects.set(nextObjectId, { serviceName, methods: runtime.directory.getService(serviceName) });
     return { pyobject: nextObjectId++, metaobject: { methods: {}, signals: {}, properties: {} } };
   }
 
-  function createInvocation({ objectId, method, args }: CallRequest): Invocation {
+  function handleCall({ messageId, callId, objectId, method, args }: CallRequest): void {
     const object = objects.get(objectId);
-    const name = `${object?.serviceName}.${method}`;
-    context.recordCall({ endpoint, name, args, receivedAtMs: performance.now() });
-    try {
-      const invokeMethod = object?.methods[method ?? ''];
-      if (!invokeMethod) throw new Error(`Unknown method=${method} on objectId=${objectId}`);
-      return invokeMethod(args);
-    } catch (error) {
-      return { execute: () => Promise.reject(error) };
-    }
-  }
+    if (endpoint === '1.0' && (!object || method === undefined)) return endSession();
 
-  function dispatchCall(request: CallRequest, invocation: Invocation, fault?: CommandFault): void {
-    const { messageId, callId } = request;
-    executeWithFault(invocation, fault).then(
-      (result) => sendFrame(formatResultFrame(endpoint, 'reply', callId, result)),
-      (error: Error) => sendFrame(formatResultFrame(endpoint, 'error', callId, error.message)),
-    );
-    if (messageId !== undefined) sendFrame(`6:::${messageId}`);
-  }
-
-  function handleCall(request: CallRequest): void {
-    const isResolvable = objects.has(request.objectId) && request.method !== undefined;
-    if (endpoint === '1.0' && !isResolvable) return endSession();
-
-    const invocation = createInvocation(request);
-    const { command, faultName = command?.name } = invocation;
-    if (command) context.commandLog.recordCommand(command.name, command.payload);
-    const fault = faultName && context.faults.getFault(faultName);
-    if (fault?.type === 'drop') return;
-    const delayMs = fault?.type === 'delay' ? fault.delayMs : 0;
-    context.timers.runAfter(delayMs, () => dispatchCall(request, invocation, fault));
+    runtime.handleCall({
+      endpoint,
+      name: `${object?.serviceName}.${method}`,
+      args,
+      createInvocation: object?.methods[method ?? ''],
+      onDispatch() {
+        if (messageId !== undefined) sendFrame(`6:::${messageId}`);
+      },
+      onResult: (result) => sendFrame(formatResultFrame(endpoint, 'reply', callId, result)),
+      onError: (errorText) => sendFrame(formatResultFrame(endpoint, 'error', callId, errorText)),
+    });
   }
 
   function handleFrame(frame: string): void {
@@ -127,9 +92,4 @@ export function startGatewaySession(
   });
   sendFrame('1::');
   return { handleFrame, handleClose };
-}
-
-async function executeWithFault(invocation: Invocation, fault?: CommandFault): Promise<unknown> {
-  if (fault?.type === 'refuse') throw new Error(fault.refusalText ?? DEFAULT_REFUSAL_TEXT);
-  return fault?.type === 'malformed' ? MALFORMED_RESULT : invocation.execute();
 }

@@ -1,6 +1,9 @@
 export const connectionErrorTexts = {
   unreachable: 'Robot not reachable — same Wi-Fi?',
-  unauthorized: 'The robot asks for a login, which TiltPad does not support.',
+  unauthorized: 'The robot denied access. Ask whoever manages it.',
+  passwordRequired: 'This robot needs its password.',
+  passwordRefused: 'The robot refused the password.',
+  certificateChanged: "The robot's certificate has changed.",
   unsupportedRobot: 'This robot is not a Pepper, so TiltPad cannot control it.',
   setupWizardUnfinished: "Finish the setup wizard on the robot's tablet first.",
   unsupportedProtocol: 'A device answered at this address, but not as a robot that TiltPad knows.',

@@ -2,7 +2,10 @@ import type { connectionErrorTexts as englishTexts } from '../en/connectionError
 
 export const connectionErrorTexts: typeof englishTexts = {
   unreachable: 'ロボットに接続できません。同じWi-Fiですか？',
-  unauthorized: 'ログインが必要なロボットには対応していません。',
+  unauthorized: 'ロボットにアクセスを拒否されました。管理者に確認してください。',
+  passwordRequired: 'このロボットにはパスワードが必要です。',
+  passwordRefused: 'パスワードが違います。',
+  certificateChanged: 'ロボットの証明書が変わりました。',
   unsupportedRobot: 'このロボットはPepperではないため操作できません。',
   setupWizardUnfinished: '先にロボットのタブレットで初期設定を終えてください。',
   unsupportedProtocol:

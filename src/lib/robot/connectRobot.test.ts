@@ -1,140 +1,237 @@
 import { createRobotConnector, DEFAULT_ROBOT_PORTS } from './connectRobot';
-import type { RobotConnection } from './robotClient';
 import { RobotError } from './robotError';
 import { connectSocketIoRobot } from './socketio/connectSocketIoRobot';
+import { createMemorySecureStorage } from '../../../dev/memorySecureStorage';
+import { createFakeReporter } from '../../../test/fakes/fakeReporter';
 import {
   advanceTime,
   advanceUntilSettled,
   createPepper,
   PEPPER_IP,
 } from '../../../test/naoqi/inMemoryPepper';
+import { createQiPepper } from '../../../test/naoqi/inMemoryQiPepper';
 
 // socket.io-client needs real sockets, which cannot follow fake timers.
 jest.mock('./socketio/connectSocketIoRobot');
 
-/** Four round trips of 40 ms. */
-const GATEWAY_CONNECT_MS = 160;
+/** The in-memory networks have no TCP handshake. */
+const ROUND_TRIP_MS = 40;
+
+function connectSilentTls() {
+  return { closeSocket: jest.fn() };
+}
+
+function createConnector(connectTls = connectSilentTls) {
+  const secureStorage = createMemorySecureStorage();
+  const reporter = createFakeReporter();
+  return createRobotConnector(DEFAULT_ROBOT_PORTS, { connectTls, secureStorage, reporter });
+}
+
+/** Answers on port 80 with `status`. */
+function createWebServer(status: number) {
+  createPepper().gateway.handleHandshake = () => ({ status, body: '' });
+}
+
+function createSilentGateway() {
+  createPepper().network.isCut = true;
+}
 
 /** Starts a connection whose Socket.IO attempt stays silent until the test settles it. */
-function startConnecting(signal = new AbortController().signal) {
+function startConnecting(connectRobot = createConnector()) {
   const client = { protocolType: 'socketio', closeConnection: jest.fn() };
-  let attempt!: { signal: AbortSignal; deliverState: () => void; refuseConnection: () => void };
+  const controller = new AbortController();
+  let socketIo;
   jest.mocked(connectSocketIoRobot).mockImplementation(
-    (_ip, _port, attemptSignal) =>
+    (_ip, _port, signal, onHandshake) =>
       new Promise((resolve, reject) => {
-        attempt = {
-          signal: attemptSignal,
-          deliverState: () => resolve({ client } as unknown as RobotConnection),
-          refuseConnection: () => reject(new RobotError('unreachable', 'Connection refused')),
+        socketIo = {
+          signal,
+          completeHandshake: onHandshake,
+          deliverState: () => resolve({ client }),
+          failAttempt: (code) => reject(new RobotError(code, 'Scripted failure')),
         };
+        signal.addEventListener('abort', () => socketIo.failAttempt('unreachable'));
       }),
   );
   const startedAtMs = Date.now();
-  const connection = createRobotConnector(DEFAULT_ROBOT_PORTS)(PEPPER_IP, signal);
-  return {
-    connection,
-    socketIo: { ...attempt, client },
-    getElapsedMs: () => Date.now() - startedAtMs,
-  };
+  const connection = connectRobot(PEPPER_IP, controller.signal);
+
+  /** Returns the connection's protocol or the error's code, and the time until then. */
+  async function waitForOutcome() {
+    const result = await advanceUntilSettled(connection).then(
+      (robotConnection) => robotConnection.client.protocolType,
+      (error) => error.code,
+    );
+    return { result, elapsedMs: Date.now() - startedAtMs };
+  }
+
+  return { controller, socketIo, waitForOutcome };
 }
 
-test('does not contact the gateway when Socket.IO answers within 2 s', async () => {
-  createPepper();
-  const fetchSpy = jest.spyOn(globalThis, 'fetch');
-  const { connection, socketIo } = startConnecting();
-  await advanceTime(1999);
+describe('choosing a protocol', () => {
+  test('connects to the gateway without waiting for the silent ports', async () => {
+    createPepper();
+    const { socketIo, waitForOutcome } = startConnecting();
 
-  socketIo.deliverState();
-  await advanceTime(5000);
+    expect(await waitForOutcome()).toEqual({ result: 'naoqi', elapsedMs: 4 * ROUND_TRIP_MS });
+    expect(socketIo.signal.aborted).toBe(true);
+  });
 
-  expect((await connection).client.protocolType).toBe('socketio');
-  expect(fetchSpy).not.toHaveBeenCalled();
+  test('closes the gateway socket when Socket.IO delivers its state first', async () => {
+    const { network } = createPepper();
+    const { socketIo, waitForOutcome } = startConnecting();
+    await advanceTime(3 * ROUND_TRIP_MS);
+
+    socketIo.deliverState();
+
+    expect(await waitForOutcome()).toEqual({ result: 'socketio', elapsedMs: 3 * ROUND_TRIP_MS });
+    expect(network.openSockets.size).toBe(0);
+  });
+
+  test('prefers a slow Socket.IO server on a Pepper, and closes the gateway socket', async () => {
+    const { network } = createPepper();
+    const { socketIo, waitForOutcome } = startConnecting();
+    socketIo.completeHandshake();
+    await advanceTime(1900);
+
+    socketIo.deliverState();
+
+    expect(await waitForOutcome()).toMatchObject({ result: 'socketio' });
+    expect(network.openSockets.size).toBe(0);
+  });
+
+  test("uses the gateway when a Pepper's Socket.IO server delivers no state", async () => {
+    createPepper();
+    const { socketIo, waitForOutcome } = startConnecting();
+
+    socketIo.completeHandshake();
+
+    expect(await waitForOutcome()).toEqual({ result: 'naoqi', elapsedMs: 5000 });
+  });
+
+  test.each([100, 1000])('ends every attempt on an abort at %d ms', async (delayMs) => {
+    const { network } = createPepper();
+    const { controller, socketIo, waitForOutcome } = startConnecting();
+    socketIo.completeHandshake();
+    await advanceTime(delayMs);
+
+    controller.abort();
+
+    expect(await waitForOutcome()).toEqual({ result: 'unreachable', elapsedMs: delayMs });
+    expect(network.openSockets.size).toBe(0);
+  });
 });
 
-test('tries the gateway at once when Socket.IO is refused', async () => {
-  createPepper();
-  const { connection, socketIo, getElapsedMs } = startConnecting();
+describe('asking for a password', () => {
+  test.each([401, 403, 404])('asks at once when port 80 answers with HTTP %d', async (status) => {
+    createWebServer(status);
+    const { waitForOutcome } = startConnecting(createConnector(createQiPepper().connectTls));
 
-  socketIo.refuseConnection();
+    expect(await waitForOutcome()).toEqual({
+      result: 'passwordRequired',
+      elapsedMs: 2 * ROUND_TRIP_MS,
+    });
+  });
 
-  expect((await advanceUntilSettled(connection)).client.protocolType).toBe('naoqi');
-  expect(getElapsedMs()).toBe(GATEWAY_CONNECT_MS);
+  test('asks after the timeout when only the qi port answers', async () => {
+    createSilentGateway();
+    const { waitForOutcome } = startConnecting(createConnector(createQiPepper().connectTls));
+
+    expect(await waitForOutcome()).toEqual({ result: 'passwordRequired', elapsedMs: 5000 });
+  });
+
+  test('does not ask when the gateway works', async () => {
+    createPepper({ oneWayDelayMs: 300 });
+    const { waitForOutcome } = startConnecting(createConnector(createQiPepper().connectTls));
+
+    expect(await waitForOutcome()).toMatchObject({ result: 'naoqi' });
+  });
+
+  test('does not ask when the link fails while the gateway is answering', async () => {
+    const { network } = createPepper();
+    const { waitForOutcome } = startConnecting(createConnector(createQiPepper().connectTls));
+    await advanceTime(ROUND_TRIP_MS);
+
+    network.isCut = true;
+
+    expect(await waitForOutcome()).toMatchObject({ result: 'unreachable' });
+  });
+
+  test('connects with a password typed long after the timeout', async () => {
+    createSilentGateway();
+    const { connectTls, password } = createQiPepper({ volume: 35 });
+    const connectRobot = createConnector(connectTls);
+    await startConnecting(connectRobot).waitForOutcome();
+    await advanceTime(60_000);
+
+    const connection = connectRobot(PEPPER_IP, new AbortController().signal, password);
+
+    expect((await advanceUntilSettled(connection)).initialState.volume).toBe(35);
+  });
 });
 
-test('tries the gateway after 2 s of silence and aborts the Socket.IO attempt', async () => {
-  createPepper();
-  const { connection, socketIo, getElapsedMs } = startConnecting();
+describe('reporting a failure', () => {
+  test('reports an address that does not answer as unreachable after 5 s', async () => {
+    createSilentGateway();
 
-  await advanceUntilSettled(connection);
+    expect(await startConnecting().waitForOutcome()).toEqual({
+      result: 'unreachable',
+      elapsedMs: 5000,
+    });
+  });
 
-  expect(getElapsedMs()).toBe(2000 + GATEWAY_CONNECT_MS);
-  expect(socketIo.signal.aborted).toBe(true);
-});
+  test('reports a gateway that falls silent as unreachable, and closes its socket', async () => {
+    const { faults, network } = createPepper();
+    faults.setFault('getState', { type: 'drop' });
 
-test('closes the gateway socket when Socket.IO delivers its state first', async () => {
-  const { network } = createPepper();
-  const { connection, socketIo } = startConnecting();
-  await advanceTime(2000 + GATEWAY_CONNECT_MS - 1);
+    expect(await startConnecting().waitForOutcome()).toEqual({
+      result: 'unreachable',
+      elapsedMs: 5000,
+    });
+    expect(network.openSockets.size).toBe(0);
+  });
 
-  socketIo.deliverState();
+  test.each([
+    [404, 'unsupportedProtocol'],
+    [502, 'unsupportedProtocol'],
+    [401, 'unauthorized'],
+  ])('reports HTTP %d on port 80 as %s', async (status, code) => {
+    createWebServer(status);
 
-  expect((await connection).client.protocolType).toBe('socketio');
-  expect(network.openSockets.size).toBe(0);
-});
+    expect(await startConnecting().waitForOutcome()).toMatchObject({ result: code });
+  });
 
-test('closes a Socket.IO connection that completes second', async () => {
-  createPepper();
-  const { connection, socketIo } = startConnecting();
-  await advanceUntilSettled(connection);
+  test.each([
+    ['Finish the getting started wizard', 'setupWizardUnfinished'],
+    ['NAOqi is starting', 'refused'],
+  ])('reports the gateway error %j as %s', async (refusalText, code) => {
+    createPepper().faults.setFault('getState', { type: 'refuse', refusalText });
 
-  socketIo.deliverState();
-  await advanceTime(0);
+    expect(await startConnecting().waitForOutcome()).toMatchObject({ result: code });
+  });
 
-  expect(socketIo.client.closeConnection).toHaveBeenCalled();
-});
+  test("reports a gateway's unreadable state as invalidReply", async () => {
+    createPepper().faults.setFault('getState', { type: 'malformed' });
 
-test('fails 5 s after the start when both protocols are silent', async () => {
-  const { faults, network } = createPepper();
-  faults.setFault('getState', { type: 'drop' });
-  const { connection, getElapsedMs } = startConnecting();
+    expect(await startConnecting().waitForOutcome()).toMatchObject({ result: 'invalidReply' });
+  });
 
-  await expect(advanceUntilSettled(connection)).rejects.toMatchObject({ code: 'unreachable' });
+  test('reports a NAO as unsupported instead of asking for its password', async () => {
+    createPepper({ bodyType: 'nao' });
+    const { waitForOutcome } = startConnecting(createConnector(createQiPepper().connectTls));
 
-  expect(getElapsedMs()).toBe(5000);
-  expect(network.openSockets.size).toBe(0);
-});
+    expect(await waitForOutcome()).toMatchObject({ result: 'unsupportedRobot' });
+  });
 
-test.each([
-  ['Finish the getting started wizard', 'setupWizardUnfinished'],
-  ['NAOqi is starting', 'unreachable'],
-])('reports the gateway error %j as %s when Socket.IO is refused', async (refusalText, code) => {
-  createPepper().faults.setFault('getState', { type: 'refuse', refusalText });
-  const { connection, socketIo, getElapsedMs } = startConnecting();
+  test.each(['refused', 'invalidField'])(
+    "prefers a Socket.IO server's %s to HTTP 404 on port 80",
+    async (code) => {
+      createWebServer(404);
+      const { socketIo, waitForOutcome } = startConnecting();
 
-  socketIo.refuseConnection();
+      socketIo.failAttempt(code);
 
-  await expect(advanceUntilSettled(connection)).rejects.toMatchObject({ code });
-  expect(getElapsedMs()).toBe(GATEWAY_CONNECT_MS);
-});
-
-test.each([
-  [{ bodyType: 'nao' }, 'unsupportedRobot'],
-  [{ requiresLogin: true }, 'unauthorized'],
-])('reports a gateway with %j as %s when Socket.IO is silent', async (options, code) => {
-  createPepper(options);
-
-  await expect(advanceUntilSettled(startConnecting().connection)).rejects.toMatchObject({ code });
-});
-
-test('ends both attempts on an abort', async () => {
-  const { network } = createPepper();
-  const controller = new AbortController();
-  const { connection, socketIo } = startConnecting(controller.signal);
-  await advanceTime(2100);
-
-  controller.abort();
-
-  await expect(connection).rejects.toBeInstanceOf(RobotError);
-  expect(socketIo.signal.aborted).toBe(true);
-  expect(network.openSockets.size).toBe(0);
+      expect(await waitForOutcome()).toMatchObject({ result: code });
+    },
+  );
 });

@@ -1,97 +1,87 @@
-import { connectNaoqiRobot } from './naoqi/connectNaoqiRobot';
+import { isPasswordErrorCode } from './connectionErrorCodes';
+import { connectGatewayRobot, connectNaoqiRobot } from './naoqi/connectNaoqiRobot';
+import { GATEWAY_PORT } from './naoqi/gateway/gatewaySocket';
+import { createQiLogin, type QiServices } from './naoqi/qi/qiLogin';
+import { QI_PORT } from './naoqi/qi/qiSocket';
+import { raceAttempts } from './raceAttempts';
 import { CONNECT_TIMEOUT_MS, type ConnectRobot, type RobotConnection } from './robotClient';
-import { RobotError, type RobotErrorCode } from './robotError';
+import { hasErrorCode, RobotError } from './robotError';
 import { connectSocketIoRobot, SOCKET_IO_PORT } from './socketio/connectSocketIoRobot';
 
 export interface RobotPorts {
   socketIoPort: number;
   gatewayPort: number;
+  qiPort?: number;
 }
 
-export const DEFAULT_ROBOT_PORTS: RobotPorts = { socketIoPort: SOCKET_IO_PORT, gatewayPort: 80 };
-
-/** A Pepper's firewall may drop the Socket.IO attempt instead of refusing it. */
-const GATEWAY_START_DELAY_MS = 2000;
-
-/** These tell the operator more than `unreachable` does. */
-const SPECIFIC_ERROR_CODES: RobotErrorCode[] = [
-  'unauthorized',
-  'unsupportedRobot',
-  'setupWizardUnfinished',
-];
+export const DEFAULT_ROBOT_PORTS: RobotPorts = {
+  socketIoPort: SOCKET_IO_PORT,
+  gatewayPort: GATEWAY_PORT,
+  qiPort: QI_PORT,
+};
 
 /**
- * The connector tries the Socket.IO protocol first, and a stock Pepper's gateway as well once that
- * has failed or stayed silent. It keeps the first connection that delivers a state.
+ * The connector tries all protocols at once, because a robot's firewall may drop the attempts on
+ * its unused ports. A password answers a request from the qi port, so it is tried there alone.
  */
-export function createRobotConnector(ports: RobotPorts): ConnectRobot {
-  return (ip, signal) => raceProtocols(ip, ports, signal);
+export function createRobotConnector(ports: RobotPorts, services?: QiServices): ConnectRobot {
+  const createQiOpener =
+    services && ports.qiPort
+      ? createQiLogin(ports.qiPort, services)
+      : () => () => Promise.reject(new RobotError('unreachable', 'No TLS service'));
+
+  function raceProtocols(ip: string, controller: AbortController): Promise<RobotConnection> {
+    const { signal } = controller;
+    let hasSocketIoServer = false;
+    const socketIoAttempt = connectSocketIoRobot(ip, ports.socketIoPort, signal, () => {
+      hasSocketIoServer = true;
+    });
+
+    async function connectPepper(): Promise<RobotConnection> {
+      const connection = await raceAttempts([
+        connectGatewayRobot(ip, ports.gatewayPort, signal),
+        connectNaoqiRobot(signal, createQiOpener(ip)),
+      ]).catch((error: RobotError) => {
+        // The password prompt does not wait for a silent Socket.IO port.
+        if (isPasswordErrorCode(error.code) && !hasSocketIoServer) controller.abort();
+        throw error;
+      });
+      // A Socket.IO server that the owner has installed on a Pepper takes precedence.
+      if (hasSocketIoServer) await Promise.allSettled([socketIoAttempt]);
+      return connection;
+    }
+
+    return raceAttempts([socketIoAttempt, connectPepper()]);
+  }
+
+  return (ip, signal, password) =>
+    runWithTimeout(signal, (controller) =>
+      password === undefined
+        ? raceProtocols(ip, controller)
+        : connectNaoqiRobot(controller.signal, createQiOpener(ip, password)),
+    );
 }
 
-function createUnreachableError(reason: string): RobotError {
-  return new RobotError('unreachable', `No protocol delivered a state, reason=${reason}`);
-}
-
-function raceProtocols(
-  ip: string,
-  ports: RobotPorts,
+/** Aborting `controller` fails the attempts in progress, and has no effect on a connection. */
+async function runWithTimeout(
   signal: AbortSignal,
+  startAttempts: (controller: AbortController) => Promise<RobotConnection>,
 ): Promise<RobotConnection> {
-  if (signal.aborted) return Promise.reject(createUnreachableError('aborted'));
-
-  return new Promise((resolve, reject) => {
-    // Aborting closes the attempts in progress, and has no effect on one that has resolved.
-    const raceController = new AbortController();
-    const gatewayTimer = setTimeout(startGatewayAttempt, GATEWAY_START_DELAY_MS);
-    const timeoutTimer = setTimeout(() => failRace('timeout'), CONNECT_TIMEOUT_MS);
-    let hasGatewayStarted = false;
-    let pendingAttemptCount = 0;
-    let specificError: RobotError | undefined;
-
-    function endRace(): void {
-      clearTimeout(gatewayTimer);
-      clearTimeout(timeoutTimer);
-      signal.removeEventListener('abort', handleAbort);
-      raceController.abort();
-    }
-
-    function failRace(reason: string): void {
-      endRace();
-      reject(specificError ?? createUnreachableError(reason));
-    }
-
-    function handleAbort(): void {
-      failRace('aborted');
-    }
-
-    function handleConnection(connection: RobotConnection): void {
-      if (raceController.signal.aborted) return connection.client.closeConnection();
-      endRace();
-      resolve(connection);
-    }
-
-    function handleFailure(error: unknown): void {
-      if (raceController.signal.aborted) return;
-      if (error instanceof RobotError && SPECIFIC_ERROR_CODES.includes(error.code)) {
-        specificError = error;
-      }
-      pendingAttemptCount -= 1;
-      startGatewayAttempt();
-      if (pendingAttemptCount === 0) failRace('failed');
-    }
-
-    function trackAttempt(attempt: Promise<RobotConnection>): void {
-      pendingAttemptCount += 1;
-      attempt.then(handleConnection, handleFailure);
-    }
-
-    function startGatewayAttempt(): void {
-      if (hasGatewayStarted) return;
-      hasGatewayStarted = true;
-      trackAttempt(connectNaoqiRobot(ip, ports.gatewayPort, raceController.signal));
-    }
-
-    signal.addEventListener('abort', handleAbort);
-    trackAttempt(connectSocketIoRobot(ip, ports.socketIoPort, raceController.signal));
-  });
+  const controller = new AbortController();
+  const abortAttempts = (): void => controller.abort();
+  const timer = setTimeout(abortAttempts, CONNECT_TIMEOUT_MS);
+  signal.addEventListener('abort', abortAttempts);
+  if (signal.aborted) abortAttempts();
+  try {
+    const connection = await startAttempts(controller);
+    if (!signal.aborted) return connection;
+    connection.client.closeConnection();
+  } catch (error) {
+    if (!hasErrorCode(error, 'timeout') && !hasErrorCode(error, 'disconnected')) throw error;
+  } finally {
+    clearTimeout(timer);
+    signal.removeEventListener('abort', abortAttempts);
+    abortAttempts();
+  }
+  throw new RobotError('unreachable', `No protocol delivered a state, aborted=${signal.aborted}`);
 }

@@ -38,7 +38,28 @@ test('rejects a web server that is not a gateway', async () => {
   const { gateway } = createPepper();
   gateway.handleHandshake = () => ({ status: 200, body: '<html>Router login</html>' });
 
-  await expect(connectClient()).rejects.toMatchObject({ code: 'unreachable' });
+  await expect(connectClient()).rejects.toMatchObject({ code: 'unsupportedProtocol' });
+});
+
+test('leaves port 80 out of the WebSocket URL, from which Android derives its Origin', async () => {
+  createPepper();
+  const { WebSocket } = globalThis;
+  globalThis.WebSocket = jest.fn((url) => new WebSocket(url));
+
+  await connectClient();
+
+  expect(globalThis.WebSocket).toHaveBeenCalledWith(expect.stringContaining(`ws://${PEPPER_IP}/`));
+});
+
+test('reads the state although the gateway gives every concurrent lookup the same id', async () => {
+  const { network } = createPepper({ volume: 35 });
+  network.rewriteFrame = (frame) => [frame.replace(/"pyobject": \d+/, '"pyobject": 0')];
+  // The replies to the first lookups arrive at 120 ms.
+  setTimeout(() => (network.rewriteFrame = (frame) => [frame]), 130);
+
+  const { initialState } = await connectClient();
+
+  expect(initialState.volume).toBe(35);
 });
 
 test.each([10, 50, 90, 130])(

@@ -9,7 +9,8 @@ import {
 } from '../naoqiConnection';
 import { DISCONNECT_FRAME, formatCallFrame, type CallFrame } from './gatewayFrames';
 import { openGatewaySocket, type GatewayAddress } from './gatewaySocket';
-import { createPendingCalls } from './pendingCalls';
+import { createObjectIdLookup } from './objectIdLookup';
+import { createPendingCalls } from '../pendingCalls';
 
 const serviceSchema = z.object({ pyobject: z.int() });
 
@@ -19,8 +20,11 @@ export async function openGatewayConnection(
 ): Promise<NaoqiConnection> {
   const socket = await openGatewaySocket(address, signal);
   const pendingCalls = createPendingCalls();
+  const lookUpObjectId = createObjectIdLookup(requestObjectId);
   let nextCallId = 1;
-  socket.subscribeToFrames(pendingCalls.handleFrame);
+  socket.subscribeToFrames((frame) => {
+    if ('callId' in frame) pendingCalls.handleResponse(frame);
+  });
   socket.subscribeToClose(pendingCalls.abortCalls);
 
   function sendCall(frame: Omit<CallFrame, 'callId'>, completionTimeoutMs: number): NaoqiCall {
@@ -43,10 +47,10 @@ export async function openGatewayConnection(
     };
   }
 
-  async function lookUpService(serviceName: string): Promise<NaoqiService> {
+  async function requestObjectId(serviceName: string): Promise<number> {
     const directory = createService('ServiceDirectory');
     const { pyobject } = await directory.callMethod('service', [serviceName], serviceSchema);
-    return createService(pyobject);
+    return pyobject;
   }
 
   function closeConnection(): void {
@@ -58,7 +62,7 @@ export async function openGatewayConnection(
   }
 
   return {
-    lookUpService,
+    lookUpService: async (serviceName) => createService(await lookUpObjectId(serviceName)),
     subscribeToInboundMessages: socket.subscribeToFrames,
     subscribeToClose: socket.subscribeToClose,
     isClosed: socket.isClosed,

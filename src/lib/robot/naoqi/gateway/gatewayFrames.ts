@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
+import type { CallResponse } from '../pendingCalls';
+
 /** The gateway's API versions. Binary data is base64 on `1.0` and an integer array on `2`. */
 export type GatewayEndpoint = '1.0' | '2';
 
 export type InboundFrame =
-  | { type: 'connect' | 'disconnect' | 'heartbeat' | 'signal' | 'malformed' }
-  | { type: 'acknowledgement'; callId: number }
-  | { type: 'reply'; callId: number; result: unknown }
-  | { type: 'error'; callId: number; errorText: string | undefined };
+  { type: 'connect' | 'disconnect' | 'heartbeat' | 'signal' | 'malformed' } | CallResponse;
 
 export interface CallFrame {
   callId: number;

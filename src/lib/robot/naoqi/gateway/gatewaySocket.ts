@@ -8,7 +8,9 @@ import {
 } from './gatewayFrames';
 import { RobotError } from '../../robotError';
 
-const HTTP_UNAUTHORIZED = 401;
+export const GATEWAY_PORT = 80;
+
+const ACCESS_DENIED_STATUSES = [401, 403];
 
 /** Session id, heartbeat timeout, close timeout and transports. */
 const HANDSHAKE_PATTERN = /^([\w-]+):\d*:\d*:.*\bwebsocket\b/;
@@ -34,9 +36,11 @@ export async function openGatewaySocket(
   { ip, port, endpoint }: GatewayAddress,
   signal: AbortSignal,
 ): Promise<GatewaySocket> {
-  const location = `${ip}:${port}/libs/qimessaging/${endpoint}/socket.io/1`;
+  // The gateway requires Origin to equal Host. Android copies `:80` from the URL to Origin only.
+  const host = port === GATEWAY_PORT ? ip : `${ip}:${port}`;
+  const location = `${host}/libs/qimessaging/${endpoint}/socket.io/1`;
   const sessionId = await requestSessionId(`http://${location}/?t=${Date.now()}`, signal);
-  if (signal.aborted) throw new RobotError('unreachable', 'Gateway handshake aborted');
+  if (signal.aborted) throw new RobotError('timeout', 'Gateway handshake aborted');
 
   const socket = wrapWebSocket(new WebSocket(`ws://${location}/websocket/${sessionId}`));
   await waitForConnectFrame(socket, signal);
@@ -54,13 +58,13 @@ async function requestSessionId(url: string, signal: AbortSignal): Promise<strin
     // The original error is dropped because its message can contain the IP address.
     throw new RobotError('unreachable', 'Gateway handshake request failed');
   }
-  if (status === HTTP_UNAUTHORIZED) {
+  if (ACCESS_DENIED_STATUSES.includes(status)) {
     throw new RobotError('unauthorized', `Gateway handshake returned status=${status}`);
   }
 
   const sessionId = HANDSHAKE_PATTERN.exec(body)?.[1];
   if (sessionId === undefined) {
-    throw new RobotError('unreachable', `No session id in handshake response, status=${status}`);
+    throw new RobotError('unsupportedProtocol', `No session id in handshake, status=${status}`);
   }
   return sessionId;
 }
@@ -123,7 +127,7 @@ function waitForConnectFrame(socket: GatewaySocket, signal: AbortSignal): Promis
     function handleFailure(): void {
       removeListeners();
       socket.closeSocket();
-      reject(new RobotError('unreachable', `No gateway connect frame, aborted=${signal.aborted}`));
+      reject(new RobotError(signal.aborted ? 'timeout' : 'refused', 'No gateway connect frame'));
     }
   });
 }

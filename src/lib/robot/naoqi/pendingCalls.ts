@@ -1,14 +1,19 @@
-import { COMMAND_TIMEOUT_MS } from '../../robotClient';
-import { RobotError } from '../../robotError';
-import type { CallOutcome, NaoqiCall } from '../naoqiConnection';
-import type { InboundFrame } from './gatewayFrames';
+import { COMMAND_TIMEOUT_MS } from '../robotClient';
+import { RobotError } from '../robotError';
+import type { CallOutcome, NaoqiCall } from './naoqiConnection';
 
 const SETUP_WIZARD_PATTERN = /getting started wizard/i;
 
-/** Matches inbound frames to the calls of one connection and applies their timeouts. */
+export type CallResponse =
+  | { type: 'acknowledgement' | 'undecodable'; callId: number }
+  | { type: 'reply'; callId: number; result: unknown }
+  | { type: 'error'; callId: number; errorText: string | undefined };
+
+/** Matches responses to the calls of one connection and applies their timeouts. */
 export interface PendingCalls {
   addCall: (callId: number, method: string, completionTimeoutMs: number) => NaoqiCall;
-  handleFrame: (frame: InboundFrame) => void;
+  /** Ignores the response to a call that has timed out. */
+  handleResponse: (response: CallResponse) => void;
   /** Fails every pending call with the code `disconnected`. */
   abortCalls: () => void;
   isEmpty: () => boolean;
@@ -71,13 +76,19 @@ export function createPendingCalls(): PendingCalls {
     return { acceptance, outcome };
   }
 
-  function handleFrame(frame: InboundFrame): void {
-    // Replies to calls that have timed out are ignored, as are frames that name no call.
-    const call = 'callId' in frame ? calls.get(frame.callId) : undefined;
+  function handleResponse(response: CallResponse): void {
+    const call = calls.get(response.callId);
     if (!call) return;
-    if (frame.type === 'acknowledgement') call.acceptCall();
-    if (frame.type === 'reply') call.completeCall(frame.result);
-    if (frame.type === 'error') call.failCall(createRefusalError(call.method, frame.errorText));
+    switch (response.type) {
+      case 'acknowledgement':
+        return call.acceptCall();
+      case 'reply':
+        return call.completeCall(response.result);
+      case 'error':
+        return call.failCall(createRefusalError(call.method, response.errorText));
+      case 'undecodable':
+        return call.failCall(new RobotError('invalidReply', `Cannot decode method=${call.method}`));
+    }
   }
 
   function abortCalls(): void {
@@ -86,7 +97,7 @@ export function createPendingCalls(): PendingCalls {
     });
   }
 
-  return { addCall, handleFrame, abortCalls, isEmpty: () => calls.size === 0 };
+  return { addCall, handleResponse, abortCalls, isEmpty: () => calls.size === 0 };
 }
 
 function createRefusalError(method: string, errorText: string | undefined): RobotError {
