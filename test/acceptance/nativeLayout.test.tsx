@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { Dimensions } from 'react-native';
 
 import { FormScrollView } from '@/components/ui/FormScrollView';
+import { LANGUAGES } from '@/i18n';
 import { RobotError } from '@/lib/robot/robotError';
 
 import { createActionButton } from '../fixtures/buttons';
@@ -54,6 +56,17 @@ function resizeWindow(window) {
   return act(async () => Dimensions.set({ window: { ...window, scale: 2 } }));
 }
 
+async function findWindowDefects(language: string) {
+  await act(() => screen.UNSAFE_getByType(I18nextProvider).props.i18n.changeLanguage(language));
+  const defects = [];
+  for (const [windowName, window] of Object.entries(WINDOWS)) {
+    await resizeWindow(window);
+    const windowDefects = findLayoutDefects(await computeLayout());
+    defects.push(...windowDefects.map((defect) => `${language}, ${windowName}: ${defect}`));
+  }
+  return defects;
+}
+
 async function measureLineHeight(text: string, window) {
   await resizeWindow(window);
   const boxes = await computeLayout();
@@ -68,11 +81,7 @@ test.each(Object.entries(SCREEN_OPENERS))(
     await openScreen();
 
     const defects = [];
-    for (const [windowName, window] of Object.entries(WINDOWS)) {
-      await resizeWindow(window);
-      const windowDefects = findLayoutDefects(await computeLayout());
-      defects.push(...windowDefects.map((defect) => `${windowName}: ${defect}`));
-    }
+    for (const language of LANGUAGES) defects.push(...(await findWindowDefects(language)));
 
     expect(defects).toEqual([]);
   },

@@ -8,6 +8,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { colors, sizes, spacing } from '@/theme';
 import { createScaledStyles, useConsoleScale } from '@/theme/consoleScale';
+import { SCROLLING_MAX_FONT_SCALE } from '@/theme/fontScale';
 
 import { ConsoleButton } from './ConsoleButton';
 import { LcdScrollView } from './LcdScrollView';
@@ -80,13 +81,20 @@ export function ConsoleDialog({
       >
         <View style={[styles.display, isCompact && styles.compactDisplay]}>
           {!isCompact && (
-            <PixelText role="heading" size="large">
+            <PixelText role="heading" size="large" maxFontSizeMultiplier={SCROLLING_MAX_FONT_SCALE}>
               {title}
             </PixelText>
           )}
           {(hasMessage || Boolean(children)) && (
             <LcdScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-              {hasMessage && <PixelText color={colors.lcdMutedText}>{message}</PixelText>}
+              {hasMessage && (
+                <PixelText
+                  color={colors.lcdMutedText}
+                  maxFontSizeMultiplier={SCROLLING_MAX_FONT_SCALE}
+                >
+                  {message}
+                </PixelText>
+              )}
               {children}
             </LcdScrollView>
           )}

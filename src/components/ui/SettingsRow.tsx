@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { colors, sizes, spacing } from '@/theme';
-import { createScaledStyles } from '@/theme/consoleScale';
+import { createScaledStyles, useConsoleScale } from '@/theme/consoleScale';
 
 import { PixelIcon } from './PixelIcon';
 import { PixelText } from './PixelText';
@@ -25,6 +25,8 @@ export function SettingsRow({
   children,
 }: SettingsRowProps): ReactNode {
   const styles = useStyles();
+  const lineWidth = sizes.lcdLineWidth * useConsoleScale();
+
   function renderContent(isPressed: boolean): ReactNode {
     return (
       <View style={[styles.row, isPressed && styles.pressed]}>
@@ -53,14 +55,14 @@ export function SettingsRow({
         renderContent(false)
       )}
       {/* iOS draws a dotted border only when all four sides have it. */}
-      <Svg width="100%" height={2}>
+      <Svg width="100%" height={lineWidth}>
         <Line
           x2="100%"
-          y1={1}
-          y2={1}
+          y1={lineWidth / 2}
+          y2={lineWidth / 2}
           stroke={colors.lcdMutedText}
-          strokeWidth={2}
-          strokeDasharray="2 2"
+          strokeWidth={lineWidth}
+          strokeDasharray={[lineWidth, lineWidth]}
         />
       </Svg>
     </View>
