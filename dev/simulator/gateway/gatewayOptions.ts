@@ -9,6 +9,10 @@ export interface GatewayOptions {
   absentServices?: string[];
   /** Methods or single overloads, such as 'ALAnimatedSpeech._stopAll' or 'ALMotion.moveTo(fffm)'. */
   absentMethods?: string[];
+  /** NAOqi's names. Defaults to English, French and Japanese. */
+  installedLanguages?: string[];
+  /** Defaults to every animation that the app lists, and one application. */
+  installedBehaviors?: string[];
   /** Answers the handshake with HTTP 401. */
   requiresLogin?: boolean;
   /** The time before animated speech starts, in which `stopAll` has no effect. Defaults to 0. */

@@ -2,15 +2,17 @@ import type { GatewayOptions } from './gatewayOptions';
 import { createMethod, type MethodSignature, type ServiceMethods } from './naoqiMethod';
 import type { SimulatedRobot } from '../robot/simulatedRobot';
 import type { TimerGroup } from '../timerGroup';
+import { createAutonomousLifeService } from './services/autonomousLifeService';
+import { createBehaviorService } from './services/behaviorService';
 import { createDriveMethods } from './services/driveMethods';
 import { createJointMethods } from './services/jointMethods';
+import { createMemory, createMemoryService } from './services/memoryService';
+import { createMotors } from './services/motors';
 import { createSpeechServices } from './services/speechServices';
 import {
   createAudioService,
-  createAutonomousLifeService,
   createBatteryService,
-  createMemoryService,
-  createPowerMethods,
+  createSystemService,
 } from './services/statusServices';
 import { createVideoService } from './services/videoService';
 
@@ -36,22 +38,25 @@ export function createServiceDirectory(
   const {
     bodyType = 'juliette',
     isSetupWizardUnfinished = false,
-    speechPreparationMs = 0,
     naoqiVersion = '2.5',
     absentServices = [],
     absentMethods = [],
   } = options;
   const cameraHandles = new Set<string>();
+  const memory = createMemory();
+  const motors = createMotors(robot, memory);
   const services: Partial<Record<string, ServiceMethods>> = {
-    ...createSpeechServices(robot.speech, timers, speechPreparationMs),
+    ...createSpeechServices(robot, timers, options),
     ALAudioDevice: createAudioService(robot),
-    ALAutonomousLife: createAutonomousLifeService(robot, isSetupWizardUnfinished),
+    ALAutonomousLife: createAutonomousLifeService(robot, motors, isSetupWizardUnfinished),
     ALBattery: createBatteryService(robot),
+    ALBehaviorManager: createBehaviorService(robot.animations, options.installedBehaviors),
     ALMotion: {
-      ...createDriveMethods(robot.base),
+      ...createDriveMethods(robot, memory, timers),
       ...createJointMethods(robot),
-      ...createPowerMethods(robot),
+      ...motors.methods,
     },
+    ALSystem: createSystemService(naoqiVersion),
     ALVideoDevice: createVideoService(robot.camera, cameraHandles),
   };
 
@@ -65,7 +70,7 @@ export function createServiceDirectory(
       throw new Error(`Cannot find service '${serviceName}' in index`);
     }
     // ALMemory counts the reads of one client, so each lookup gets its own.
-    const methods = services[serviceName] ?? createMemoryService(robot, bodyType);
+    const methods = services[serviceName] ?? createMemoryService(robot, memory, bodyType);
     return omitMethods(serviceName, methods, absentMethods);
   }
 

@@ -3,7 +3,7 @@ import { startTimedTask, type EndListener, type TimedTask } from './timedTask';
 import type { RobotTimings } from './timings';
 
 export interface PowerSettings extends RobotTimings {
-  /** A real Pepper also rests when autonomous life is disabled. */
+  /** The NAOqi services rest the robot whatever this value is. */
   restsWhenLifeDisabled: boolean;
 }
 
@@ -11,6 +11,8 @@ export interface PowerSettings extends RobotTimings {
 export interface Power {
   setAwake: (awake: boolean, onEnd?: EndListener) => void;
   setAutonomousLife: (enabled: boolean, onEnd?: EndListener) => void;
+  /** Leaves a wake-up or a rest unfinished. */
+  cancelAwakeTransition: () => void;
   /** Ends the running transitions now, as if their time had elapsed. */
   completeTransitions: () => void;
   cancelTransitions: () => void;
@@ -51,6 +53,7 @@ export function createPower(
       if (!enabled && settings.restsWhenLifeDisabled) changes.awake = false;
       lifeTask = startTransition(changes, settings.autonomousLifeDurationMs, onEnd);
     },
+    cancelAwakeTransition: () => awakeTask?.endTask(false),
     completeTransitions: () => endTransitions(true),
     cancelTransitions: () => endTransitions(false),
   };

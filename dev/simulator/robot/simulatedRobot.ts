@@ -4,6 +4,8 @@ import { STAND_POSTURE } from '@/lib/joints/postures';
 import { toRadians } from '@/lib/math';
 import type { RobotState } from '@/lib/robot/robotClient';
 
+import { createAnimations, type Animations } from './animations';
+import { createAutonomousAbilities, type AutonomousAbilities } from './autonomousAbilities';
 import { createBase, type Base } from './base';
 import { createCommandLog, type CommandLog } from './commandLog';
 import { createJoints, type Joints } from './joints';
@@ -25,6 +27,8 @@ export interface SimulatedRobot {
   joints: Joints;
   speech: Speech;
   power: Power;
+  animations: Animations;
+  abilities: AutonomousAbilities;
   camera: Camera;
   commandLog: CommandLog;
   getStatus: () => RobotStatus;
@@ -48,9 +52,11 @@ export function createSimulatedRobot(options: RobotOptions = {}): SimulatedRobot
   const joints = createJoints(getPosture(status.awake));
   const speech = createSpeech(settings, emitState);
   const power = createPower(settings, updateStatus);
+  const animations = createAnimations(joints);
+  const abilities = createAutonomousAbilities(base, joints, status);
 
   function canMoveBase(): boolean {
-    return getBlockReason(status) === undefined;
+    return getBlockReason(status) === undefined && !status.isDrivingForbidden;
   }
 
   function getState(): RobotState {
@@ -67,7 +73,11 @@ export function createSimulatedRobot(options: RobotOptions = {}): SimulatedRobot
     const wasAwake = status.awake;
     status = { ...status, ...changes };
     if (!canMoveBase()) base.stopMove();
-    if (status.awake !== wasAwake) joints.setAngles(getPosture(status.awake));
+    if (status.awake !== wasAwake) {
+      animations.getRunningPaths().forEach(animations.stopAnimation);
+      joints.setAngles({ ...getPosture(status.awake), KneePitch: 0 });
+    }
+    abilities.handleStatusChange(status);
     emitState();
   }
 
@@ -83,6 +93,8 @@ export function createSimulatedRobot(options: RobotOptions = {}): SimulatedRobot
   }
 
   function cancelTasks(): void {
+    abilities.stopTracking();
+    animations.getRunningPaths().forEach(animations.stopAnimation);
     base.stopMove();
     joints.stopMove();
     speech.stopSpeech();
@@ -94,6 +106,8 @@ export function createSimulatedRobot(options: RobotOptions = {}): SimulatedRobot
     joints,
     speech,
     power,
+    animations,
+    abilities,
     camera: createCamera(getViewpoint),
     commandLog: createCommandLog(),
     getStatus: () => status,

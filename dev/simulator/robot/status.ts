@@ -6,6 +6,17 @@ export interface RobotStatus {
   batteryPercent: number | undefined;
   hasObstacle: boolean;
   isChargingFlapOpen: boolean;
+  /** Someone stands beside the robot, and Autonomous Life tracks them. */
+  hasVisitor: boolean;
+  /** NAOqi's names, such as 'HipPitch' or 'WheelB'. Only NAOqi reports this and the rest. */
+  hotDevices: string[];
+  isInSafeguard: boolean;
+  isWakeUpForbidden: boolean;
+  isDrivingForbidden: boolean;
+  /** A gesture of animated speech is running. */
+  isGesturing: boolean;
+  /** NAOqi's name of the current speech language. */
+  languageName: string;
 }
 
 const DEFAULT_STATUS: RobotStatus = {
@@ -15,6 +26,13 @@ const DEFAULT_STATUS: RobotStatus = {
   batteryPercent: 80,
   hasObstacle: false,
   isChargingFlapOpen: false,
+  hasVisitor: false,
+  hotDevices: [],
+  isInSafeguard: false,
+  isWakeUpForbidden: false,
+  isDrivingForbidden: false,
+  isGesturing: false,
+  languageName: 'English',
 };
 
 /** Ignores the properties of `overrides` that are not part of the status. */

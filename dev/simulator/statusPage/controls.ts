@@ -17,26 +17,30 @@ export const controlsSchema = z.object({
   batteryPercent: z.int().min(0).max(100),
   hasObstacle: z.boolean(),
   isChargingFlapOpen: z.boolean(),
+  hasVisitor: z.boolean(),
+  isHipHot: z.boolean(),
+  isInSafeguard: z.boolean(),
+  isWakeUpForbidden: z.boolean(),
 });
 
 export type Controls = z.infer<typeof controlsSchema>;
 
 export function createInitialControls({ robot }: Simulator): Controls {
-  const { batteryPercent, hasObstacle, isChargingFlapOpen } = robot.getStatus();
-  return {
+  const { batteryPercent, hotDevices, ...status } = robot.getStatus();
+  return controlsSchema.parse({
+    ...status,
     faultType: 'none',
     faultTarget: 'all',
     delayMs: 1000,
     linkCut: 'none',
     hasBattery: batteryPercent !== undefined,
     batteryPercent: batteryPercent ?? 100,
-    hasObstacle,
-    isChargingFlapOpen,
-  };
+    isHipHot: hotDevices.includes('HipPitch'),
+  });
 }
 
 export function applyControls({ faults, robot }: Simulator, controls: Controls): void {
-  const { faultType, faultTarget, delayMs, linkCut, hasObstacle, isChargingFlapOpen } = controls;
+  const { faultType, faultTarget, delayMs, linkCut, hasBattery, isHipHot, ...status } = controls;
   FAULT_TARGETS.forEach(faults.clearFault);
   if (faultType === 'delay') faults.setFault(faultTarget, { type: faultType, delayMs });
   else if (faultType !== 'none') faults.setFault(faultTarget, { type: faultType });
@@ -44,6 +48,9 @@ export function applyControls({ faults, robot }: Simulator, controls: Controls):
   if (linkCut === 'none') faults.restoreLink();
   else faults.cutLink(linkCut);
 
-  const batteryPercent = controls.hasBattery ? controls.batteryPercent : undefined;
-  robot.updateStatus({ batteryPercent, hasObstacle, isChargingFlapOpen });
+  robot.updateStatus({
+    ...status,
+    batteryPercent: hasBattery ? status.batteryPercent : undefined,
+    hotDevices: isHipHot ? ['HipPitch'] : [],
+  });
 }

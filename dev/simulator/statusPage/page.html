@@ -102,6 +102,16 @@
           <label class="wide"
             ><input id="isChargingFlapOpen" type="checkbox" /> Charging flap open</label
           >
+          <label class="wide"
+            ><input id="hasVisitor" type="checkbox" /> Visitor to track (Pepper)</label
+          >
+          <label class="wide"><input id="isHipHot" type="checkbox" /> Hot hip (Pepper)</label>
+          <label class="wide"
+            ><input id="isInSafeguard" type="checkbox" /> Safeguard (Pepper)</label
+          >
+          <label class="wide"
+            ><input id="isWakeUpForbidden" type="checkbox" /> Wake-up forbidden (Pepper)</label
+          >
         </form>
       </section>
     </main>

@@ -41,6 +41,8 @@ export function createSnapshot(simulator: Simulator): Snapshot {
       Head: `yaw ${formatDegrees(HeadYaw)}, pitch ${formatDegrees(HeadPitch)}`,
       Hip: `pitch ${formatDegrees(HipPitch)}`,
       State: `${awake ? 'awake' : 'asleep'}, autonomous life ${autonomousLife ? 'on' : 'off'}`,
+      Tracking: robot.abilities.isEnabled('BasicAwareness') ? 'enabled' : 'suspended',
+      Animation: robot.animations.getRunningPaths().join(', ') || 'none',
       Volume: String(volume),
       Battery: batteryPercent === undefined ? 'not reported' : `${batteryPercent} %`,
       Speech: utterance ? `"${utterance.text}"${utterance.animated ? ', animated' : ''}` : 'silent',

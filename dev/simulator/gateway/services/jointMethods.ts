@@ -1,86 +1,45 @@
 import { z } from 'zod';
 
-import { JOINT_NAMES, type JointAngles, type JointName } from '@/lib/joints/jointLimits';
 import { roundToStep } from '@/lib/math';
-import { fromNaoqiAngle, JOINT_HARDWARE, toNaoqiAngle } from '@/lib/robot/naoqi/jointHardware';
 
+import { BODY_JOINT_NAMES, type BodyAngles, type BodyJointName } from '../../robot/joints';
 import type { SimulatedRobot } from '../../robot/simulatedRobot';
-import { defineMethod, type ServiceMethods } from '../naoqiMethod';
+import { defineMethod, NO_ARGUMENTS, type ServiceMethods } from '../naoqiMethod';
+import { decodeTargetAngle, encodeAngle } from './jointTable';
+import { createJointTasks, type JointTargets } from './jointTasks';
 
-/** Removes the residue of the conversion from 32-bit radians. */
-const ANGLE_STEP_DEG = 1e-4;
+/** Removes the residue of a 32-bit float. */
+const DURATION_STEP_SEC = 1e-4;
 
-const jointNamesSchema = z.array(z.enum(JOINT_NAMES)).min(1);
+const jointNamesSchema = z.array(z.enum(BODY_JOINT_NAMES)).min(1);
 const durationSchema = z
   .number()
   .positive()
-  .transform((durationSec) => roundToStep(durationSec, 1e-4));
+  .transform((durationSec) => roundToStep(durationSec, DURATION_STEP_SEC));
 const interpolationSchema = z
   .tuple([jointNamesSchema, z.array(z.number()), durationSchema, z.literal(true)])
-  .refine(([jointNames, naoqiAngles]) => jointNames.length === naoqiAngles.length);
+  .refine(([jointNames, wireAngles]) => jointNames.length === wireAngles.length);
+const retargetSchema = z
+  .tuple([jointNamesSchema, z.array(z.number()), z.number().positive().max(1)])
+  .refine(([jointNames, wireAngles]) => jointNames.length === wireAngles.length);
 
-interface Interpolation {
-  jointNames: JointName[];
-  angles: Partial<JointAngles>;
-  durationSec: number;
-  resolve: () => void;
-  reject: (error: Error) => void;
-}
-
-/** The joint methods of ALMotion. An interpolation waits until its joints are free. */
+/** The joint and task methods of ALMotion. */
 export function createJointMethods(robot: SimulatedRobot): ServiceMethods {
-  const queuedInterpolations = new Set<Interpolation>();
-  const runningInterpolations = new Set<Interpolation>();
+  const tasks = createJointTasks(robot);
 
-  function exceedsMaxVelocity({ jointNames, angles, durationSec }: Interpolation): boolean {
-    const startAngles = robot.joints.getAngles();
-    const endAngles = { ...startAngles, ...angles };
-    return jointNames.some((jointName) => {
-      const degPerSec = Math.abs(endAngles[jointName] - startAngles[jointName]) / durationSec;
-      return degPerSec > JOINT_HARDWARE[jointName].maxDegPerSec;
-    });
+  function readAngles(jointNames: BodyJointName[]): number[] {
+    return jointNames.map((jointName) => encodeAngle(jointName, robot.joints.getAngle(jointName)));
   }
 
-  function startInterpolation(interpolation: Interpolation): void {
-    const { angles, durationSec, resolve, reject } = interpolation;
-    if (!robot.getStatus().awake) return resolve();
-    if (exceedsMaxVelocity(interpolation)) {
-      return reject(new Error(`Maximum joint velocity exceeded with durationSec=${durationSec}`));
-    }
-    runningInterpolations.add(interpolation);
-    robot.joints.startMove(angles, durationSec * 1000, (isCompleted) => {
-      runningInterpolations.delete(interpolation);
-      if (isCompleted) resolve();
-      else reject(new Error('Interpolation was killed'));
-    });
-  }
-
-  function startFreeInterpolations(): void {
-    for (const interpolation of queuedInterpolations) {
-      if (robot.joints.isMoving(interpolation.jointNames)) continue;
-      queuedInterpolations.delete(interpolation);
-      startInterpolation(interpolation);
-    }
-  }
-
-  function queueInterpolation(move: Omit<Interpolation, 'resolve' | 'reject'>): Promise<void> {
-    return new Promise<void>((resolve, reject) => {
-      queuedInterpolations.add({ ...move, resolve, reject });
-      startFreeInterpolations();
-    }).finally(startFreeInterpolations);
-  }
-
-  /** Kills whole interpolations, including their joints outside `resourceNames`. */
-  function killInterpolations(resourceNames: JointName[]): void {
-    for (const { jointNames } of runningInterpolations) {
-      if (jointNames.some((name) => resourceNames.includes(name)))
-        robot.joints.stopMove(jointNames);
-    }
-  }
-
-  function readAngles(jointNames: JointName[]): number[] {
-    const angles = robot.joints.getAngles();
-    return jointNames.map((jointName) => toNaoqiAngle(jointName, angles[jointName]));
+  function changeAngles(
+    jointNames: BodyJointName[],
+    changes: number[],
+    velocityRatio: number,
+  ): void {
+    const wireAngles = readAngles(jointNames).map(
+      (wireAngle, index) => wireAngle + changes[index]!,
+    );
+    tasks.retargetJoints(decodeTargets(jointNames, wireAngles), velocityRatio);
   }
 
   return {
@@ -88,40 +47,68 @@ export function createJointMethods(robot: SimulatedRobot): ServiceMethods {
       '(mmmb)',
       'v',
       interpolationSchema,
-      ([jointNames, naoqiAngles, durationSec]) => {
-        const angles = convertToAppAngles(jointNames, naoqiAngles);
+      ([jointNames, wireAngles, durationSec]) => {
+        const targets = decodeTargets(jointNames, wireAngles);
         return {
-          command: { name: 'setJoints', payload: { angles, durationSec } },
-          execute: () => queueInterpolation({ jointNames, angles, durationSec }),
+          command: {
+            name: 'setJoints',
+            payload: { angles: getLoggedAngles(targets), durationSec },
+          },
+          execute: () => tasks.queueInterpolation(targets, durationSec),
         };
       },
     ),
+    setAngles: defineMethod(
+      '(mmf)',
+      'v',
+      retargetSchema,
+      ([jointNames, wireAngles, velocityRatio]) => {
+        const targets = decodeTargets(jointNames, wireAngles);
+        return {
+          command: { name: 'setJoints', payload: { angles: getLoggedAngles(targets) } },
+          execute: () => tasks.retargetJoints(targets, velocityRatio),
+        };
+      },
+    ),
+    changeAngles: defineMethod('(mmf)', 'v', retargetSchema, (args) => ({
+      faultName: 'stop',
+      execute: () => changeAngles(...args),
+    })),
     killTasksUsingResources: defineMethod(
       '([s])',
       'v',
       z.tuple([jointNamesSchema]),
-      ([resourceNames]) => ({
+      ([jointNames]) => ({
         faultName: 'stop',
-        execute: () => killInterpolations(resourceNames),
+        execute: () => tasks.killTasks(jointNames),
       }),
     ),
-    // The app reads the commanded angles as a step of `setJoints`, and the sensors for `getJoints`.
+    getTaskList: defineMethod('()', 'm', NO_ARGUMENTS, () => ({
+      execute: () =>
+        Array.from({ length: tasks.getInterpolationCount() }, (_, taskId) => [
+          'angleInterpolation',
+          taskId,
+        ]),
+    })),
     getAngles: defineMethod(
       '(mb)',
       '[f]',
       z.tuple([jointNamesSchema, z.boolean()]),
-      ([jointNames, usesSensors]) => ({
-        command: usesSensors ? { name: 'getJoints' } : undefined,
+      ([jointNames]) => ({
+        command: { name: 'getJoints' },
         execute: () => readAngles(jointNames),
       }),
     ),
   };
 }
 
-function convertToAppAngles(jointNames: JointName[], naoqiAngles: number[]): Partial<JointAngles> {
-  const angles: Partial<JointAngles> = {};
-  jointNames.forEach((jointName, index) => {
-    angles[jointName] = roundToStep(fromNaoqiAngle(jointName, naoqiAngles[index]!), ANGLE_STEP_DEG);
-  });
-  return angles;
+function decodeTargets(jointNames: BodyJointName[], wireAngles: number[]): JointTargets {
+  return new Map(
+    jointNames.map((name, index) => [name, decodeTargetAngle(name, wireAngles[index]!)]),
+  );
+}
+
+/** The Socket.IO command has no knee. */
+function getLoggedAngles(targets: JointTargets): BodyAngles {
+  return Object.fromEntries([...targets].filter(([jointName]) => jointName !== 'KneePitch'));
 }

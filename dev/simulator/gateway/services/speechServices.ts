@@ -1,66 +1,91 @@
 import { z } from 'zod';
 
 import type { Utterance } from '@/lib/robot/robotClient';
+import { SPEECH_LANGUAGES } from '@/lib/speech/speechLanguages';
 
-import type { Speech } from '../../robot/speech';
+import type { SimulatedRobot } from '../../robot/simulatedRobot';
 import type { TimerGroup } from '../../timerGroup';
-import { defineMethod, NO_ARGUMENTS, type Invocation, type ServiceMethods } from '../naoqiMethod';
+import type { GatewayOptions } from '../gatewayOptions';
+import {
+  combineOverloads,
+  defineMethod,
+  NO_ARGUMENTS,
+  type Invocation,
+  type ServiceMethods,
+} from '../naoqiMethod';
+import { createSpeechQueue } from './speechQueue';
 
-const animatedSaySchema = z.tuple([z.string(), z.object({ bodyLanguageMode: z.string() })]);
+const ENGLISH_LANGUAGE_NAMES = new Intl.DisplayNames('en', { type: 'language' });
 
-interface QueuedUtterance {
-  utterance: Utterance;
-  onEnd: () => void;
-}
+const textSchema = z.tuple([z.string()]);
+const configuredTextSchema = z.tuple([z.string(), z.object({ bodyLanguageMode: z.string() })]);
 
-/** Both services share one queue. A stopped `say` replies like a completed one. */
 export function createSpeechServices(
-  speech: Speech,
+  robot: SimulatedRobot,
   timers: TimerGroup,
-  preparationMs: number,
+  {
+    speechPreparationMs = 0,
+    installedLanguages = ['English', 'French', 'Japanese'],
+  }: GatewayOptions,
 ): Record<'ALTextToSpeech' | 'ALAnimatedSpeech', ServiceMethods> {
-  const queue: QueuedUtterance[] = [];
+  const queue = createSpeechQueue(robot, timers, speechPreparationMs);
+  const languageNameSchema = z.enum(installedLanguages);
+  const defaultLanguageName = robot.getStatus().languageName;
 
-  function startNextUtterance(): void {
-    const next = speech.getUtterance() ? undefined : queue.shift();
-    if (next) speech.startSpeech(next.utterance, () => next.onEnd());
-  }
-
-  function queueUtterance(utterance: Utterance): Promise<void> {
-    return new Promise<void>((resolve) => {
-      timers.runAfter(utterance.animated ? preparationMs : 0, () => {
-        queue.push({ utterance, onEnd: resolve });
-        startNextUtterance();
-      });
-    }).then(startNextUtterance);
-  }
-
-  function createSayInvocation(utterance: Utterance): Invocation {
+  /** The utterance has no `language` if it uses the default without naming it. */
+  function createSayInvocation(
+    text: string,
+    animated: boolean,
+    requestedName?: string,
+  ): Invocation {
+    const utterance: Utterance = { text, animated };
+    const languageName = requestedName ?? robot.getStatus().languageName;
+    if (requestedName || languageName !== defaultLanguageName) {
+      utterance.language = SPEECH_LANGUAGES.find(
+        (code) => ENGLISH_LANGUAGE_NAMES.of(code) === languageName,
+      );
+    }
     return {
       command: { name: 'say', payload: utterance },
-      execute: () => queueUtterance(utterance),
+      execute: () => (animated ? queue.sayWithGestures(utterance) : queue.sayPlainly(utterance)),
     };
-  }
-
-  function stopAllUtterances(): void {
-    queue.splice(0).forEach(({ onEnd }) => onEnd());
-    speech.stopSpeech();
   }
 
   return {
     ALTextToSpeech: {
-      say: defineMethod('(s)', 'v', z.tuple([z.string()]), ([text]) =>
-        createSayInvocation({ text, animated: false }),
+      say: combineOverloads(
+        defineMethod('(s)', 'v', textSchema, ([text]) => createSayInvocation(text, false)),
+        defineMethod(
+          '(ss)',
+          'v',
+          z.tuple([z.string(), languageNameSchema]),
+          ([text, languageName]) => createSayInvocation(text, false, languageName),
+        ),
       ),
       stopAll: defineMethod('()', 'v', NO_ARGUMENTS, () => ({
         command: { name: 'say', payload: { text: '', animated: false } },
-        execute: stopAllUtterances,
+        execute: queue.stopUtterances,
+      })),
+      getAvailableLanguages: defineMethod('()', '[s]', NO_ARGUMENTS, () => ({
+        execute: () => installedLanguages,
+      })),
+      getLanguage: defineMethod('()', 's', NO_ARGUMENTS, () => ({
+        execute: () => robot.getStatus().languageName,
+      })),
+      setLanguage: defineMethod('(s)', 'v', z.tuple([languageNameSchema]), ([languageName]) => ({
+        execute: () => robot.updateStatus({ languageName }),
       })),
     },
     ALAnimatedSpeech: {
-      say: defineMethod('(sm)', 'v', animatedSaySchema, ([text]) =>
-        createSayInvocation({ text, animated: true }),
+      say: combineOverloads(
+        defineMethod('(s)', 'v', textSchema, ([text]) => createSayInvocation(text, true)),
+        defineMethod('(sm)', 'v', configuredTextSchema, ([text]) =>
+          createSayInvocation(text, true),
+        ),
       ),
+      _stopAll: defineMethod('(b)', 'v', z.tuple([z.boolean()]), () => ({
+        execute: queue.stopGestures,
+      })),
     },
   };
 }
