@@ -32,20 +32,12 @@ export type ServiceMethods = Partial<Record<string, NaoqiMethod>>;
 
 export const NO_ARGUMENTS = z.tuple([]);
 
-type MethodBody<Args> = [argsSchema: z.ZodType<Args>, createInvocation: (args: Args) => Invocation];
-
 export function defineMethod<Args>(
   parameterSignature: string,
   returnSignature: string,
-  ...body: MethodBody<Args>
-): NaoqiMethod;
-export function defineMethod<Args>(...body: MethodBody<Args>): NaoqiMethod;
-export function defineMethod<Args>(
-  ...definition: [string, string, ...MethodBody<Args>] | MethodBody<Args>
+  argsSchema: z.ZodType<Args>,
+  createInvocation: (args: Args) => Invocation,
 ): NaoqiMethod {
-  const [parameterSignature, returnSignature, argsSchema, createInvocation] =
-    definition.length === 4 ? definition : (['m', 'm', ...definition] as const);
-
   function matchArguments(args: unknown[]): Invocation | undefined {
     const parsedArgs = argsSchema.safeParse(args);
     return parsedArgs.success ? createInvocation(parsedArgs.data) : undefined;

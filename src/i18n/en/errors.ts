@@ -13,6 +13,9 @@ export const errorTexts = {
     animationUnavailable: 'This button plays a Pepper animation that this robot does not have.',
     blockedByObstacle: 'Something is in the way of the robot.',
     chargingFlapOpen: "Close the robot's charging flap to drive.",
+    driveInterrupted: 'The robot stopped without reporting an obstacle. Try again.',
+    drivingForbidden: 'The robot has locked its wheels. Press its chest button to hear why.',
+    wakeUpForbidden: 'The robot cannot wake up now. Press its chest button to hear why.',
     unexpected: 'Something went wrong. Please try again.',
   },
 };

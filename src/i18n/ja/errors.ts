@@ -14,6 +14,9 @@ export const errorTexts: typeof englishTexts = {
     animationUnavailable: 'このボタンのPepper用アニメーションは、このロボットにありません。',
     blockedByObstacle: 'ロボットの進路に障害物があります。',
     chargingFlapOpen: '走行するには充電フラップを閉じてください。',
+    driveInterrupted: '障害物の報告なしにロボットが停止しました。もう一度お試しください。',
+    drivingForbidden: 'ロボットが走行を禁止しています。胸のボタンで理由を確認してください。',
+    wakeUpForbidden: '今はロボットを起こせません。胸のボタンで理由を確認してください。',
     unexpected: '問題が発生しました。もう一度お試しください。',
   },
 };

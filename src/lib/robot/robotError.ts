@@ -12,7 +12,10 @@ export type RobotErrorCode =
   | 'languageUnavailable'
   | 'animationUnavailable'
   | 'blockedByObstacle'
-  | 'chargingFlapOpen';
+  | 'chargingFlapOpen'
+  | 'driveInterrupted'
+  | 'drivingForbidden'
+  | 'wakeUpForbidden';
 
 /** The values in the sentence that the operator sees. They are never reported. */
 type RobotErrorDetails = {

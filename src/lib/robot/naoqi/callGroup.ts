@@ -1,12 +1,16 @@
 import { createEmitter } from '@/lib/emitter';
 
+import { getMonotonicTimeMs } from './monotonicTime';
 import { RobotError } from '../robotError';
+import { ignoreRobotError } from './callResults';
 import type { CallOutcome, NaoqiCall } from './naoqiConnection';
 
-const STOP_REPEAT_INTERVAL_MS = 100;
+const STOP_REPEAT_DELAY_MS = 100;
 export const STOP_TIMEOUT_MS = 3000;
 
 export type ReportError = (error: RobotError) => void;
+
+type SendStopRequest = () => NaoqiCall;
 
 /**
  * Long calls that one stop request ends, such as `say` and `stopAll`. NAOqi runs calls on a thread
@@ -16,14 +20,16 @@ export type ReportError = (error: RobotError) => void;
 export interface CallGroup {
   /**
    * Resolves when `call` settles: with its result, or with undefined if it failed or was stopped.
-   * Reports a failure after acceptance, unless the call was stopped.
+   * Passes a failure after acceptance to `onFailure`, unless the call was stopped.
    */
-  trackCall: (call: NaoqiCall) => Promise<unknown>;
+  trackCall: (call: NaoqiCall, onFailure?: ReportError) => Promise<unknown>;
+  /** Counts `operation` as a stop request until it settles. */
+  trackStopOperation: (operation: Promise<unknown>) => void;
   /**
    * Sends the stop request before returning, and repeats it for at most `STOP_TIMEOUT_MS` while a
-   * stopped call is pending. Resolves when the first request is accepted.
+   * stopped call outlasts it. Resolves when the first request is accepted.
    */
-  stopCalls: () => Promise<void>;
+  stopCalls: (sendRequest?: SendStopRequest) => Promise<void>;
   /**
    * Stops the pending calls unless that is under way, and resolves when `isStopping` is false.
    * Rejects after `STOP_TIMEOUT_MS`.
@@ -34,19 +40,27 @@ export interface CallGroup {
   isStopping: () => boolean;
 }
 
-export function createCallGroup(startStop: () => NaoqiCall, reportError: ReportError): CallGroup {
+/** A failure before acceptance reaches the caller as a rejection instead. */
+export function reportLateFailure(
+  { error, wasAccepted }: CallOutcome,
+  reportError: ReportError,
+): void {
+  if (error && wasAccepted) reportError(error);
+}
+
+export function createCallGroup(
+  sendStopRequest: SendStopRequest,
+  reportError: ReportError,
+): CallGroup {
   const runningCalls = new Set<NaoqiCall>();
   const stoppedCalls = new Set<NaoqiCall>();
-  const stopRequests = new Set<NaoqiCall>();
   const stopEndEmitter = createEmitter();
+  let stopOperationCount = 0;
+  let latestRequest: NaoqiCall | undefined;
   let repeatTimer: ReturnType<typeof setTimeout> | undefined;
 
   function isStopping(): boolean {
-    return stoppedCalls.size > 0 || stopRequests.size > 0;
-  }
-
-  function reportLateFailure({ error, wasAccepted }: CallOutcome): void {
-    if (error && wasAccepted) reportError(error);
+    return stoppedCalls.size > 0 || stopOperationCount > 0;
   }
 
   function clearRepeatTimer(): void {
@@ -54,43 +68,54 @@ export function createCallGroup(startStop: () => NaoqiCall, reportError: ReportE
     repeatTimer = undefined;
   }
 
-  function removeCall(call: NaoqiCall): void {
-    [runningCalls, stoppedCalls, stopRequests].forEach((calls) => calls.delete(call));
-    if (stoppedCalls.size === 0) clearRepeatTimer();
-    if (!isStopping()) stopEndEmitter.emit();
+  function trackStopOperation(operation: Promise<unknown>): void {
+    stopOperationCount += 1;
+    void Promise.allSettled([operation]).then(() => {
+      stopOperationCount -= 1;
+      if (!isStopping()) stopEndEmitter.emit();
+    });
   }
 
-  function sendStopRequests(remainingMs: number): NaoqiCall {
-    const request = startStop();
-    stopRequests.add(request);
-    void request.outcome.then(() => removeCall(request));
-
-    clearRepeatTimer();
-    const nextRemainingMs = remainingMs - STOP_REPEAT_INTERVAL_MS;
-    if (stoppedCalls.size > 0 && nextRemainingMs > 0) {
-      repeatTimer = setTimeout(() => sendStopRequests(nextRemainingMs), STOP_REPEAT_INTERVAL_MS);
-    }
-    return request;
-  }
-
-  function startStopping(): NaoqiCall {
+  function stopPendingCalls(sendRequest = sendStopRequest): NaoqiCall {
     runningCalls.forEach((call) => stoppedCalls.add(call));
     runningCalls.clear();
-    const firstRequest = sendStopRequests(STOP_TIMEOUT_MS);
-    void firstRequest.outcome.then(reportLateFailure);
+    const deadlineMs = getMonotonicTimeMs() + STOP_TIMEOUT_MS;
+
+    function sendRepeatingRequest(): NaoqiCall {
+      clearRepeatTimer();
+      const request = sendRequest();
+      latestRequest = request;
+      trackStopOperation(request.outcome);
+      request.acceptance.then(() => {
+        if (
+          request === latestRequest &&
+          stoppedCalls.size > 0 &&
+          getMonotonicTimeMs() < deadlineMs
+        ) {
+          repeatTimer = setTimeout(sendRepeatingRequest, STOP_REPEAT_DELAY_MS);
+        }
+      }, ignoreRobotError);
+      return request;
+    }
+
+    const firstRequest = sendRepeatingRequest();
+    void firstRequest.outcome.then((outcome) => reportLateFailure(outcome, reportError));
     return firstRequest;
   }
 
-  async function trackCall(call: NaoqiCall): Promise<unknown> {
+  async function trackCall(call: NaoqiCall, onFailure = reportError): Promise<unknown> {
     runningCalls.add(call);
     const outcome = await call.outcome;
-    const wasStopped = stoppedCalls.has(call);
-    removeCall(call);
-    if (wasStopped) return undefined;
+    runningCalls.delete(call);
+    if (stoppedCalls.delete(call)) {
+      if (stoppedCalls.size === 0) clearRepeatTimer();
+      if (!isStopping()) stopEndEmitter.emit();
+      return undefined;
+    }
 
     // A call that timed out may be running, or may still arrive over a stalled link.
-    if (outcome.error?.code === 'timeout') startStopping();
-    reportLateFailure(outcome);
+    if (outcome.error?.code === 'timeout') stopPendingCalls();
+    reportLateFailure(outcome, onFailure);
     return outcome.result;
   }
 
@@ -109,14 +134,16 @@ export function createCallGroup(startStop: () => NaoqiCall, reportError: ReportE
   }
 
   async function drainCalls(): Promise<void> {
-    const hasStopExpired = stoppedCalls.size > 0 && repeatTimer === undefined;
-    if (runningCalls.size > 0 || hasStopExpired) startStopping();
+    const hasStopExpired =
+      stoppedCalls.size > 0 && stopOperationCount === 0 && repeatTimer === undefined;
+    if (runningCalls.size > 0 || hasStopExpired) stopPendingCalls();
     if (isStopping()) await waitForStopEnd();
   }
 
   return {
     trackCall,
-    stopCalls: () => startStopping().acceptance,
+    trackStopOperation,
+    stopCalls: (sendRequest) => stopPendingCalls(sendRequest).acceptance,
     drainCalls,
     getPendingCount: () => runningCalls.size + stoppedCalls.size,
     isStopping,

@@ -1,145 +1,151 @@
 import { z } from 'zod';
 
-import {
-  createJointAngles,
-  JOINT_NAMES,
-  type JointAngles,
-  type JointName,
-} from '@/lib/joints/jointLimits';
+import { createJointAngles, JOINT_NAMES, type JointAngles } from '@/lib/joints/jointLimits';
 
-import { createCallGroup, STOP_TIMEOUT_MS, type CallGroup, type ReportError } from './callGroup';
+import { getMonotonicTimeMs } from './monotonicTime';
+import type { RobotClient } from '../robotClient';
+import { createAnimationControl, type AnimationControl } from './animationControl';
+import type { ReportError } from './callGroup';
+import { readOptionalResult } from './callResults';
 import {
-  clampToHardwareRange,
-  fromNaoqiAngle,
-  getMinDurationSec,
-  toNaoqiAngle,
+  convertFromNaoqiUnit,
+  createJointTargets,
+  NAOQI_JOINT_NAMES,
+  type JointTargets,
+  type NaoqiJointName,
 } from './jointHardware';
-import type { NaoqiService } from './naoqiConnection';
+import { createJointRetargeting } from './jointRetargeting';
+import { createJointScheduler } from './jointScheduler';
+import type { NaoqiServices } from './naoqiServices';
 
 /** An interpolation first waits for a gesture or another task that holds its joints. */
 const RESOURCE_TIMEOUT_MS = 30_000;
+/** A move that ends within this time is left to finish. Half of the shortest pose. */
+const END_TOLERANCE_MS = 100;
+/** The joints that the Face and Waist buttons of another phone can be retargeting. */
+const STEPPED_JOINT_NAMES: NaoqiJointName[] = [
+  'HeadYaw',
+  'HeadPitch',
+  'HipRoll',
+  'HipPitch',
+  'KneePitch',
+];
 
-/** Target angles in the app's units. */
-type JointTargets = Map<JointName, number>;
+const anglesSchema = z.array(z.number()).length(JOINT_NAMES.length);
+const taskListSchema = z.array(z.tuple([z.string()], z.unknown()));
 
-interface Interpolation {
-  targets: JointTargets;
-  endsAtMs: number;
-  callGroup: CallGroup;
+export interface JointControl extends Required<
+  Pick<RobotClient, 'getJoints' | 'setJoints' | 'retargetJoints' | 'stopJoints'>
+> {
+  /** Undefined without ALBehaviorManager. */
+  animations: AnimationControl | undefined;
+  /** Also ends the moves and animations of other connections, but no wake-up or rest. */
+  stopAllJoints: () => Promise<void>;
+  /** Ends this client's moves, and resolves when no stop request can reach a later task. */
+  drainMoves: () => Promise<void>;
 }
 
-export interface JointControl {
-  /** Resolves with 0 if a stop or a newer move discarded this move before it was sent. */
-  setJoints: (angles: Partial<JointAngles>, durationSec: number) => Promise<void>;
-  getJoints: () => Promise<JointAngles>;
-  /** Ends only this client's moves, so that it cannot abort a wake-up or a rest. */
-  stopJoints: () => Promise<void>;
-  /** Like `stopJoints`, but resolves when no kill request can reach a later task. */
-  releaseJoints: () => Promise<void>;
-}
+export function createJointControl(
+  { motion, behaviorManager }: NaoqiServices,
+  isPowerTransitionRunning: () => Promise<boolean>,
+  reportError: ReportError,
+): JointControl {
+  const scheduler = createJointScheduler(motion, reportError);
+  const retargeting = createJointRetargeting(motion);
+  const animations = behaviorManager && createAnimationControl(behaviorManager, scheduler);
 
-/** NAOqi queues moves of the same joint, so a new one is deferred until the running one is killed. */
-export function createJointControl(motion: NaoqiService, reportError: ReportError): JointControl {
-  const deferredMoves = new Set<JointTargets>();
-  let interpolations: Interpolation[] = [];
-
-  async function readAngles(source: 'sensors' | 'commands'): Promise<JointAngles> {
-    const args = [JOINT_NAMES, source === 'sensors'];
-    const schema = z.array(z.number()).length(JOINT_NAMES.length);
-    const naoqiAngles = await motion.callMethod('getAngles', args, schema);
-    return createJointAngles((jointName) =>
-      fromNaoqiAngle(jointName, naoqiAngles[JOINT_NAMES.indexOf(jointName)]!),
+  async function getJoints(): Promise<JointAngles> {
+    const positions = await motion.callMethod('getAngles', [JOINT_NAMES, true], anglesSchema);
+    return createJointAngles((name) =>
+      convertFromNaoqiUnit(name, positions[JOINT_NAMES.indexOf(name)]!),
     );
   }
 
-  function getActiveInterpolations(): Interpolation[] {
-    return interpolations.filter(
-      ({ callGroup }) => callGroup.getPendingCount() > 0 || callGroup.isStopping(),
-    );
+  /** NAOqi queues interpolations of the same joint, so a sequence of poses needs no round trip. */
+  function interpolateJoints(targets: JointTargets, durationSec: number): Promise<void> {
+    const jointNames = new Set(targets.keys());
+    const endsAtMs = getMonotonicTimeMs() + durationSec * 1000;
+    return scheduler.scheduleMove({
+      jointNames,
+      endsAtMs,
+      queuesBehind: (earlierMove) => isAboutToEnd(earlierMove.endsAtMs),
+      sendMove() {
+        retargeting.discardTargets(jointNames);
+        const args = [
+          [...jointNames],
+          [...selectTargets(targets, jointNames).values()],
+          durationSec,
+          true,
+        ];
+        return motion.startCall(
+          'angleInterpolation',
+          args,
+          durationSec * 1000 + RESOURCE_TIMEOUT_MS,
+        );
+      },
+      async resumeMove(otherJointNames) {
+        if (isAboutToEnd(endsAtMs)) return;
+        // The progress is unknown, so only the full duration keeps the caller's velocity limit.
+        await interpolateJoints(selectTargets(targets, otherJointNames), durationSec);
+      },
+    });
   }
 
-  function findConflicts(targets: JointTargets): Interpolation[] {
-    return getActiveInterpolations().filter((interpolation) =>
-      [...targets.keys()].some((jointName) => interpolation.targets.has(jointName)),
-    );
+  function retargetJoints(angles: Partial<JointAngles>, velocityDegPerSec: number): Promise<void> {
+    const targets = createJointTargets(angles);
+    const jointNames = new Set(targets.keys());
+    return scheduler.scheduleMove({
+      jointNames,
+      sendMove: () =>
+        retargeting.sendTargets(selectTargets(targets, jointNames), velocityDegPerSec),
+    });
   }
 
-  function startInterpolation(targets: JointTargets, durationSec: number): Promise<void> {
-    const jointNames = [...targets.keys()];
-    const angles = [...targets].map(([jointName, angleDeg]) => toNaoqiAngle(jointName, angleDeg));
-    const durationMs = durationSec * 1000;
-    const args = [jointNames, angles, durationSec, true];
-    const call = motion.startCall('angleInterpolation', args, durationMs + RESOURCE_TIMEOUT_MS);
-    const callGroup = createCallGroup(
-      () => motion.startCall('killTasksUsingResources', [jointNames], STOP_TIMEOUT_MS),
-      reportError,
-    );
-    void callGroup.trackCall(call);
-    const interpolation = { targets, endsAtMs: Date.now() + durationMs, callGroup };
-    interpolations = [...getActiveInterpolations(), interpolation];
-    return call.acceptance;
-  }
-
-  /** A kill ends the whole interpolation, so its joints outside `newTargets` are resumed. */
-  function preemptInterpolation(
-    interpolation: Interpolation,
-    newTargets: JointTargets,
-  ): Promise<void> {
-    const wasRunning = !interpolation.callGroup.isStopping();
-    const draining = interpolation.callGroup.drainCalls();
-    const otherTargets = new Map(
-      [...interpolation.targets].filter(([name]) => !newTargets.has(name)),
-    );
-    const remainingSec = (interpolation.endsAtMs - Date.now()) / 1000;
-    if (wasRunning && otherTargets.size > 0 && remainingSec > 0) {
-      moveJoints(otherTargets, remainingSec).catch(reportError);
+  async function killExternalTasks(): Promise<void> {
+    const [isInTransition, tasks = []] = await Promise.all([
+      isPowerTransitionRunning(),
+      readOptionalResult(motion.callMethod('getTaskList', [], taskListSchema)),
+    ]);
+    if (isInTransition) return;
+    // A kill lets the next queued interpolation start.
+    const interpolationCount = tasks.filter(([name]) => name === 'angleInterpolation').length;
+    for (let index = 0; index < Math.max(1, interpolationCount); index++) {
+      await motion.callMethod('killTasksUsingResources', [NAOQI_JOINT_NAMES], z.unknown());
     }
-    return draining;
   }
 
-  async function moveJoints(targets: JointTargets, requestedDurationSec: number): Promise<number> {
-    for (const olderTargets of deferredMoves) {
-      for (const jointName of targets.keys()) olderTargets.delete(jointName);
-    }
-    deferredMoves.add(targets);
-    let startAngles: JointAngles;
-    try {
-      await Promise.all(
-        findConflicts(targets).map((interpolation) => preemptInterpolation(interpolation, targets)),
-      );
-      startAngles = await readAngles('commands');
-    } finally {
-      deferredMoves.delete(targets);
-    }
-    if (targets.size === 0) return 0;
-
-    const minDurationsSec = [...targets].map(([jointName, angleDeg]) =>
-      getMinDurationSec(jointName, angleDeg - startAngles[jointName]),
-    );
-    const durationSec = Math.max(requestedDurationSec, ...minDurationsSec);
-    await startInterpolation(targets, durationSec);
-    return durationSec;
-  }
-
-  async function endMoves(endCalls: (callGroup: CallGroup) => Promise<void>): Promise<void> {
-    deferredMoves.forEach((targets) => targets.clear());
-    await Promise.all(getActiveInterpolations().map(({ callGroup }) => endCalls(callGroup)));
+  async function stopAllJoints(): Promise<void> {
+    const stops = [
+      // While a move of this client is pending, its kill covers every joint at once.
+      scheduler.hasPendingCalls() ? undefined : killExternalTasks(),
+      scheduler.stopMoves(NAOQI_JOINT_NAMES),
+      retargeting.haltJoints(STEPPED_JOINT_NAMES),
+      animations?.stopExternalAnimations(),
+    ];
+    scheduler.trackStopOperation(Promise.allSettled(stops));
+    await Promise.all(stops);
   }
 
   return {
-    setJoints: async (angles, durationSec) =>
-      void (await moveJoints(createTargets(angles), durationSec)),
-    getJoints: () => readAngles('sensors'),
-    stopJoints: () => endMoves((callGroup) => callGroup.stopCalls()),
-    releaseJoints: () => endMoves((callGroup) => callGroup.drainCalls()),
+    animations,
+    getJoints,
+    setJoints: (angles, durationSec) => interpolateJoints(createJointTargets(angles), durationSec),
+    retargetJoints,
+    async stopJoints() {
+      await Promise.all([scheduler.stopMoves(), retargeting.haltJoints()]);
+    },
+    stopAllJoints,
+    drainMoves() {
+      retargeting.discardTargets(NAOQI_JOINT_NAMES);
+      return scheduler.drainMoves();
+    },
   };
 }
 
-function createTargets(angles: Partial<JointAngles>): JointTargets {
-  const targets: JointTargets = new Map();
-  for (const jointName of JOINT_NAMES) {
-    const angleDeg = angles[jointName];
-    if (angleDeg !== undefined) targets.set(jointName, clampToHardwareRange(jointName, angleDeg));
-  }
-  return targets;
+function isAboutToEnd(endsAtMs = Infinity): boolean {
+  return endsAtMs - getMonotonicTimeMs() <= END_TOLERANCE_MS;
+}
+
+function selectTargets(targets: JointTargets, jointNames: Iterable<NaoqiJointName>): JointTargets {
+  return new Map([...jointNames].map((jointName) => [jointName, targets.get(jointName)!]));
 }

@@ -1,48 +1,67 @@
-import { isHandJoint, type JointLimit, type JointName } from '@/lib/joints/jointLimits';
+import {
+  isHandJoint,
+  JOINT_NAMES,
+  type JointAngles,
+  type JointName,
+} from '@/lib/joints/jointLimits';
 import { clamp, toDegrees, toRadians } from '@/lib/math';
 
-/** The peak velocity of a smooth interpolation is up to twice its mean velocity. */
-const PEAK_VELOCITY_RATIO = 2;
+/** At this ratio of KneePitch to HipPitch, a lean puts no load on the hip. */
+const KNEE_BALANCE_RATIO = -0.5;
 
-interface JointHardware extends JointLimit {
-  maxDegPerSec: number;
-}
+export type NaoqiJointName = JointName | 'KneePitch';
 
-/** From the NAOqi 2.8 documentation, which gives no velocity for the hands (in percent). */
-export const JOINT_HARDWARE: Record<JointName, JointHardware> = {
-  HeadYaw: { minDeg: -119.5, maxDeg: 119.5, maxDegPerSec: 420 },
-  HeadPitch: { minDeg: -40.5, maxDeg: 25.5, maxDegPerSec: 528 },
-  LShoulderPitch: { minDeg: -119.5, maxDeg: 119.5, maxDegPerSec: 420 },
-  LShoulderRoll: { minDeg: 0.5, maxDeg: 89.5, maxDegPerSec: 528 },
-  LElbowYaw: { minDeg: -119.5, maxDeg: 119.5, maxDegPerSec: 420 },
-  LElbowRoll: { minDeg: -89.5, maxDeg: -0.5, maxDegPerSec: 528 },
-  LWristYaw: { minDeg: -104.5, maxDeg: 104.5, maxDegPerSec: 996 },
-  LHand: { minDeg: 0, maxDeg: 100, maxDegPerSec: Infinity },
-  RShoulderPitch: { minDeg: -119.5, maxDeg: 119.5, maxDegPerSec: 420 },
-  RShoulderRoll: { minDeg: -89.5, maxDeg: -0.5, maxDegPerSec: 528 },
-  RElbowYaw: { minDeg: -119.5, maxDeg: 119.5, maxDegPerSec: 420 },
-  RElbowRoll: { minDeg: 0.5, maxDeg: 89.5, maxDegPerSec: 528 },
-  RWristYaw: { minDeg: -104.5, maxDeg: 104.5, maxDegPerSec: 996 },
-  RHand: { minDeg: 0, maxDeg: 100, maxDegPerSec: Infinity },
-  HipRoll: { minDeg: -29.5, maxDeg: 29.5, maxDegPerSec: 130 },
-  HipPitch: { minDeg: -59.5, maxDeg: 59.5, maxDegPerSec: 168 },
+export const NAOQI_JOINT_NAMES: NaoqiJointName[] = [...JOINT_NAMES, 'KneePitch'];
+
+/** In NAOqi's units: radians, and a ratio for a hand. */
+export type JointTargets = Map<NaoqiJointName, number>;
+
+/** In degrees, and percent for a hand, whose velocity is an estimate. */
+const JOINT_HARDWARE: Record<NaoqiJointName, { min: number; max: number; maxVelocity: number }> = {
+  HeadYaw: { min: -119.5, max: 119.5, maxVelocity: 420 },
+  HeadPitch: { min: -40.5, max: 25.5, maxVelocity: 528 },
+  LShoulderPitch: { min: -119.5, max: 119.5, maxVelocity: 420 },
+  LShoulderRoll: { min: 0.5, max: 89.5, maxVelocity: 528 },
+  LElbowYaw: { min: -119.5, max: 119.5, maxVelocity: 420 },
+  LElbowRoll: { min: -89.5, max: -0.5, maxVelocity: 528 },
+  LWristYaw: { min: -104.5, max: 104.5, maxVelocity: 996 },
+  LHand: { min: 0, max: 100, maxVelocity: 1000 },
+  RShoulderPitch: { min: -119.5, max: 119.5, maxVelocity: 420 },
+  RShoulderRoll: { min: -89.5, max: -0.5, maxVelocity: 528 },
+  RElbowYaw: { min: -119.5, max: 119.5, maxVelocity: 420 },
+  RElbowRoll: { min: 0.5, max: 89.5, maxVelocity: 528 },
+  RWristYaw: { min: -104.5, max: 104.5, maxVelocity: 996 },
+  RHand: { min: 0, max: 100, maxVelocity: 1000 },
+  HipRoll: { min: -29.5, max: 29.5, maxVelocity: 130 },
+  HipPitch: { min: -59.5, max: 59.5, maxVelocity: 168 },
+  KneePitch: { min: -29.5, max: 29.5, maxVelocity: 168 },
 };
 
-export function clampToHardwareRange(jointName: JointName, angleDeg: number): number {
-  const { minDeg, maxDeg } = JOINT_HARDWARE[jointName];
-  return clamp(angleDeg, minDeg, maxDeg);
+/** Limits `angles` to the hardware's ranges, and adds the knee angle that balances HipPitch. */
+export function createJointTargets(angles: Partial<JointAngles>): JointTargets {
+  const KneePitch =
+    angles.HipPitch === undefined ? undefined : angles.HipPitch * KNEE_BALANCE_RATIO;
+  const positions = { ...angles, KneePitch };
+  const targets: JointTargets = new Map();
+  for (const jointName of NAOQI_JOINT_NAMES) {
+    const position = positions[jointName];
+    if (position === undefined) continue;
+    const { min, max } = JOINT_HARDWARE[jointName];
+    targets.set(jointName, convertToNaoqiUnit(jointName, clamp(position, min, max)));
+  }
+  return targets;
 }
 
-/** Converts degrees to radians, or a hand's percentage to a ratio. */
-export function toNaoqiAngle(jointName: JointName, angleDeg: number): number {
-  return isHandJoint(jointName) ? angleDeg / 100 : toRadians(angleDeg);
+function convertToNaoqiUnit(jointName: NaoqiJointName, position: number): number {
+  return jointName !== 'KneePitch' && isHandJoint(jointName) ? position / 100 : toRadians(position);
 }
 
-export function fromNaoqiAngle(jointName: JointName, naoqiAngle: number): number {
-  return isHandJoint(jointName) ? naoqiAngle * 100 : toDegrees(naoqiAngle);
+export function convertFromNaoqiUnit(jointName: JointName, naoqiPosition: number): number {
+  return isHandJoint(jointName) ? naoqiPosition * 100 : toDegrees(naoqiPosition);
 }
 
-/** Returns the shortest duration in which `jointName` may move by `changeDeg`. */
-export function getMinDurationSec(jointName: JointName, changeDeg: number): number {
-  return (PEAK_VELOCITY_RATIO * Math.abs(changeDeg)) / JOINT_HARDWARE[jointName].maxDegPerSec;
+/** Returns the fraction of their maximum at which none of `jointNames` exceeds the velocity. */
+export function getVelocityRatio(jointNames: NaoqiJointName[], velocityDegPerSec: number): number {
+  const maxVelocities = jointNames.map((jointName) => JOINT_HARDWARE[jointName].maxVelocity);
+  return Math.min(1, velocityDegPerSec / Math.max(...maxVelocities));
 }

@@ -2,6 +2,7 @@ import { createEmitter } from '@/lib/emitter';
 
 import type { RobotActivity, RobotClient, RobotState } from '../robotClient';
 import { RobotError } from '../robotError';
+import { createAbilitySuspension } from './abilitySuspension';
 import { readBodyType } from './bodyType';
 import type { ReportError } from './callGroup';
 import { createCameraControl } from './cameraControl';
@@ -9,6 +10,7 @@ import { createDriveControl } from './driveControl';
 import { createJointControl } from './jointControl';
 import type { NaoqiConnection, OpenNaoqiConnection } from './naoqiConnection';
 import type { NaoqiServices } from './naoqiServices';
+import { createPowerControl } from './powerControl';
 import { createSpeechControl } from './speechControl';
 import { createStateControl } from './stateControl';
 
@@ -20,7 +22,6 @@ export function createNaoqiClient(
   const stateEmitter = createEmitter<RobotState>();
   const errorEmitter = createEmitter<{ error: RobotError; activity: RobotActivity }>();
   const closeController = new AbortController();
-  connection.subscribeToClose(() => closeController.abort());
 
   // A close fails every pending call. Listeners learn of that through `subscribeToClose` alone.
   function createErrorReporter(activity: RobotActivity): ReportError {
@@ -33,41 +34,73 @@ export function createNaoqiClient(
     if (!connection.isClosed()) stateEmitter.emit(robotState);
   }
 
-  const state = createStateControl(services, emitState, createErrorReporter('power'));
+  const power = createPowerControl(services, {
+    drainJointMoves: () => joints.drainMoves(),
+    refreshState: () => state.refreshState(),
+    reportError: createErrorReporter('power'),
+  });
+  const state = createStateControl(services, power.readAwake, emitState);
   const drive = createDriveControl(services, createErrorReporter('drive'));
-  const joints = createJointControl(services.motion, createErrorReporter('joints'));
+  const joints = createJointControl(
+    services,
+    power.isTransitionRunning,
+    createErrorReporter('joints'),
+  );
   const speech = createSpeechControl(services, state.setSpeaking, createErrorReporter('speech'));
-  const camera = createCameraControl(openCameraConnection, closeController.signal);
+  const abilities =
+    services.autonomousLife && createAbilitySuspension(services.autonomousLife, services.memory);
+
+  /** Returns `command` with Autonomous Life's own movement suspended from each call on. */
+  function createOperatorCommand<Args extends unknown[]>(
+    command: (...args: Args) => Promise<void>,
+  ): (...args: Args) => Promise<void> {
+    return async (...args) => {
+      if (connection.isClosed()) throw new RobotError('disconnected', 'Connection closed');
+      abilities?.suspendAbilities();
+      await command(...args);
+    };
+  }
+
+  connection.subscribeToClose(() => {
+    // This only clears the timers now. The next connection finds the lease and restores from it.
+    abilities?.restoreAbilities();
+    closeController.abort();
+  });
 
   return {
     protocolType: 'naoqi',
-    async sendDriveCommand(velocity) {
-      // Most samples send no call, so they would not notice the close by themselves.
-      if (connection.isClosed()) {
-        throw new RobotError('disconnected', 'Connection closed, method=moveTo');
-      }
-      await drive.sendDriveCommand(velocity);
-    },
+    isAutonomousLifeCoupledToMotors: true,
+    ...(drive.canLimitSpeed && {
+      sendDriveCommand: createOperatorCommand(drive.sendDriveCommand),
+      getDrivenVelocity: drive.getDrivenVelocity,
+    }),
+    ...(joints.animations && {
+      getInstalledAnimations: joints.animations.getInstalledAnimations,
+      playAnimation: createOperatorCommand(joints.animations.playAnimation),
+    }),
+    ...(services.videoDevice && createCameraControl(openCameraConnection, closeController.signal)),
+    setJoints: createOperatorCommand(joints.setJoints),
+    retargetJoints: createOperatorCommand(joints.retargetJoints),
+    getJoints: joints.getJoints,
     async stopMotion() {
-      await Promise.all([drive.stopDriving(), joints.stopJoints()]);
+      // The wheels' stop is written first, ahead of the calls that suspend the abilities.
+      await Promise.all([drive.stopWheels(), createOperatorCommand(joints.stopAllJoints)()]);
     },
+    stopWheels: drive.stopWheels,
+    stopJoints: joints.stopJoints,
     startSpeech: speech.startSpeech,
     stopSpeech: speech.stopSpeech,
+    getSpeechLanguages: speech.getSpeechLanguages,
+    setAwake: power.setAwake,
+    setAutonomousLife: power.setAutonomousLife,
     setVolume: state.setVolume,
-    setJoints: joints.setJoints,
-    getJoints: joints.getJoints,
-    // Both transitions move the joints, so a late kill request would abort them.
-    async setAwake(awake) {
-      await joints.releaseJoints();
-      await state.setAwake(awake);
+    getIdentity: state.getIdentity,
+    getState() {
+      abilities?.refreshAbilities();
+      speech.refreshLanguage();
+      return state.getState();
     },
-    async setAutonomousLife(enabled) {
-      await joints.releaseJoints();
-      await state.setAutonomousLife(enabled);
-    },
-    getState: state.getState,
-    getImage: camera.getImage,
-    // The gateway does not answer a client's heartbeat frame, so a ping is a real call.
+    // Neither transport answers a client's heartbeat, so a ping is a real call.
     async sendPing() {
       await readBodyType(services.memory);
     },
@@ -77,6 +110,8 @@ export function createNaoqiClient(
     subscribeToInboundMessages: connection.subscribeToInboundMessages,
     subscribeToClose: connection.subscribeToClose,
     closeConnection() {
+      abilities?.restoreAbilities();
+      speech.restoreLanguageImmediately();
       connection.closeConnection();
       closeController.abort();
     },

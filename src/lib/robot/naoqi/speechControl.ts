@@ -1,70 +1,125 @@
-import { sanitizeSpeechText } from '@/lib/speech/speechMarkup';
+import { z } from 'zod';
 
-import type { Utterance } from '../robotClient';
-import { createCallGroup, STOP_TIMEOUT_MS, type ReportError } from './callGroup';
-import type { NaoqiService } from './naoqiConnection';
+import { SPEECH_LANGUAGES, type SpeechLanguage } from '@/lib/speech/speechLanguages';
+import { getSpokenText } from '@/lib/speech/speechMarkup';
 
-/** Allows 200 characters that are each read as a word, such as digits or kanji. */
-const SPEECH_TIMEOUT_MS = 120_000;
+import type { RobotClient, Utterance } from '../robotClient';
+import { RobotError } from '../robotError';
+import type { ReportError } from './callGroup';
+import { cacheResult, ignoreRobotError } from './callResults';
+import { findLanguageName } from './languageNames';
+import { createLanguageOverride } from './languageOverride';
+import type { NaoqiServices } from './naoqiServices';
+import { readMemoryValue } from './robotMemory';
+import { createSayCalls, type SayRequest } from './sayCalls';
 
-export interface SpeechControl {
-  startSpeech: (utterance: Utterance) => Promise<void>;
-  stopSpeech: () => Promise<void>;
+export interface SpeechControl extends Required<
+  Pick<RobotClient, 'startSpeech' | 'stopSpeech' | 'getSpeechLanguages'>
+> {
+  /** Restores the robot's own language in the background, if it is overridden and silent. */
+  refreshLanguage: () => void;
+  restoreLanguageImmediately: () => void;
 }
 
 /** NAOqi queues utterances, so a new one is deferred until the interrupted one has settled. */
 export function createSpeechControl(
-  { textToSpeech, animatedSpeech }: Record<'textToSpeech' | 'animatedSpeech', NaoqiService>,
+  services: NaoqiServices,
   setSpeaking: (speaking: boolean) => void,
   reportError: ReportError,
 ): SpeechControl {
-  const sayCalls = createCallGroup(
-    () => textToSpeech.startCall('stopAll', [], STOP_TIMEOUT_MS),
-    reportError,
+  const sayCalls = createSayCalls(services, handleActivityChange, reportError);
+  const languageOverride = createLanguageOverride(services);
+  const getLanguageNames = cacheResult(() =>
+    services.textToSpeech.callMethod('getAvailableLanguages', [], z.array(z.string())),
   );
-  let deferredUtterance: Utterance | undefined;
+  /** The request that `startSpeech` is working on. A stop or a newer request discards it. */
+  let pendingRequest: SayRequest | undefined;
 
-  function updateSpeaking(): void {
-    setSpeaking(deferredUtterance !== undefined || sayCalls.getPendingCount() > 0);
+  languageOverride.loadEarlierOverride().then(refreshLanguage, ignoreRobotError);
+
+  function isSpeaking(): boolean {
+    return pendingRequest !== undefined || sayCalls.getPendingCount() > 0;
   }
 
-  function sendUtterance({ text, animated }: Utterance): Promise<void> {
-    const call = animated
-      ? animatedSpeech.startCall(
-          'say',
-          [text, { bodyLanguageMode: 'contextual' }],
-          SPEECH_TIMEOUT_MS,
-        )
-      : textToSpeech.startCall('say', [text], SPEECH_TIMEOUT_MS);
-    void sayCalls.trackCall(call).then(updateSpeaking);
-    return call.acceptance;
+  /** Includes the speech of other connections and of the robot's applications. */
+  async function isRobotSpeaking(): Promise<boolean> {
+    const schema = z.union([z.number(), z.boolean()]).transform(Boolean);
+    return (await readMemoryValue(services.memory, 'ALTextToSpeech/TextDone', schema)) === false;
   }
 
-  function stopSpeech(): Promise<void> {
-    deferredUtterance = undefined;
-    const acceptance = sayCalls.stopCalls();
-    updateSpeaking();
-    return acceptance;
+  function restoreLanguageIfIdle(): void {
+    if (isSpeaking() || !languageOverride.isActive()) return;
+    // `refreshLanguage` retries after a failure.
+    languageOverride.selectLanguage(undefined).catch(ignoreRobotError);
   }
 
-  async function startSpeech({ text, animated }: Utterance): Promise<void> {
-    const utterance = { text: sanitizeSpeechText(text), animated };
-    if (utterance.text.trim() === '') return stopSpeech();
+  function refreshLanguage(): void {
+    if (!languageOverride.isActive()) return;
+    isRobotSpeaking().then((speaking) => {
+      if (!speaking) restoreLanguageIfIdle();
+    }, ignoreRobotError);
+  }
 
-    deferredUtterance = utterance;
-    updateSpeaking();
+  function handleActivityChange(): void {
+    setSpeaking(isSpeaking());
+    restoreLanguageIfIdle();
+  }
+
+  async function getLanguageName(language: SpeechLanguage): Promise<string> {
+    const languageName = findLanguageName(language, await getLanguageNames());
+    if (languageName) return languageName;
+    throw new RobotError('languageUnavailable', `No voice for language=${language}`, { language });
+  }
+
+  /** Ends this client's speech and selects the language first, where either is needed. */
+  async function sendRequest(request: SayRequest): Promise<void> {
+    if (!sayCalls.isIdle()) await sayCalls.drainCalls();
+    if (pendingRequest !== request) return;
+    const overrideName = sayCalls.takesLanguage(request) ? undefined : request.languageName;
+    if (overrideName || languageOverride.isActive())
+      await languageOverride.selectLanguage(overrideName);
+    if (pendingRequest === request) await sayCalls.sendSay(request);
+  }
+
+  /** Asks whether another line is running in the same round trip as `say`, which adds no delay. */
+  async function replaceSpeech(request: SayRequest): Promise<void> {
+    const [isQueuedBehindOtherLine] = await Promise.all([
+      sayCalls.isIdle() && isRobotSpeaking(),
+      sendRequest(request),
+    ]);
+    if (isQueuedBehindOtherLine && pendingRequest === request) await sendRequest(request);
+  }
+
+  async function startSpeech({ text, animated, language }: Utterance): Promise<void> {
+    if (getSpokenText(text) === '') return stopSpeech();
+
+    const request: SayRequest = { text, animated };
+    pendingRequest = request;
+    handleActivityChange();
     try {
-      while (sayCalls.getPendingCount() > 0 || sayCalls.isStopping()) {
-        await sayCalls.drainCalls();
-        // A stop or a newer utterance has discarded this one.
-        if (deferredUtterance !== utterance) return;
-      }
-      return sendUtterance(utterance);
+      if (language) request.languageName = await getLanguageName(language);
+      if (pendingRequest === request) await replaceSpeech(request);
     } finally {
-      if (deferredUtterance === utterance) deferredUtterance = undefined;
-      updateSpeaking();
+      if (pendingRequest === request) pendingRequest = undefined;
+      handleActivityChange();
     }
   }
 
-  return { startSpeech, stopSpeech };
+  function stopSpeech(): Promise<void> {
+    pendingRequest = undefined;
+    const acceptance = sayCalls.stopCalls();
+    handleActivityChange();
+    return acceptance;
+  }
+
+  return {
+    startSpeech,
+    stopSpeech,
+    async getSpeechLanguages() {
+      const installedNames = await getLanguageNames();
+      return SPEECH_LANGUAGES.filter((language) => findLanguageName(language, installedNames));
+    },
+    refreshLanguage,
+    restoreLanguageImmediately: languageOverride.restoreImmediately,
+  };
 }

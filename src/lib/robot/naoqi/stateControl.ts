@@ -1,50 +1,52 @@
 import { z } from 'zod';
 
-import type { RobotState } from '../robotClient';
-import type { ReportError } from './callGroup';
+import type { RobotClient, RobotIdentity, RobotState } from '../robotClient';
+import { ignoreRobotError, readOptionalResult } from './callResults';
+import { readHotParts } from './hotParts';
 import type { NaoqiService } from './naoqiConnection';
-
-/** Twice the longest wake-up. */
-const TRANSITION_TIMEOUT_MS = 60_000;
+import type { NaoqiServices } from './naoqiServices';
+import { readLifeState } from './powerControl';
 
 const percentSchema = z.int().min(0).max(100);
 
-type StateServices = Record<'motion' | 'autonomousLife' | 'audioDevice' | 'battery', NaoqiService>;
-
-export interface StateControl {
-  getState: () => Promise<RobotState>;
+export interface StateControl extends Pick<RobotClient, 'getState' | 'getIdentity' | 'setVolume'> {
+  /** Like `getState`, but leaves a failure to the next heartbeat. */
+  refreshState: () => Promise<void>;
   setSpeaking: (speaking: boolean) => void;
-  setVolume: (volume: number) => Promise<void>;
-  setAwake: (awake: boolean) => Promise<void>;
-  setAutonomousLife: (enabled: boolean) => Promise<void>;
 }
 
 export function createStateControl(
-  services: StateServices,
+  { memory, autonomousLife, audioDevice, battery, system }: NaoqiServices,
+  readAwake: () => Promise<boolean>,
   emitState: (state: RobotState) => void,
-  reportError: ReportError,
 ): StateControl {
   let latestReading: { readingId: number; state: RobotState } | undefined;
   let nextReadingId = 0;
   let speaking = false;
 
-  async function isLifeEnabled(): Promise<boolean> {
-    return (await services.autonomousLife.callMethod('getState', [], z.string())) !== 'disabled';
+  /** Takes one round trip. */
+  async function readState(): Promise<RobotState> {
+    const [awake, lifeState, volume, batteryPercent, hotParts] = await Promise.all([
+      readAwake(),
+      readOptionalResult(autonomousLife && readLifeState(autonomousLife)),
+      readOptionalResult(audioDevice?.callMethod('getOutputVolume', [], percentSchema)),
+      readOptionalResult(battery?.callMethod('getBatteryCharge', [], percentSchema)),
+      readOptionalResult(readHotParts(memory)),
+    ]);
+    const state: RobotState = { awake, volume, batteryPercent, hotParts };
+    if (lifeState === undefined) return state;
+    return {
+      ...state,
+      autonomousLife: lifeState !== 'disabled',
+      isInSafeguard: lifeState === 'safeguard',
+    };
   }
 
   async function getState(): Promise<RobotState> {
     const readingId = nextReadingId++;
-    const [awake, autonomousLife, volume, batteryPercent] = await Promise.all([
-      services.motion.callMethod('robotIsWakeUp', [], z.boolean()),
-      isLifeEnabled(),
-      services.audioDevice.callMethod('getOutputVolume', [], percentSchema),
-      // A robot that cannot report its battery is still usable, and shows no battery.
-      services.battery.callMethod('getBatteryCharge', [], percentSchema).catch(() => undefined),
-    ]);
+    const reading = { readingId, state: await readState() };
     // Replies arrive in any order, and an older reading must not replace a newer one.
-    if (!latestReading || readingId > latestReading.readingId) {
-      latestReading = { readingId, state: { awake, autonomousLife, volume, batteryPercent } };
-    }
+    if (!latestReading || readingId > latestReading.readingId) latestReading = reading;
     const state = { ...latestReading.state, speaking };
     emitState(state);
     return state;
@@ -57,36 +59,27 @@ export function createStateControl(
   }
 
   async function refreshState(): Promise<void> {
-    // The command itself succeeded, and the next heartbeat reads the state again.
-    await getState().catch(() => undefined);
+    await getState().catch(ignoreRobotError);
   }
 
-  function startTransition(service: NaoqiService, method: string, args: unknown[]): Promise<void> {
-    const call = service.startCall(method, args, TRANSITION_TIMEOUT_MS);
-    void call.outcome.then(async ({ error, wasAccepted }) => {
-      if (!error) await refreshState();
-      else if (wasAccepted) reportError(error);
-    });
-    return call.acceptance;
-  }
-
-  async function setVolume(volume: number): Promise<void> {
-    await services.audioDevice.callMethod('setOutputVolume', [volume], z.unknown());
+  async function setOutputVolume(service: NaoqiService, volume: number): Promise<void> {
+    await service.callMethod('setOutputVolume', [volume], z.unknown());
     await refreshState();
-  }
-
-  async function setAutonomousLife(enabled: boolean): Promise<void> {
-    // `solitary` may be set only from `disabled`.
-    if (enabled && (await isLifeEnabled())) return refreshState();
-    const lifeState = enabled ? 'solitary' : 'disabled';
-    return startTransition(services.autonomousLife, 'setState', [lifeState]);
   }
 
   return {
     getState,
+    refreshState,
     setSpeaking,
-    setVolume,
-    setAwake: (awake) => startTransition(services.motion, awake ? 'wakeUp' : 'rest', []),
-    setAutonomousLife,
+    getIdentity: system && (() => readIdentity(system)),
+    setVolume: audioDevice && ((volume) => setOutputVolume(audioDevice, volume)),
   };
+}
+
+async function readIdentity(system: NaoqiService): Promise<RobotIdentity> {
+  const [name, naoqiVersion] = await Promise.all([
+    system.callMethod('robotName', [], z.string()),
+    system.callMethod('systemVersion', [], z.string()),
+  ]);
+  return { name, naoqiVersion };
 }
