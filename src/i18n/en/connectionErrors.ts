@@ -1,6 +1,6 @@
 export const connectionErrorTexts = {
   unreachable: 'Robot not reachable — same Wi-Fi?',
-  unauthorized: 'The robot denied access. Ask whoever manages it.',
+  unauthorized: 'The robot asks for a login of a kind that TiltPad does not support.',
   passwordRequired: 'This robot needs its password.',
   passwordRefused: 'The robot refused the password.',
   certificateChanged: "The robot's certificate has changed.",

@@ -2,7 +2,7 @@ import type { connectionErrorTexts as englishTexts } from '../en/connectionError
 
 export const connectionErrorTexts: typeof englishTexts = {
   unreachable: 'ロボットに接続できません。同じWi-Fiですか？',
-  unauthorized: 'ロボットにアクセスを拒否されました。管理者に確認してください。',
+  unauthorized: 'このロボットのログイン方式には対応していません。',
   passwordRequired: 'このロボットにはパスワードが必要です。',
   passwordRefused: 'パスワードが違います。',
   certificateChanged: 'ロボットの証明書が変わりました。',
