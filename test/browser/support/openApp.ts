@@ -42,7 +42,8 @@ const SUPPRESS_MOUSE_DOWN_SCRIPT = `addEventListener('mousedown', (event) => eve
 export async function openApp({ browser, url }, options = {}) {
   const { language = 'en', deviceScaleFactor = 1, robot, servicesScript = '{}' } = options;
   const t = createI18n().getFixedT(language);
-  const simulator = await startSimulator(robot);
+  // Chromium logs a console error for each refused port.
+  const simulator = await startSimulator({ unusedPortBehavior: 'drop', ...robot });
   const page = await browser.newPage({ locale: language, hasTouch: true, deviceScaleFactor });
   const devTools = await page.context().newCDPSession(page);
   const pageErrors = [];
@@ -70,7 +71,7 @@ export async function openApp({ browser, url }, options = {}) {
 
   page.on('pageerror', (error) => pageErrors.push(error.message));
   page.on('console', (message) => message.type() === 'error' && pageErrors.push(message.text()));
-  const ports = { socketIoPort: simulator.port, gatewayPort: simulator.port };
+  const ports = simulator.getRobotPorts(simulator.browserPort);
   await page.addInitScript(
     `devOverrides = { ports: ${JSON.stringify(ports)}, services: ${servicesScript} }`,
   );
