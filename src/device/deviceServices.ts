@@ -19,7 +19,7 @@ export function createDeviceServices(
   reporter: Reporter,
   ports: RobotPorts = DEFAULT_ROBOT_PORTS,
 ): AppServices {
-  const connectRobot = createDeviceRobotConnector(ports);
+  const connectRobot = createDeviceRobotConnector(ports, reporter);
   const wifiBinding = createWifiBinding(reporter);
   return {
     // iOS routes the Wi-Fi subnet over Wi-Fi whatever the default route is.
