@@ -44,7 +44,7 @@ const MISSING_HERMES_PROPERTIES = [
   { object: 'Array', property: 'fromAsync' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Object', property: 'groupBy' },
-  ...['abort', 'any', 'timeout'].map((property) => ({ object: 'AbortSignal', property })),
+  { object: 'AbortSignal', property: 'abort' },
   { property: 'throwIfAborted' },
   ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
     (property) => ({ object: 'Intl', property }),

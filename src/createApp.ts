@@ -20,11 +20,11 @@ export function createApp(services: AppServices): App {
   const stores = createAppStores(services, i18n);
 
   AppState.addEventListener('change', (appState) => {
-    stores.lifecycle.getState().setAppActive(appState === 'active');
+    stores.lifecycle.setAppActive(appState === 'active');
   });
   // Android's notification shade takes the focus without changing the app state.
   if (Platform.OS === 'android') {
-    AppState.addEventListener('blur', () => stores.drive.getState().interruptDriving());
+    AppState.addEventListener('blur', stores.motion.interruptDriving);
   }
 
   return { services, stores, i18n };

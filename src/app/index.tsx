@@ -7,11 +7,10 @@ import { ConnectForm } from '@/components/connect/ConnectForm';
 import { SpeakerGrille } from '@/components/connect/SpeakerGrille';
 import { BodyDiagram } from '@/components/joints/BodyDiagram';
 import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
-import { MessageBar } from '@/components/shell/MessageBar';
 import { SettingsButton } from '@/components/shell/SettingsButton';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { LcdPanel } from '@/components/ui/LcdPanel';
-import { useSessionStore } from '@/hooks/stores/coreStores';
+import { useRobotIp } from '@/hooks/useRobotIp';
 import type { JointAngles } from '@/lib/joints/jointLimits';
 import { STAND_POSTURE } from '@/lib/joints/postures';
 import { sizes } from '@/theme';
@@ -26,7 +25,7 @@ const WAVE_POSTURE: JointAngles = {
 };
 
 export default function ConnectScreen(): ReactNode {
-  const hasSession = useSessionStore((state) => state.ip !== undefined);
+  const hasSession = useRobotIp() !== undefined;
   if (hasSession) return <Redirect href="/remote" />;
 
   return (
@@ -37,7 +36,6 @@ export default function ConnectScreen(): ReactNode {
             <BodyDiagram angles={WAVE_POSTURE} view="front" />
           </View>
           <ConnectForm />
-          <MessageBar />
         </LcdPanel>
         <View style={styles.controls}>
           <SettingsButton />

@@ -5,14 +5,15 @@ import { RemoteConsole } from '@/components/remote/RemoteConsole';
 import { RemoteHeader } from '@/components/remote/RemoteHeader';
 import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
 import { IsGestureHeldContext } from '@/components/ui/Touchable';
-import { useConnectFormStore, useDriveStore, useSessionStore } from '@/hooks/stores/coreStores';
+import { useConnectFormStore, useDriveStore } from '@/hooks/stores/coreStores';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useRemoteFocus } from '@/hooks/useRemoteFocus';
-import { isAnyPadHeld } from '@/store/driveStore';
+import { useRobotIp } from '@/hooks/useRobotIp';
+import { isAnyPadHeld } from '@/lib/drive/pads';
 
 export default function RemoteScreen(): ReactNode {
-  const hasSession = useSessionStore((state) => state.ip !== undefined);
-  const isPadHeld = useDriveStore((state) => isAnyPadHeld(state.heldPads));
+  const hasSession = useRobotIp() !== undefined;
+  const isPadHeld = useDriveStore((state) => isAnyPadHeld(state.pads));
   const requestDisconnect = useConnectFormStore((state) => state.requestDisconnect);
   useRemoteFocus();
   // An edge swipe beside a pad is Android's back gesture, which would leave the app.

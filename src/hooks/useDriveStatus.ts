@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { getDriveDirections } from '@/lib/drive/velocity';
-import { isAnyPadHeld } from '@/store/driveStore';
+import { isAnyPadHeld } from '@/lib/drive/pads';
+import { computeVelocity, getDriveDirections } from '@/lib/drive/velocity';
 
-import { useDriveStore, usePlaybackStore } from './stores/coreStores';
+import { useDriveStore } from './stores/coreStores';
+import { usePlaybackStatus } from './usePlaybackStatus';
+import { useRobotState } from './useRobotState';
 
 interface DriveStatus {
   title: string;
+  /** What to do next. */
   hint: string;
   /** False while the texts explain why the robot cannot drive. */
   canDrive: boolean;
@@ -14,33 +17,52 @@ interface DriveStatus {
   hasReadout?: boolean;
 }
 
+/** Returns the condition that may make the robot slump, for as long as it lasts. */
+function useHealthTitle(): string | undefined {
+  const { t } = useTranslation();
+  const hotPart = useRobotState((state) => state.hotParts?.[0]);
+  const isInSafeguard = useRobotState((state) => state.isInSafeguard);
+  if (hotPart) return t('health.overheating', { part: hotPart });
+  return isInSafeguard ? t('health.safeguard') : undefined;
+}
+
 /** Returns the two lines of Remote's status strip. */
 export function useDriveStatus(): DriveStatus {
   const { t } = useTranslation();
-  const drive = useDriveStore((state) => state);
-  const playingName = usePlaybackStore((state) => state.runningItem?.name);
-  const playingTitle =
-    playingName === undefined ? undefined : t('remote.playing', { name: playingName });
+  const { blockReason, pads, phase, tilt, velocity } = useDriveStore((state) => state);
+  const playbackTitle = usePlaybackStatus();
+  const healthTitle = useHealthTitle();
+  const [direction = 'none'] = getDriveDirections(velocity);
+  const [tiltDirection = 'none'] = getDriveDirections(computeVelocity(tilt, 'normal'));
 
-  if (drive.blockReason && drive.blockReason !== 'disconnected') {
-    const hint = playingTitle ?? t(`drive.blocked.${drive.blockReason}.hint`);
-    return { title: t(`drive.blocked.${drive.blockReason}.title`), hint, canDrive: false };
+  if (blockReason && blockReason !== 'disconnected') {
+    const title = playbackTitle ?? t(`drive.blocked.${blockReason}.title`);
+    return { title, hint: t(`drive.blocked.${blockReason}.hint`), canDrive: false };
   }
-  if (drive.failureMessage || drive.requiresRelease) {
-    const { key, values } = drive.failureMessage ?? { key: 'drive.releaseHint' };
-    return { title: playingTitle ?? t('drive.stopped'), hint: t(key, values), canDrive: false };
+  if (pads.requiresRelease) {
+    return { title: t('drive.stopped'), hint: t('drive.releaseHint'), canDrive: false };
   }
-  if (drive.isDriving) {
-    const direction = getDriveDirections(drive.tilt)[0] ?? 'none';
-    return {
-      title: t(`drive.direction.${direction}`),
-      hint: t('drive.drivingHint'),
-      canDrive: true,
-      hasReadout: true,
-    };
+
+  switch (phase) {
+    case 'paused':
+      return { title: t('drive.paused'), hint: t('drive.pausedHint'), canDrive: false };
+    case 'leveling':
+      return {
+        title: t('drive.leveling'),
+        hint: t(`drive.levelingHint.${tiltDirection}`),
+        canDrive: true,
+      };
+    case 'steering':
+      return {
+        title: t(`drive.direction.${direction}`),
+        hint: t('drive.drivingHint'),
+        canDrive: true,
+        hasReadout: true,
+      };
+    case 'idle': {
+      const title = playbackTitle ?? healthTitle;
+      const hint = t(isAnyPadHeld(pads) ? 'drive.onePadHint' : 'drive.readyHint');
+      return { title: title ?? t('drive.ready'), hint, canDrive: true, hasReadout: !title };
+    }
   }
-  const isPadHeld = isAnyPadHeld(drive.heldPads);
-  const hint = t(isPadHeld ? 'drive.onePadHint' : 'drive.readyHint');
-  if (playingTitle && !isPadHeld) return { title: playingTitle, hint, canDrive: true };
-  return { title: playingTitle ?? t('drive.ready'), hint, canDrive: true, hasReadout: true };
 }

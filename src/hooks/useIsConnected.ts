@@ -1,5 +1,5 @@
 import { useSessionStore } from './stores/coreStores';
 
 export function useIsConnected(): boolean {
-  return useSessionStore((state) => state.status === 'connected');
+  return useSessionStore(({ session }) => session.status === 'connected');
 }

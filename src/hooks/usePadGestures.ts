@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { Gesture, type PanGesture, State } from 'react-native-gesture-handler';
 
-import type { DriveStore, PadSide } from '@/store/driveStore';
+import type { PadSide } from '@/lib/drive/pads';
+import type { MotionController } from '@/lib/motion/motionControllerTypes';
 
 import { useAppStores } from './useAppContext';
 
-function createPadGesture(drive: DriveStore, side: PadSide): PanGesture {
-  const { pressPad, releasePad, interruptDriving } = drive.getState();
+function createPadGesture(motion: MotionController, side: PadSide): PanGesture {
+  const { pressPad, releasePad, interruptDriving } = motion;
   return (
     Gesture.Pan()
       .withTestId(`drive-pad-${side}`)
@@ -26,12 +27,12 @@ function createPadGesture(drive: DriveStore, side: PadSide): PanGesture {
 
 /** Returns one gesture for each drive pad. Several fingers on one pad count as one. */
 export function usePadGestures(): Record<PadSide, PanGesture> {
-  const { drive } = useAppStores();
+  const { motion } = useAppStores();
   return useMemo(() => {
-    const left = createPadGesture(drive, 'left');
-    const right = createPadGesture(drive, 'right');
+    const left = createPadGesture(motion, 'left');
+    const right = createPadGesture(motion, 'right');
     left.simultaneousWithExternalGesture(right);
     right.simultaneousWithExternalGesture(left);
     return { left, right };
-  }, [drive]);
+  }, [motion]);
 }

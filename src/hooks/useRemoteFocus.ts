@@ -1,11 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useLifecycleStore } from './stores/coreStores';
+import { useAppStores } from './useAppContext';
 
 /** Allows driving only while the calling screen is mounted and focused. */
 export function useRemoteFocus(): void {
-  const setRemoteFocused = useLifecycleStore((state) => state.setRemoteFocused);
+  const { setRemoteFocused } = useAppStores().lifecycle;
   useFocusEffect(
     useCallback(() => {
       setRemoteFocused(true);

@@ -2,6 +2,10 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
+export function interpolateLinearly(start: number, end: number, ratio: number): number {
+  return start + (end - start) * ratio;
+}
+
 export function toRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
 }

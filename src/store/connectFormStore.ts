@@ -7,10 +7,10 @@ import {
   recentConnectionsSchema,
 } from '@/lib/network/recentConnections';
 import type { AppServices, NetworkInfo } from '@/lib/services';
+import { getOpenSession } from '@/lib/session/session';
 import { readValue, serializeValue } from '@/lib/storedValue';
 
 import type { DialogStore } from './dialogStore';
-import type { LifecycleStore } from './lifecycleStore';
 import type { SessionStore } from './sessionStore';
 
 const STORAGE_KEY = 'tiltpad.recentConnections';
@@ -34,15 +34,13 @@ export type ConnectFormStore = StoreApi<ConnectFormState>;
 interface Dependencies {
   services: AppServices;
   session: SessionStore;
-  lifecycle: LifecycleStore;
   dialogs: DialogStore;
 }
 
 /** Turns the typed address into a connection attempt, and remembers the ones that succeed. */
 export function createConnectFormStore(dependencies: Dependencies): ConnectFormStore {
-  const { services, session, lifecycle, dialogs } = dependencies;
+  const { services, session, dialogs } = dependencies;
   const { networkStatus, reporter, storage } = services;
-  let permissionRetryIp: string | undefined;
 
   const store = createStore<ConnectFormState>((set, get) => ({
     address: '',
@@ -56,16 +54,17 @@ export function createConnectFormStore(dependencies: Dependencies): ConnectFormS
         address: recentConnections?.[0]?.ip ?? '',
       });
     },
-    setAddress: (address) => set({ address, isAddressInvalid: false }),
+    setAddress(address) {
+      set({ address, isAddressInvalid: false });
+      session.getState().handleAddressEdit();
+    },
     async submitAddress() {
       const ip = parseIpAddress(get().address);
       set({ isAddressInvalid: ip === undefined });
-      if (ip === undefined) return;
-      if (networkStatus.requiresLocalNetworkPermission) permissionRetryIp = ip;
-      await connectToIp(ip);
+      if (ip !== undefined) await connectToIp(ip);
     },
     async reconnect() {
-      const { ip } = session.getState();
+      const ip = getOpenSession(session.getState().session)?.ip;
       if (ip !== undefined) await connectToIp(ip);
     },
     async requestDisconnect() {
@@ -77,13 +76,18 @@ export function createConnectFormStore(dependencies: Dependencies): ConnectFormS
     },
   }));
 
-  async function connectToIp(ip: string): Promise<void> {
-    // The attempt does not wait for this: a phone that hosts the hotspot also reports no Wi-Fi.
+  function refreshNetworkInfo(): void {
     networkStatus
       .getNetworkInfo()
       .then((networkInfo) => store.setState({ networkInfo }), reporter.reportError);
-    if (!(await session.getState().connect(ip))) return;
-    permissionRetryIp = undefined;
+  }
+
+  async function connectToIp(ip: string): Promise<void> {
+    // The attempt does not wait for this: a phone that hosts the hotspot also reports no Wi-Fi.
+    refreshNetworkInfo();
+    // Only a failed attempt shows whether the app could be bound to Wi-Fi.
+    if (!(await session.getState().connect(ip))) return refreshNetworkInfo();
+
     const previousConnections = store.getState().recentConnections;
     const recentConnections = addRecentConnection(previousConnections, ip, new Date());
     store.setState({ recentConnections, networkInfo: undefined });
@@ -91,13 +95,6 @@ export function createConnectFormStore(dependencies: Dependencies): ConnectFormS
       .setItem(STORAGE_KEY, serializeValue(recentConnections))
       .catch(reporter.reportError);
   }
-
-  // The first attempt on iOS fails behind the local network prompt, which makes the app inactive.
-  lifecycle.subscribe(({ isAppActive }, previousState) => {
-    if (!isAppActive || previousState.isAppActive || permissionRetryIp === undefined) return;
-    void connectToIp(permissionRetryIp);
-    permissionRetryIp = undefined;
-  });
 
   return store;
 }

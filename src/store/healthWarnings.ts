@@ -1,23 +1,17 @@
-import type { LocalizedText } from '@/i18n/localizedText';
-import { isBatteryLow } from '@/lib/robot/health';
+import { createHealthMonitor, type HealthMonitor } from '@/lib/session/healthMonitor';
 
 import type { MessageStore } from './messageStore';
-import type { SessionStore } from './sessionStore';
 
-/** Shows one warning when the battery becomes low, and one when the link becomes slow. */
-export function registerHealthWarnings(session: SessionStore, messages: MessageStore): void {
-  function showWarning(text: LocalizedText): void {
-    // The header keeps showing both conditions, so a warning never replaces a failure.
-    if (!messages.getState().message?.isError) messages.getState().showErrorMessage(text);
-  }
+/** Returns a health monitor whose warnings are messages. */
+export function createHealthWarnings(messages: MessageStore): HealthMonitor {
+  const { dismissTopic, showErrorMessage } = messages.getState();
 
-  session.subscribe((state, previousState) => {
-    if (state.linkQuality === 'slow' && previousState.linkQuality !== 'slow') {
-      showWarning({ key: 'health.slowLinkWarning' });
-    }
-    const wasBatteryLow = isBatteryLow(previousState.robotState?.batteryPercent);
-    if (isBatteryLow(state.robotState?.batteryPercent) && !wasBatteryLow) {
-      showWarning({ key: 'health.lowBatteryWarning' });
-    }
+  return createHealthMonitor({
+    showWarning(warning) {
+      if (messages.getState().message?.isError) return false;
+      showErrorMessage({ key: `health.warnings.${warning.type}`, values: warning }, warning.type);
+      return true;
+    },
+    dismissWarning: dismissTopic,
   });
 }

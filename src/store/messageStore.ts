@@ -2,17 +2,19 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { describeError } from '@/i18n/describeError';
 import type { LocalizedText } from '@/i18n/localizedText';
-import type { RobotActivity } from '@/lib/robot/robotClient';
+import type { MotionTopic } from '@/lib/motion/motionListeners';
 import { hasErrorCode, RobotError } from '@/lib/robot/robotError';
 import type { Reporter } from '@/lib/services';
+import type { HealthWarning } from '@/lib/session/healthMonitor';
 
 const INFO_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 10_000;
 
 /** The robot command or condition that a message is about. It ends when that cause ends. */
-export type MessageTopic = RobotActivity | 'volume' | 'camera' | 'jointReading';
+export type MessageTopic =
+  MotionTopic | HealthWarning['type'] | 'state' | 'volume' | 'camera' | 'jointReading';
 
-interface Message {
+export interface Message {
   text: LocalizedText;
   isError: boolean;
   topic: MessageTopic | undefined;
@@ -33,6 +35,8 @@ interface MessageState {
   dismissMessage: () => void;
   /** Dismisses the message if it is about `topic`. */
   dismissTopic: (topic: MessageTopic) => void;
+  /** Dismisses the message if it has any topic. */
+  dismissRobotMessage: () => void;
 }
 
 export type MessageStore = StoreApi<MessageState>;
@@ -66,6 +70,9 @@ export function createMessageStore(reporter: Reporter): MessageStore {
       dismissMessage,
       dismissTopic(topic) {
         if (get().message?.topic === topic) dismissMessage();
+      },
+      dismissRobotMessage() {
+        if (get().message?.topic) dismissMessage();
       },
     };
   });

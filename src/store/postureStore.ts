@@ -1,123 +1,53 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createJointStepper, type JointStep, type JointStepper } from '@/lib/posture/jointStepper';
+import type { MotionController } from '@/lib/motion/motionControllerTypes';
+import { createHeadTurn, POSTURE_MOVES, type PostureMoveName } from '@/lib/motion/postureMoves';
 import type { AppServices } from '@/lib/services';
 import { createWatchdog } from '@/lib/timers';
-
-import type { MessageStore } from './messageStore';
-import type { PowerStore } from './powerStore';
-import type { SessionStore } from './sessionStore';
 
 const FLASH_DURATION_MS = 600;
 /** A quicker reply would only make the button flicker. */
 const PENDING_DELAY_MS = 300;
 
-/** Left and right are the robot's. A positive HeadPitch looks down; a positive HipPitch leans back. */
-const POSTURE_STEPS = {
-  faceUp: { jointName: 'HeadPitch', deltaDeg: -10 },
-  faceDown: { jointName: 'HeadPitch', deltaDeg: 10 },
-  faceLeft: { jointName: 'HeadYaw', deltaDeg: 10 },
-  faceRight: { jointName: 'HeadYaw', deltaDeg: -10 },
-  leanForward: { jointName: 'HipPitch', deltaDeg: -5 },
-  leanBack: { jointName: 'HipPitch', deltaDeg: 5 },
-} satisfies Record<string, JointStep>;
-
-const CENTERED_JOINTS = {
-  face: ['HeadYaw', 'HeadPitch'],
-  waist: ['HipPitch', 'HipRoll'],
-} as const;
-
-export type PostureStepName = keyof typeof POSTURE_STEPS;
-type BodyPart = keyof typeof CENTERED_JOINTS;
-type PostureButtonName = PostureStepName | BodyPart;
-
 interface PostureState {
-  /** The step whose button flashes because it reached a joint limit. */
-  clampedStepName: PostureStepName | undefined;
-  /** The button whose move the robot is slow to accept. */
-  pendingButtonName: PostureButtonName | undefined;
-  stepPosture: (stepName: PostureStepName) => Promise<void>;
-  centerPosture: (bodyPart: BodyPart) => Promise<void>;
-  /** Discards unsent steps and the last targets. */
-  cancelSteps: () => void;
+  /** The move whose button flashes because it reached a joint limit. */
+  clampedMoveName: PostureMoveName | undefined;
+  /** The move that the robot is slow to accept. */
+  pendingMoveName: PostureMoveName | undefined;
+  movePosture: (moveName: PostureMoveName) => Promise<void>;
+  /** Turns the head from where it is. Positive angles turn it to the robot's left and down. */
+  turnHead: (yawDeg: number, pitchDeg: number) => Promise<void>;
 }
 
 export type PostureStore = StoreApi<PostureState>;
 
-interface Dependencies {
-  services: AppServices;
-  session: SessionStore;
-  power: PowerStore;
-  messages: MessageStore;
-}
+/** Gives Face, Waist and Stand their feedback. */
+export function createPostureStore(
+  motion: MotionController,
+  { haptics, reporter }: Pick<AppServices, 'haptics' | 'reporter'>,
+): PostureStore {
+  return createStore<PostureState>((set, get) => {
+    const flashTimer = createWatchdog(FLASH_DURATION_MS, () => set({ clampedMoveName: undefined }));
 
-/** Runs the face and waist buttons. */
-export function createPostureStore(dependencies: Dependencies): PostureStore {
-  const { services, session, power, messages } = dependencies;
-  let stepper: JointStepper | undefined;
-
-  const store = createStore<PostureState>(() => ({
-    clampedStepName: undefined,
-    pendingButtonName: undefined,
-    stepPosture: (stepName) =>
-      moveJoints(stepName, ({ stepJoint }) =>
-        stepJoint(POSTURE_STEPS[stepName], () => showLimit(stepName)),
-      ),
-    centerPosture(bodyPart) {
-      cancelSteps();
-      return moveJoints(bodyPart, ({ centerJoints }) => centerJoints(CENTERED_JOINTS[bodyPart]));
-    },
-    cancelSteps,
-  }));
-  const flashTimer = createWatchdog(FLASH_DURATION_MS, endFlash);
-
-  async function moveJoints(
-    buttonName: PostureButtonName,
-    runMove: (stepper: JointStepper) => Promise<void>,
-  ): Promise<void> {
-    const client = session.getState().getClient();
-    if (!client) return;
-    if (!power.getState().canMoveJoints()) {
-      // Waking resets the posture, so the press is not repeated afterwards.
-      await power.getState().ensureAwake();
-      return;
+    function playLimitFeedback(): void {
+      haptics.playFeedback('jointLimit').catch(reporter.reportError);
     }
-    stepper ??= createJointStepper(client);
-    const pendingTimer = setTimeout(
-      () => store.setState({ pendingButtonName: buttonName }),
-      PENDING_DELAY_MS,
-    );
-    try {
-      await runMove(stepper);
-    } catch (error) {
-      cancelSteps();
-      messages.getState().handleError(error);
-    }
-    clearTimeout(pendingTimer);
-    store.setState({ pendingButtonName: undefined });
-  }
 
-  function showLimit(stepName: PostureStepName): void {
-    store.setState({ clampedStepName: stepName });
-    flashTimer.restartTimer();
-    services.haptics.playFeedback('jointLimit').catch(services.reporter.reportError);
-  }
-
-  function endFlash(): void {
-    flashTimer.stopTimer();
-    store.setState({ clampedStepName: undefined });
-  }
-
-  function cancelSteps(): void {
-    stepper?.cancelSteps();
-    stepper = undefined;
-    endFlash();
-  }
-
-  session.subscribe((state, previousState) => {
-    if (state.client !== previousState.client) cancelSteps();
+    return {
+      clampedMoveName: undefined,
+      pendingMoveName: undefined,
+      async movePosture(moveName) {
+        const pendingTimer = setTimeout(() => set({ pendingMoveName: moveName }), PENDING_DELAY_MS);
+        await motion.movePosture(POSTURE_MOVES[moveName], () => {
+          set({ clampedMoveName: moveName });
+          flashTimer.restartTimer();
+          playLimitFeedback();
+        });
+        clearTimeout(pendingTimer);
+        if (get().pendingMoveName === moveName) set({ pendingMoveName: undefined });
+      },
+      turnHead: (yawDeg, pitchDeg) =>
+        motion.movePosture(createHeadTurn(yawDeg, pitchDeg), playLimitFeedback),
+    };
   });
-  power.subscribe(cancelSteps);
-
-  return store;
 }

@@ -23,10 +23,13 @@ export function createVolumeStore({ session, messages }: Dependencies): VolumeSt
       const client = session.getState().getClient();
       if (!client?.setVolume) return;
       set({ pendingVolume: volume });
+      messages.getState().dismissTopic('volume');
       try {
-        await client.setVolume(volume);
+        // TCP delivers a command that was written to a stalled link many seconds later.
+        await client.sendPing();
+        if (get().pendingVolume === volume) await client.setVolume(volume);
       } catch (error) {
-        messages.getState().handleError(error);
+        messages.getState().handleError(error, { topic: 'volume' });
       }
       if (get().pendingVolume === volume) set({ pendingVolume: undefined });
     },

@@ -15,7 +15,7 @@ test('a cancelled Sleep sends nothing', async () => {
   await pressControl('Sleep');
   await pressControl('Cancel');
 
-  await stores.session.getState().client.sendPing();
+  await stores.session.getState().getClient().sendPing();
   expect(simulator.getCommands()).toEqual([]);
 });
 
@@ -64,6 +64,7 @@ test("a Pepper's unfinished setup wizard ends the pending change with a message"
   await renderSettings({ protocolType: 'naoqi', isSetupWizardUnfinished: true });
 
   await pressControl('Autonomous Life');
+  await pressControl('Switch off');
 
   expect(await screen.findByText(/Finish the setup wizard/)).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByRole('switch')).toBeEnabled());

@@ -1,35 +1,66 @@
+import { createI18n } from '@/i18n';
+import { RobotError } from '@/lib/robot/robotError';
 import { createAppStores, loadAppStores } from '@/store/appStores';
 
-import { createFakeRobot } from './fakeRobot';
+import { createFakeRobot, type FakeRobot } from './fakeRobot';
 import { createFakeServices } from './fakeServices';
 
-/** Returns the real stores on a focused Remote, connected to a fake robot. Needs fake timers. */
-export async function createConnectedStores() {
-  const robot = createFakeRobot();
-  const services = createFakeServices(async () => ({
-    client: robot.client,
-    initialState: robot.state,
-  }));
-  const stores = createAppStores(services);
+export const ROBOT_IP = '10.0.0.1';
+
+const QUERY_NAMES = ['sendPing', 'getState', 'getJoints'];
+
+/**
+ * Returns the real stores on a focused Remote, connected to a fake robot. Each later connection gets
+ * a new fake robot in `robots`. Needs fake timers.
+ */
+export async function createConnectedStores(robotOptions = {}) {
+  const robots: FakeRobot[] = [];
+  const network = { isRobotReachable: true };
+  const services = createFakeServices(
+    jest.fn(async () => {
+      if (!network.isRobotReachable) throw new RobotError('unreachable', 'isRobotReachable=false');
+      const newRobot = createFakeRobot(robotOptions);
+      robots.push(newRobot);
+      return { client: newRobot.client, initialState: newRobot.state };
+    }),
+  );
+  const i18n = createI18n();
+  const stores = createAppStores(services, i18n);
   await loadAppStores(stores, services);
-  await stores.session.getState().connect('10.0.0.1');
-  stores.lifecycle.getState().setRemoteFocused(true);
+  await stores.session.getState().connect(ROBOT_IP);
+  stores.lifecycle.setRemoteFocused(true);
+  services.tiltSensor.setTilt({});
+  const getCalls = () => robots.flatMap((robot) => robot.calls);
 
   return {
     ...stores,
-    robot,
+    robot: robots[0],
+    robots,
+    network,
     services,
+    /** Returns the calls to the client method `name`, on all connections. */
+    getCalls: (name: string) => getCalls().filter((call) => call.name === name),
     /** Returns the first argument of each call to the client method `name`. */
     getPayloads: (name: string) =>
-      robot.calls.filter((call) => call.name === name).map((call) => call.args[0]),
-    /** Returns the names of all calls but the heartbeat's. */
+      getCalls()
+        .filter((call) => call.name === name)
+        .map((call) => call.args[0]),
+    /** Returns the names of all calls but pings and readings. */
     getCallNames: () =>
-      robot.calls
+      getCalls()
         .map((call) => call.name)
-        .filter((name) => name !== 'sendPing' && name !== 'getState'),
+        .filter((name) => !QUERY_NAMES.includes(name)),
+    getMessageText() {
+      const text = stores.messages.getState().message?.text;
+      return text && i18n.t(text.key, text.values);
+    },
     holdBothPads() {
-      stores.drive.getState().pressPad('left');
-      stores.drive.getState().pressPad('right');
+      stores.motion.pressPad('left');
+      stores.motion.pressPad('right');
+    },
+    releaseBothPads() {
+      stores.motion.releasePad('left');
+      stores.motion.releasePad('right');
     },
   };
 }

@@ -1,4 +1,4 @@
-import { createEmitter, type Emitter, type Unsubscribe } from '@/lib/emitter';
+import { createEmitter } from '@/lib/emitter';
 import type { JointAngles } from '@/lib/joints/jointLimits';
 import { STAND_POSTURE } from '@/lib/joints/postures';
 import {
@@ -14,61 +14,63 @@ export const ROUND_TRIP_MS = 20;
 export interface ClientCall {
   name: keyof RobotClient;
   args: unknown[];
+  timeMs: number;
 }
 
 /** One connection to a robot without sockets, for tests on simulated time. */
 export interface FakeRobot {
   client: RobotClient;
   calls: ClientCall[];
-  /** Applies to the commands that are issued from now on. */
-  replyMode: 'accept' | 'refuse' | 'stall';
+  /** These two apply to the commands that are issued from now on. */
+  roundTripMs: number;
+  refusedCallNames: string[];
   state: RobotState;
   angles: JointAngles;
   isClosed: boolean;
-  listenerCount: number;
+  /** Holds back every reply until `restoreLink`. */
+  stallLink: () => void;
+  restoreLink: () => void;
   reportState: (changes?: Partial<RobotState>) => void;
   reportError: (code: RobotErrorCode, activity: RobotActivity) => void;
   closeFromRobot: () => void;
 }
 
-interface FakeRobotObservers {
-  onCall?: (call: ClientCall) => void;
-  onRejection?: (call: ClientCall) => void;
-}
-
-export function createFakeRobot({ onCall, onRejection }: FakeRobotObservers = {}): FakeRobot {
+/** `isPepper` adds the optional members that a Pepper's client has. */
+export function createFakeRobot({ isPepper = false } = {}): FakeRobot {
   const states = createEmitter<RobotState>();
   const errors = createEmitter<[RobotError, RobotActivity]>();
   const inboundMessages = createEmitter();
   const closes = createEmitter();
   const pendingCommands = new Set<(code: RobotErrorCode) => void>();
+  let heldReplies: (() => void)[] | undefined;
 
   function runCommand<Result>(name: ClientCall['name'], args: unknown[], getResult: () => Result) {
-    const call = { name, args };
-    robot.calls.push(call);
-    onCall?.(call);
+    robot.calls.push({ name, args, timeMs: Date.now() });
+    const isRefused = robot.refusedCallNames.includes(name);
+
     return new Promise<Result>((resolve, reject) => {
-      const { replyMode } = robot;
-      const timer = setTimeout(
-        sendReply,
-        replyMode === 'stall' ? COMMAND_TIMEOUT_MS : ROUND_TRIP_MS,
-      );
+      const timeoutTimer = setTimeout(() => rejectCommand('timeout'), COMMAND_TIMEOUT_MS);
       pendingCommands.add(rejectCommand);
       if (robot.isClosed) rejectCommand('disconnected');
+      else setTimeout(sendReply, robot.roundTripMs);
 
       function sendReply(): void {
-        if (replyMode === 'stall') return rejectCommand('timeout');
+        if (heldReplies) return void heldReplies.push(sendReply);
+        if (robot.isClosed) return;
         inboundMessages.emit();
-        if (replyMode === 'refuse') return rejectCommand('refused');
-        pendingCommands.delete(rejectCommand);
+        if (isRefused) return rejectCommand('refused');
+        endCommand();
         resolve(getResult());
       }
 
       function rejectCommand(code: RobotErrorCode): void {
-        clearTimeout(timer);
-        pendingCommands.delete(rejectCommand);
-        onRejection?.(call);
+        endCommand();
         reject(new RobotError(code, `The fake robot rejected command=${name}`));
+      }
+
+      function endCommand(): void {
+        clearTimeout(timeoutTimer);
+        pendingCommands.delete(rejectCommand);
       }
     });
   }
@@ -84,19 +86,15 @@ export function createFakeRobot({ onCall, onRejection }: FakeRobotObservers = {}
     return (...args: Args) => runCommand(name, args, () => robot.reportState(getChanges(...args)));
   }
 
-  function countSubscriptions<Payload>(emitter: Emitter<Payload>) {
-    return (listener: (payload: Payload) => void): Unsubscribe => {
-      const unsubscribe = emitter.subscribe(listener);
-      robot.listenerCount += 1;
-      return () => {
-        unsubscribe();
-        robot.listenerCount -= 1;
-      };
-    };
-  }
-
   const client: RobotClient = {
-    protocolType: 'socketio',
+    protocolType: isPepper ? 'naoqi' : 'socketio',
+    ...(isPepper && {
+      isAutonomousLifeCoupledToMotors: true,
+      stopWheels: createCommand('stopWheels'),
+      stopJoints: createCommand('stopJoints'),
+      retargetJoints: createCommand('retargetJoints'),
+      playAnimation: createCommand('playAnimation'),
+    }),
     sendDriveCommand: createCommand('sendDriveCommand'),
     stopMotion: createCommand('stopMotion'),
     sendPing: createCommand('sendPing'),
@@ -116,15 +114,15 @@ export function createFakeRobot({ onCall, onRejection }: FakeRobotObservers = {}
       }),
     getImage: () =>
       runCommand('getImage', [], () => ({
-        jpeg: '',
+        uri: '',
         width: 640,
         height: 480,
         takenAt: new Date().toISOString(),
       })),
-    subscribeToState: countSubscriptions(states),
-    subscribeToErrors: (listener) => countSubscriptions(errors)((failure) => listener(...failure)),
-    subscribeToInboundMessages: countSubscriptions(inboundMessages),
-    subscribeToClose: countSubscriptions(closes),
+    subscribeToState: states.subscribe,
+    subscribeToErrors: (listener) => errors.subscribe((failure) => listener(...failure)),
+    subscribeToInboundMessages: inboundMessages.subscribe,
+    subscribeToClose: closes.subscribe,
     closeConnection() {
       robot.isClosed = true;
       pendingCommands.forEach((rejectCommand) => rejectCommand('disconnected'));
@@ -134,11 +132,19 @@ export function createFakeRobot({ onCall, onRejection }: FakeRobotObservers = {}
   const robot: FakeRobot = {
     client,
     calls: [],
-    replyMode: 'accept',
+    roundTripMs: ROUND_TRIP_MS,
+    refusedCallNames: [],
     state: { autonomousLife: true, volume: 50, awake: true, speaking: false },
     angles: STAND_POSTURE,
     isClosed: false,
-    listenerCount: 0,
+    stallLink() {
+      heldReplies ??= [];
+    },
+    restoreLink() {
+      const replies = heldReplies;
+      heldReplies = undefined;
+      replies?.forEach((sendReply) => sendReply());
+    },
     reportState(changes) {
       robot.state = { ...robot.state, ...changes };
       states.emit(robot.state);

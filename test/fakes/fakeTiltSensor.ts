@@ -1,56 +1,54 @@
-import { createEmitter } from '@/lib/emitter';
 import type { Tilt, TiltReading, TiltSensor } from '@/lib/services';
 
 const SAMPLE_INTERVAL_MS = 40;
 
 export interface FakeTiltSensor extends TiltSensor {
   setTilt: (tilt: Partial<Tilt>) => void;
+  setReading: (reading: TiltReading) => void;
   /** A stalled sensor emits no samples. */
   setStalled: (isStalled: boolean) => void;
   isOrientationLocked: () => boolean;
-  getListenerCount: () => number;
+  isRunning: () => boolean;
 }
 
-/** Like the device's sensor, emits samples only while the orientation is locked. */
 export function createFakeTiltSensor(): FakeTiltSensor {
-  const samples = createEmitter<TiltReading>();
-  let tilt: Tilt = { pitchDeg: 0, rollDeg: 0 };
+  let reading: TiltReading = { status: 'measured', tilt: { pitchDeg: 0, rollDeg: 0 } };
+  let currentListener: ((reading: TiltReading) => void) | undefined;
   let isStalled = false;
-  let listenerCount = 0;
-  let interval: ReturnType<typeof setInterval> | undefined;
+  let isOrientationLocked = false;
 
-  function emitSample(): void {
-    if (interval !== undefined && !isStalled) samples.emit({ status: 'measured', tilt });
+  function emitReading(): void {
+    if (!isStalled) currentListener?.(reading);
+  }
+
+  function setReading(nextReading: TiltReading): void {
+    reading = nextReading;
+    emitReading();
   }
 
   return {
-    isAvailable: () => Promise.resolve(true),
+    isAvailable: async () => true,
     subscribeToTilt(listener) {
-      const unsubscribe = samples.subscribe(listener);
-      listenerCount += 1;
+      const interval = setInterval(emitReading, SAMPLE_INTERVAL_MS);
+      currentListener = listener;
       return () => {
-        unsubscribe();
-        listenerCount -= 1;
+        clearInterval(interval);
+        currentListener = undefined;
       };
     },
-    lockOrientation() {
-      interval ??= setInterval(emitSample, SAMPLE_INTERVAL_MS);
-      emitSample();
-      return Promise.resolve();
+    async lockOrientation() {
+      isOrientationLocked = true;
     },
-    unlockOrientation() {
-      clearInterval(interval);
-      interval = undefined;
-      return Promise.resolve();
+    async unlockOrientation() {
+      isOrientationLocked = false;
     },
-    setTilt(nextTilt) {
-      tilt = { pitchDeg: 0, rollDeg: 0, ...nextTilt };
-      emitSample();
-    },
+    setTilt: (tilt) =>
+      setReading({ status: 'measured', tilt: { pitchDeg: 0, rollDeg: 0, ...tilt } }),
+    setReading,
     setStalled(nextIsStalled) {
       isStalled = nextIsStalled;
     },
-    isOrientationLocked: () => interval !== undefined,
-    getListenerCount: () => listenerCount,
+    isOrientationLocked: () => isOrientationLocked,
+    isRunning: () => currentListener !== undefined,
   };
 }

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { MessageBar } from '@/components/shell/MessageBar';
 import { LcdButton } from '@/components/ui/LcdButton';
 import { LcdTextField } from '@/components/ui/LcdTextField';
 import { PixelText } from '@/components/ui/PixelText';
 import { useConnectFormStore } from '@/hooks/stores/coreStores';
 import { useScreenClass } from '@/hooks/useScreenClass';
+import { useVisibleMessage } from '@/hooks/useVisibleMessage';
 import { fonts, sizes } from '@/theme';
 
 import { ConnectStatus } from './ConnectStatus';
@@ -21,13 +23,20 @@ export function ConnectForm(): ReactNode {
   const recentConnections = useConnectFormStore((state) => state.recentConnections);
   const setAddress = useConnectFormStore((state) => state.setAddress);
   const submitAddress = useConnectFormStore((state) => state.submitAddress);
+  const message = useVisibleMessage();
   const chipTextSize = useScreenClass() === 'smallPhone' ? 'small' : 'body';
 
   return (
     <View style={styles.form}>
-      <PixelText role="heading" size="title" style={styles.wordmark}>
-        TILTPAD
-      </PixelText>
+      {message ? (
+        <View style={styles.message}>
+          <MessageBar message={message} />
+        </View>
+      ) : (
+        <PixelText role="heading" size="title" style={styles.wordmark}>
+          TILTPAD
+        </PixelText>
+      )}
       <LcdTextField
         label={t('connect.addressLabel')}
         value={address}
@@ -64,6 +73,7 @@ export function ConnectForm(): ReactNode {
 const styles = StyleSheet.create({
   form: { flex: 1, maxWidth: 480, gap: sizes.gap },
   wordmark: { fontFamily: fonts.display },
+  message: { flexDirection: 'row' },
   recent: { gap: 2 },
   chips: { flexDirection: 'row', gap: 3 },
   chip: { width: '33.3%', flexShrink: 1, paddingHorizontal: 0 },

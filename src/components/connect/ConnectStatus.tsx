@@ -7,38 +7,42 @@ import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
 import { Spinner } from '@/components/ui/Spinner';
 import { useMessageStore, useSessionStore } from '@/hooks/stores/coreStores';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppServices } from '@/hooks/useAppContext';
+import { useConnectionError } from '@/hooks/useConnectionError';
 import { useNetworkHint } from '@/hooks/useNetworkHint';
+import { getDisplayStatus } from '@/lib/session/session';
 import { colors, sizes } from '@/theme';
 
 /** The status line, followed by the reason for a failure and what to do about it. */
 export function ConnectStatus(): ReactNode {
   const { t } = useTranslation();
-  const status = useSessionStore((state) => state.status);
-  const errorMessage = useSessionStore((state) => state.errorMessage);
+  const status = useSessionStore(({ session }) => getDisplayStatus(session));
+  const error = useConnectionError();
   const networkHint = useNetworkHint();
+  useAnnouncement(error?.text);
 
   return (
-    <View aria-live="polite" style={styles.status}>
+    <View style={styles.status}>
       <View style={styles.row}>
         {status === 'disconnected' && <View style={styles.idleMarker} />}
         {status === 'connecting' && <Spinner />}
         {status === 'error' && <PixelIcon name="alert" size={18} />}
         <PixelText size="large">{t(`status.${status}`)}</PixelText>
-        {errorMessage && (
+        {error && (
           <PixelText role="alert" color={colors.lcdErrorText} style={styles.flexibleText}>
-            {t(errorMessage.key, errorMessage.values)}
+            {error.text}
           </PixelText>
         )}
       </View>
       {networkHint !== undefined && <PixelText size="small">{networkHint}</PixelText>}
-      {networkHint === undefined && !errorMessage && (
+      {networkHint === undefined && !error && (
         <>
           <PixelText size="small">{t('connect.hint')}</PixelText>
           <PixelText size="small">{t('connect.addressHint')}</PixelText>
         </>
       )}
-      {errorMessage?.key === 'errors.unreachable' && <LocalNetworkHint />}
+      {error?.code === 'unreachable' && <LocalNetworkHint />}
     </View>
   );
 }

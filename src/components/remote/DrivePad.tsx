@@ -6,8 +6,8 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useDriveStore } from '@/hooks/stores/coreStores';
+import type { PadSide } from '@/lib/drive/pads';
 import { type DriveDirection, getDriveDirections } from '@/lib/drive/velocity';
-import type { PadSide } from '@/store/driveStore';
 import { colors, DISABLED_OPACITY } from '@/theme';
 
 const CROSS_PATH = 'M42 8h36v32h32v36H78v32H42V76H10V40h32z';
@@ -28,10 +28,8 @@ interface DrivePadProps {
 export function DrivePad({ side, gesture, size }: DrivePadProps): ReactNode {
   const { t } = useTranslation();
   const isBlocked = useDriveStore((state) => state.blockReason !== undefined);
-  const isHeld = useDriveStore((state) => state.heldPads[side]) && !isBlocked;
-  const directions = useDriveStore(
-    useShallow((state) => (state.isDriving ? getDriveDirections(state.tilt) : [])),
-  );
+  const isHeld = useDriveStore((state) => state.pads[side]) && !isBlocked;
+  const directions = useDriveStore(useShallow((state) => getDriveDirections(state.velocity)));
 
   return (
     <GestureDetector gesture={gesture}>

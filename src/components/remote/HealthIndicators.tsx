@@ -5,6 +5,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { PixelText } from '@/components/ui/PixelText';
 import { useSessionStore } from '@/hooks/stores/coreStores';
+import { useRobotState } from '@/hooks/useRobotState';
 import { isBatteryLow, type LinkQuality } from '@/lib/robot/health';
 import { colors } from '@/theme';
 
@@ -13,8 +14,10 @@ const SIGNAL_BAR_PATHS = ['M0 6h4v4H0z', 'M6 3h4v7H6z', 'M12 0h4v10h-4z'];
 const BATTERY_OUTLINE_PATH = 'M0 0h14v3h2v4h-2v3H0zM1 1v8h12V1z';
 
 export function HealthIndicators(): ReactNode {
-  const batteryPercent = useSessionStore((state) => state.robotState?.batteryPercent);
-  const linkQuality = useSessionStore((state) => state.linkQuality);
+  const batteryPercent = useRobotState((state) => state.batteryPercent);
+  const linkQuality = useSessionStore(({ session }) =>
+    session.status === 'connected' ? session.linkQuality : undefined,
+  );
   return (
     <View style={styles.indicators}>
       {batteryPercent !== undefined && <BatteryIndicator batteryPercent={batteryPercent} />}

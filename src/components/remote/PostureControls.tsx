@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ConsoleButton, type ConsoleButtonProps } from '@/components/ui/ConsoleButton';
 import { PixelText } from '@/components/ui/PixelText';
 import { usePostureStore } from '@/hooks/stores/coreStores';
-import type { PostureStepName } from '@/store/postureStore';
+import type { PostureMoveName } from '@/lib/motion/postureMoves';
 import { colors } from '@/theme';
 
 interface PostureControlsProps {
@@ -15,8 +15,8 @@ interface PostureControlsProps {
 
 export function FaceControls({ buttonSize, disabled }: PostureControlsProps): ReactNode {
   const { t } = useTranslation();
-  const centerPosture = usePostureStore((state) => state.centerPosture);
-  const isCenterPending = usePostureStore((state) => state.pendingButtonName === 'face');
+  const movePosture = usePostureStore((state) => state.movePosture);
+  const isCenterPending = usePostureStore((state) => state.pendingMoveName === 'faceCenter');
   const buttonProps = { disabled, style: { width: buttonSize, height: buttonSize } };
   return (
     <View style={styles.face}>
@@ -30,7 +30,7 @@ export function FaceControls({ buttonSize, disabled }: PostureControlsProps): Re
           aria-label={t('remote.faceCenter')}
           variant="primary"
           isPending={isCenterPending}
-          onPress={() => centerPosture('face')}
+          onPress={() => movePosture('faceCenter')}
           {...buttonProps}
         >
           {!isCenterPending && <View style={styles.centerMarker} />}
@@ -44,8 +44,8 @@ export function FaceControls({ buttonSize, disabled }: PostureControlsProps): Re
 
 export function WaistControls({ buttonSize, disabled }: PostureControlsProps): ReactNode {
   const { t } = useTranslation();
-  const centerPosture = usePostureStore((state) => state.centerPosture);
-  const isCenterPending = usePostureStore((state) => state.pendingButtonName === 'waist');
+  const movePosture = usePostureStore((state) => state.movePosture);
+  const isCenterPending = usePostureStore((state) => state.pendingMoveName === 'waistCenter');
   const buttonProps = { disabled, variant: 'secondary', style: { height: buttonSize } } as const;
   return (
     <View>
@@ -58,7 +58,7 @@ export function WaistControls({ buttonSize, disabled }: PostureControlsProps): R
           aria-label={t('remote.waistCenter')}
           label={t('remote.center')}
           isPending={isCenterPending}
-          onPress={() => centerPosture('waist')}
+          onPress={() => movePosture('waistCenter')}
           {...buttonProps}
         />
         <StepButton stepName="leanBack" label={t('remote.leanBack')} {...buttonProps} />
@@ -68,15 +68,15 @@ export function WaistControls({ buttonSize, disabled }: PostureControlsProps): R
 }
 
 interface StepButtonProps extends Omit<ConsoleButtonProps, 'onPress'> {
-  stepName: PostureStepName;
+  stepName: Exclude<PostureMoveName, 'stand'>;
 }
 
 /** Flashes with a warning colour and icon when its step reaches a joint limit. */
 function StepButton({ stepName, ...buttonProps }: StepButtonProps): ReactNode {
   const { t } = useTranslation();
-  const stepPosture = usePostureStore((state) => state.stepPosture);
-  const isClamped = usePostureStore((state) => state.clampedStepName === stepName);
-  const isPending = usePostureStore((state) => state.pendingButtonName === stepName);
+  const movePosture = usePostureStore((state) => state.movePosture);
+  const isClamped = usePostureStore((state) => state.clampedMoveName === stepName);
+  const isPending = usePostureStore((state) => state.pendingMoveName === stepName);
   const flashProps = {
     variant: 'warning',
     icon: 'alert',
@@ -87,7 +87,8 @@ function StepButton({ stepName, ...buttonProps }: StepButtonProps): ReactNode {
     <ConsoleButton
       aria-label={t(`remote.${stepName}`)}
       variant="primary"
-      onPress={() => stepPosture(stepName)}
+      isRepeatable
+      onPress={() => movePosture(stepName)}
       {...buttonProps}
       {...(isPending && { isPending, label: undefined })}
       {...(isClamped && flashProps)}

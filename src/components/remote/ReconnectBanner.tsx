@@ -1,53 +1,50 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { ConsoleButton } from '@/components/ui/ConsoleButton';
+import { MessageBar } from '@/components/shell/MessageBar';
+import { ReconnectButton } from '@/components/shell/ReconnectButton';
 import { PixelText } from '@/components/ui/PixelText';
-import { useConnectFormStore, useSessionStore } from '@/hooks/stores/coreStores';
-import { useNetworkHint } from '@/hooks/useNetworkHint';
-import { colors, sizes } from '@/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLinkLossText } from '@/hooks/useLinkLossText';
+import { useVisibleMessage } from '@/hooks/useVisibleMessage';
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 export function ReconnectBanner(): ReactNode {
-  const { t } = useTranslation();
-  const isConnecting = useSessionStore((state) => state.status === 'connecting');
-  const errorMessage = useSessionStore((state) => state.errorMessage);
-  const reconnect = useConnectFormStore((state) => state.reconnect);
-  const networkHint = useNetworkHint();
-  const failureText = networkHint ?? (errorMessage && t(errorMessage.key, errorMessage.values));
+  const styles = useStyles();
+  const message = useVisibleMessage();
+  const text = useLinkLossText();
+  useAnnouncement(text);
 
   return (
     <View style={styles.banner}>
-      <PixelText
-        role="alert"
-        aria-live="assertive"
-        size={failureText ? 'small' : 'large'}
-        color={colors.lcdBackground}
-        numberOfLines={3}
-        style={styles.text}
-      >
-        {failureText ?? t('errors.disconnected')}
-      </PixelText>
-      <ConsoleButton
-        variant="primary"
-        shape="square"
-        label={t('remote.reconnect')}
-        isPending={isConnecting}
-        onPress={reconnect}
-      />
+      {message ? (
+        <MessageBar message={message} />
+      ) : (
+        <PixelText
+          role="alert"
+          size="small"
+          color={colors.lcdBackground}
+          numberOfLines={3}
+          allowFontScaling={false}
+          style={styles.text}
+        >
+          {text}
+        </PixelText>
+      )}
+      <ReconnectButton />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   banner: {
     height: 48,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
-    paddingRight: 2,
-    paddingLeft: sizes.gap,
+    gap: spacing.sm,
+    padding: spacing.xxs,
     backgroundColor: colors.lcdText,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingLeft: spacing.md },
 });

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConnectionIndicator } from '@/components/shell/ConnectionIndicator';
-import { HeaderContent } from '@/components/shell/HeaderContent';
 import { SettingsButton } from '@/components/shell/SettingsButton';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { useIsConnected } from '@/hooks/useIsConnected';
@@ -21,11 +20,9 @@ export function RemoteHeader(): ReactNode {
 
   return (
     <>
-      <HeaderContent>
-        <ConnectionIndicator />
-        {isConnected && <HealthIndicators />}
-        <VolumeControl disabled={!isConnected} />
-      </HeaderContent>
+      <ConnectionIndicator />
+      {isConnected && <HealthIndicators />}
+      <VolumeControl disabled={!isConnected} />
       <ConsoleButton
         label={t('say.open')}
         icon={hasIcons ? 'message' : undefined}

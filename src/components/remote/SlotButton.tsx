@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
 import { useSlotStore } from '@/hooks/stores/buttonSetStores';
-import { usePlaybackStore } from '@/hooks/stores/coreStores';
 import { useAppStores } from '@/hooks/useAppContext';
+import { useIsPlaying } from '@/hooks/useIsPlaying';
 import { getButtons, type SlotKind } from '@/lib/slots/buttons';
 import { colors, fontSizes } from '@/theme';
 
@@ -21,9 +21,7 @@ export function SlotButton({ kind, slot, nameSize, disabled }: SlotButtonProps):
   const { t } = useTranslation();
   const { playback } = useAppStores();
   const button = useSlotStore((state) => getButtons(state, kind)[slot]);
-  const isRunning = usePlaybackStore(
-    ({ runningItem }) => runningItem?.kind === kind && runningItem.slot === slot,
-  );
+  const isRunning = useIsPlaying(button);
 
   function playButton(): void {
     if (!button) return;
@@ -41,6 +39,7 @@ export function SlotButton({ kind, slot, nameSize, disabled }: SlotButtonProps):
       aria-selected={isRunning}
       appearance={isRunning ? 'inverted' : idleAppearance}
       disabled={disabled || !button}
+      isRepeatable
       onPress={playButton}
       style={styles.button}
     >

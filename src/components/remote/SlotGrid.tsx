@@ -15,7 +15,7 @@ const SLOT_ROWS = [SLOT_NUMBERS.slice(0, 5), SLOT_NUMBERS.slice(5)];
 export function SlotGrid({ kind, nameSize, disabled }: Omit<SlotButtonProps, 'slot'>): ReactNode {
   const { t } = useTranslation();
   const usedSlotCount = useUsedSlotCount(kind);
-  const isBlockedByDriving = useDriveStore((state) => kind === 'action' && state.isDriving);
+  const isBlockedByDriving = useDriveStore((state) => kind === 'action' && state.phase !== 'idle');
   return (
     <View style={styles.grid}>
       <View style={styles.titleRow}>

@@ -7,11 +7,14 @@ import { PixelText } from '@/components/ui/PixelText';
 import { Spinner } from '@/components/ui/Spinner';
 import { ValueSlider } from '@/components/ui/ValueSlider';
 import { useSessionStore, useVolumeStore } from '@/hooks/stores/coreStores';
+import { getOpenSession } from '@/lib/session/session';
 import { colors } from '@/theme';
 
 export function VolumeControl({ disabled }: { disabled: boolean }): ReactNode {
   const { t } = useTranslation();
-  const confirmedVolume = useSessionStore((state) => state.robotState?.volume ?? 0);
+  const confirmedVolume = useSessionStore(
+    ({ session }) => getOpenSession(session)?.robotState.volume,
+  );
   const pendingVolume = useVolumeStore((state) => state.pendingVolume);
   const setVolume = useVolumeStore((state) => state.setVolume);
   const [draggedVolume, setDraggedVolume] = useState<number>();
@@ -21,6 +24,8 @@ export function VolumeControl({ disabled }: { disabled: boolean }): ReactNode {
     void setVolume(releasedVolume);
     setDraggedVolume(undefined);
   }
+
+  if (volume === undefined) return <View style={styles.control} />;
 
   return (
     <View style={styles.control}>

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { LcdButton } from '@/components/ui/LcdButton';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useConnectFormStore, useSessionStore } from '@/hooks/stores/coreStores';
+import { useRobotIp } from '@/hooks/useRobotIp';
 
 export function ConnectionRow(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const ip = useSessionStore((state) => state.ip);
-  const protocolType = useSessionStore((state) => state.client?.protocolType);
+  const ip = useRobotIp();
+  const protocolType = useSessionStore((state) => state.getClient()?.protocolType);
   const disconnect = useSessionStore((state) => state.disconnect);
   const recentConnections = useConnectFormStore((state) => state.recentConnections);
 

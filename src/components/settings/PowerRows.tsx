@@ -5,53 +5,75 @@ import { LcdButton } from '@/components/ui/LcdButton';
 import { LcdSwitch } from '@/components/ui/LcdSwitch';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Spinner } from '@/components/ui/Spinner';
-import { usePowerStore, useSessionStore } from '@/hooks/stores/coreStores';
+import { usePowerStore } from '@/hooks/stores/coreStores';
+import { useRobotClient } from '@/hooks/useRobotClient';
+import { useRobotState } from '@/hooks/useRobotState';
 
 export function PowerRows(): ReactNode {
+  return (
+    <>
+      <AutonomousLifeRow />
+      <MotorsRow />
+    </>
+  );
+}
+
+function AutonomousLifeRow(): ReactNode {
   const { t } = useTranslation();
-  const robotState = useSessionStore((state) => state.client && state.robotState);
+  const client = useRobotClient();
+  const isEnabled = useRobotState((state) => state.autonomousLife);
   const pendingChange = usePowerStore((state) => state.pendingChange);
-  const setAutonomousLife = usePowerStore((state) => state.setAutonomousLife);
-  const requestMotorChange = usePowerStore((state) => state.requestMotorChange);
-  const disabled = !robotState || pendingChange !== undefined;
-  const isLifePending = pendingChange === 'lifeOn' || pendingChange === 'lifeOff';
-  const isMotorChangePending = pendingChange === 'sleep' || pendingChange === 'wake';
+  const requestPowerChange = usePowerStore((state) => state.requestPowerChange);
+  const isPending =
+    pendingChange === 'enableAutonomousLife' || pendingChange === 'disableAutonomousLife';
+
+  if (client && (!client.setAutonomousLife || isEnabled === undefined)) return null;
+
+  return (
+    <SettingsRow
+      title={t('settings.autonomousLife')}
+      description={t(isPending ? `power.pending.${pendingChange}` : 'settings.autonomousLifeHint')}
+    >
+      <LcdSwitch
+        label={t('settings.autonomousLife')}
+        value={isEnabled}
+        disabled={!client || pendingChange !== undefined}
+        isPending={isPending}
+        onChange={(value) =>
+          requestPowerChange(value ? 'enableAutonomousLife' : 'disableAutonomousLife')
+        }
+      />
+    </SettingsRow>
+  );
+}
+
+function MotorsRow(): ReactNode {
+  const { t } = useTranslation();
+  const isAwake = useRobotState((state) => state.awake);
+  const pendingChange = usePowerStore((state) => state.pendingChange);
+  const requestPowerChange = usePowerStore((state) => state.requestPowerChange);
+  const isPending = pendingChange === 'sleep' || pendingChange === 'wake';
+  const disabled = isAwake === undefined || pendingChange !== undefined;
 
   function describeMotors(): string {
-    if (!robotState) return t('settings.needsConnection');
-    if (isMotorChangePending) return t(`power.pending.${pendingChange}`);
-    return t(robotState.awake ? 'settings.awake' : 'settings.asleep');
+    if (isAwake === undefined) return t('settings.needsConnection');
+    if (isPending) return t(`power.pending.${pendingChange}`);
+    return t(isAwake ? 'settings.awake' : 'settings.asleep');
   }
 
   return (
-    <>
-      <SettingsRow
-        title={t('settings.autonomousLife')}
-        description={t(
-          isLifePending ? `power.pending.${pendingChange}` : 'settings.autonomousLifeHint',
-        )}
-      >
-        <LcdSwitch
-          label={t('settings.autonomousLife')}
-          value={robotState?.autonomousLife}
-          disabled={disabled}
-          isPending={isLifePending}
-          onChange={setAutonomousLife}
-        />
-      </SettingsRow>
-      <SettingsRow title={t('settings.motors')} description={describeMotors()}>
-        {isMotorChangePending && <Spinner />}
-        <LcdButton
-          label={t('power.sleep')}
-          disabled={disabled}
-          onPress={() => requestMotorChange('sleep')}
-        />
-        <LcdButton
-          label={t('power.wake')}
-          disabled={disabled}
-          onPress={() => requestMotorChange('wake')}
-        />
-      </SettingsRow>
-    </>
+    <SettingsRow title={t('settings.motors')} description={describeMotors()}>
+      {isPending && isAwake !== undefined && <Spinner />}
+      <LcdButton
+        label={t('power.sleep')}
+        disabled={disabled}
+        onPress={() => requestPowerChange('sleep')}
+      />
+      <LcdButton
+        label={t('power.wake')}
+        disabled={disabled}
+        onPress={() => requestPowerChange('wake')}
+      />
+    </SettingsRow>
   );
 }

@@ -11,7 +11,7 @@ import { useHasLargeText } from '@/theme/fontScale';
 import { AboutRows } from './AboutRows';
 import { ConnectionRow } from './ConnectionRow';
 import { PowerRows } from './PowerRows';
-import { PreferenceRows } from './PreferenceRows';
+import { DrivingRows, LanguageRow } from './PreferenceRows';
 import { SetupRows } from './SetupRows';
 
 /** The four sections of Settings, in two columns, or in one when the text is large. */
@@ -27,7 +27,7 @@ export function SettingsList(): ReactNode {
           <PowerRows />
         </SettingsSection>
         <SettingsSection title={t('settingsSections.driving')}>
-          <PreferenceRows />
+          <DrivingRows />
         </SettingsSection>
       </View>
       <View style={hasColumns && styles.rightColumn}>
@@ -35,6 +35,7 @@ export function SettingsList(): ReactNode {
           <SetupRows />
         </SettingsSection>
         <SettingsSection title={t('settingsSections.app')}>
+          <LanguageRow />
           <AboutRows />
         </SettingsSection>
       </View>

@@ -20,6 +20,7 @@ export function ChoiceDialog(): ReactNode {
         label: t(label.key, label.values),
         onPress: () => closeDialog(id),
       }))}
+      cancelLabel={t(choices.length > 0 ? 'common.cancel' : 'common.close')}
       onCancel={() => closeDialog()}
     />
   );

@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PixelText } from '@/components/ui/PixelText';
 import { useSessionStore } from '@/hooks/stores/coreStores';
-import { colors } from '@/theme';
+import { useRobotIp } from '@/hooks/useRobotIp';
+import { getDisplayStatus } from '@/lib/session/session';
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 export function ConnectionIndicator(): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
-  const status = useSessionStore((state) => state.status);
-  const ip = useSessionStore((state) => state.ip);
+  const status = useSessionStore(({ session }) => getDisplayStatus(session));
+  const ip = useRobotIp();
   return (
     <View accessible style={styles.indicator}>
       <View
@@ -33,8 +37,8 @@ export function ConnectionIndicator(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  indicator: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+const useStyles = createScaledStyles({
+  indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   dot: {
     width: 12,
     height: 12,

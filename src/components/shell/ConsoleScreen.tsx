@@ -1,10 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useDialogStore, useSessionStore } from '@/hooks/stores/coreStores';
+import { useDialogStore } from '@/hooks/stores/coreStores';
+import { useRobotIp } from '@/hooks/useRobotIp';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
-import { colors, sizes } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 import { ChoiceDialog } from './ChoiceDialog';
 import { StopButton } from './StopButton';
@@ -19,9 +21,10 @@ interface ConsoleScreenProps {
 
 /** The console's shell around every screen. STOP is drawn last, so it stays above dialogs. */
 export function ConsoleScreen({ header, dialog, children }: ConsoleScreenProps): ReactNode {
+  const styles = useStyles();
   const padding = useScreenPadding();
   const isFocused = useIsFocused();
-  const hasSession = useSessionStore((state) => state.ip !== undefined);
+  const hasSession = useRobotIp() !== undefined;
   const hasChoiceDialog = useDialogStore((state) => state.dialog !== undefined);
   const visibleDialog = hasChoiceDialog && isFocused ? <ChoiceDialog /> : dialog;
 
@@ -47,7 +50,7 @@ export function ConsoleScreen({ header, dialog, children }: ConsoleScreenProps):
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   screen: { flex: 1, backgroundColor: colors.screenBackground },
   content: { flex: 1, gap: sizes.headerGap },
   header: {
@@ -56,8 +59,8 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: sizes.gap,
+    gap: spacing.lg,
   },
-  headerWithStop: { marginRight: sizes.stopButtonWidth + sizes.gap },
+  headerWithStop: { marginRight: sizes.stopButtonWidth + spacing.lg },
   stop: { position: 'absolute' },
 });

@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ButtonColumn } from '@/components/ui/ButtonColumn';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
@@ -10,21 +10,21 @@ import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
 import { useAppServices, useAppStores } from '@/hooks/useAppContext';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
-import { colors, sizes } from '@/theme';
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 /** Replaces the app after a render error. It has no robot controls, so it ends the session. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { reporter } = useAppServices();
-  const { dialogs, safety, session } = useAppStores();
+  const { lifecycle } = useAppStores();
   const padding = useScreenPadding();
 
   useEffect(() => {
-    safety.getState().stopRobot();
-    session.getState().disconnect();
-    dialogs.getState().closeDialog();
+    lifecycle.handleFatalError();
     reporter.reportError(error);
-  }, [dialogs, error, reporter, safety, session]);
+  }, [error, lifecycle, reporter]);
 
   return (
     <View style={[styles.screen, padding]}>
@@ -42,13 +42,18 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   screen: {
     flex: 1,
     flexDirection: 'row',
-    gap: sizes.gap,
+    gap: spacing.lg,
     backgroundColor: colors.screenBackground,
   },
-  display: { alignItems: 'center', justifyContent: 'center', gap: sizes.gap, padding: 24 },
+  display: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xxl,
+  },
   message: { textAlign: 'center' },
 });

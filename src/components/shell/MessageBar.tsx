@@ -1,58 +1,77 @@
-import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
-import { useMessageStore } from '@/hooks/stores/coreStores';
-import { colors, sizes } from '@/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { useDialogStore, useMessageStore } from '@/hooks/stores/coreStores';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import type { Message } from '@/store/messageStore';
+import { colors, sizes, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
-/** Shows the current message over the top edge of its parent. A tap dismisses it. */
-export function MessageBar(): ReactNode {
+interface MessageBarProps {
+  message: Message;
+  /** A line that stays visible below the message. */
+  hint?: string;
+}
+
+/** Takes the place of a title, so that it covers no control. A tap opens the whole text. */
+export function MessageBar({ message, hint }: MessageBarProps): ReactNode {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  const message = useMessageStore((state) => state.message);
+  const styles = useStyles();
   const dismissMessage = useMessageStore((state) => state.dismissMessage);
-  const text = message && isFocused ? t(message.text.key, message.text.values) : undefined;
+  const showDialog = useDialogStore((state) => state.showDialog);
+  const text = t(message.text.key, message.text.values);
+  useAnnouncement(text);
 
-  useEffect(() => {
-    if (text !== undefined) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  function openMessage(): void {
+    dismissMessage();
+    void showDialog({ title: { key: 'message.title' }, message: message.text, choices: [] });
+  }
 
-  if (!message || text === undefined) return null;
   return (
-    <Pressable
+    <Touchable
       role="alert"
-      accessibilityHint={t('common.dismissHint')}
-      onPress={dismissMessage}
-      style={[styles.bar, message.isError && styles.failure]}
+      aria-label={text}
+      accessibilityHint={t('message.openHint')}
+      onPress={openMessage}
+      style={styles.area}
     >
-      <PixelIcon name={message.isError ? 'alert' : 'check'} />
-      <PixelText numberOfLines={4} style={styles.text}>
-        {text}
-      </PixelText>
-    </Pressable>
+      <View style={[styles.bar, message.isError && styles.error]}>
+        <PixelIcon name={message.isError ? 'alert' : 'check'} />
+        <PixelText
+          size="small"
+          numberOfLines={2}
+          allowFontScaling={hint === undefined}
+          style={styles.text}
+        >
+          {text}
+        </PixelText>
+      </View>
+      {hint !== undefined && (
+        <PixelText size="small" numberOfLines={1} allowFontScaling={false}>
+          {hint}
+        </PixelText>
+      )}
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
+  area: { flex: 1, minHeight: sizes.touchTarget, alignSelf: 'stretch' },
   bar: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    left: 0,
-    minHeight: sizes.touchTarget,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: sizes.gap,
-    paddingHorizontal: sizes.gap,
-    paddingVertical: 3,
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
     backgroundColor: colors.lcdInput,
     borderColor: colors.lcdText,
     borderRadius: 6,
     borderWidth: sizes.lcdLineWidth,
   },
-  failure: { backgroundColor: colors.warning },
+  error: { backgroundColor: colors.warning },
   text: { flex: 1 },
 });

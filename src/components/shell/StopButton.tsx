@@ -1,31 +1,54 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Gesture, GestureDetector, type TapGesture } from 'react-native-gesture-handler';
 
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { PixelText } from '@/components/ui/PixelText';
 import { IsGestureHeldContext } from '@/components/ui/Touchable';
-import { useSafetyStore } from '@/hooks/stores/coreStores';
+import { useAppStores } from '@/hooks/useAppContext';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { getMonotonicTimeMs } from '@/lib/timers';
 import { colors, fonts, sizes } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
+
+/** A press that ends this soon after a contact belongs to it. */
+const MAX_TAP_DURATION_MS = 500;
+
+/** Stops on contact, even if the finger slides off or another finger is already on the screen. */
+function createStopHandlers(stopRobot: () => void): { gesture: TapGesture; onPress: () => void } {
+  let touchedAtMs = -Infinity;
+  return {
+    gesture: Gesture.Tap()
+      .withTestId('tap-STOP')
+      .runOnJS(true)
+      .onBegin(() => {
+        touchedAtMs = getMonotonicTimeMs();
+        stopRobot();
+      }),
+    // Screen readers and keyboards press the button without a contact.
+    onPress() {
+      if (getMonotonicTimeMs() - touchedAtMs > MAX_TAP_DURATION_MS) stopRobot();
+    },
+  };
+}
 
 export function StopButton({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isConnected = useIsConnected();
-  const stopRobot = useSafetyStore((state) => state.stopRobot);
-  // Stops on contact, even if the finger slides off or another finger is already on the screen.
-  const touch = Gesture.Tap().withTestId('tap-STOP').runOnJS(true).onBegin(stopRobot);
+  const { motion } = useAppStores();
+  const { gesture, onPress } = useMemo(() => createStopHandlers(motion.stopRobot), [motion]);
+
   return (
     <IsGestureHeldContext value={undefined}>
-      <GestureDetector gesture={touch}>
+      <GestureDetector gesture={gesture}>
         <ConsoleButton
           aria-label={t('common.stop')}
           variant="stop"
           shape="square"
           disabled={!isConnected}
-          // Screen readers and keyboards press the button without a touch.
-          onPress={stopRobot}
+          onPress={onPress}
           style={[styles.button, style]}
         >
           <PixelText color={colors.buttonText} allowFontScaling={false} style={styles.label}>
@@ -37,7 +60,7 @@ export function StopButton({ style }: { style: StyleProp<ViewStyle> }): ReactNod
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   button: { width: sizes.stopButtonWidth },
   label: { fontFamily: fonts.display },
 });

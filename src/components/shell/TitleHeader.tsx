@@ -1,14 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { PixelText } from '@/components/ui/PixelText';
+import { usePlaybackStore, useSessionStore } from '@/hooks/stores/coreStores';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGoBack } from '@/hooks/useGoBack';
-import { colors } from '@/theme';
+import { useLinkLossText } from '@/hooks/useLinkLossText';
+import { usePlaybackStatus } from '@/hooks/usePlaybackStatus';
+import { useVisibleMessage } from '@/hooks/useVisibleMessage';
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 import { ConnectionIndicator } from './ConnectionIndicator';
-import { HeaderContent } from './HeaderContent';
+import { MessageBar } from './MessageBar';
+import { ReconnectButton } from './ReconnectButton';
 
 interface TitleHeaderProps {
   title: string;
@@ -16,9 +23,13 @@ interface TitleHeaderProps {
   isSheet?: boolean;
 }
 
+/** After a link loss, this header is also the screen's Reconnect banner. */
 export function TitleHeader({ title, isSheet = false }: TitleHeaderProps): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const message = useVisibleMessage();
+  const isLinkLost = useSessionStore(({ session }) => session.status === 'lost');
+
   return (
     <>
       <ConsoleButton
@@ -27,16 +38,50 @@ export function TitleHeader({ title, isSheet = false }: TitleHeaderProps): React
         shape="square"
         onPress={goBack}
       />
-      <HeaderContent>
-        <PixelText role="heading" size="title" color={colors.primaryText} style={styles.title}>
-          {title}
-        </PixelText>
-        <ConnectionIndicator />
-      </HeaderContent>
+      {message ? <MessageBar message={message} /> : <ScreenTitle title={title} />}
+      {isLinkLost && <ReconnectButton />}
+      <ConnectionIndicator />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  title: { flex: 1, textTransform: 'uppercase' },
+function ScreenTitle({ title }: { title: string }): ReactNode {
+  const styles = useStyles();
+  const linkLossText = useLinkLossText();
+  const playbackStatus = usePlaybackStatus();
+  const isWaiting = usePlaybackStore((state) => state.isWaiting);
+  const notice = linkLossText ?? (isWaiting ? playbackStatus : undefined);
+  useAnnouncement(notice);
+
+  return (
+    <View style={styles.area}>
+      <PixelText
+        role="heading"
+        size={notice ? 'small' : 'title'}
+        color={colors.primaryText}
+        numberOfLines={1}
+        allowFontScaling={!notice}
+        style={styles.title}
+      >
+        {title}
+      </PixelText>
+      {notice !== undefined && (
+        <PixelText
+          role="alert"
+          size="small"
+          numberOfLines={2}
+          allowFontScaling={false}
+          style={styles.notice}
+        >
+          {notice}
+        </PixelText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createScaledStyles({
+  area: { flex: 1, gap: spacing.xxs },
+  title: { textTransform: 'uppercase' },
+  notice: { paddingHorizontal: spacing.sm, backgroundColor: colors.warning },
 });

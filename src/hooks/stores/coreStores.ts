@@ -1,6 +1,5 @@
 import { createStoreHook } from './createStoreHook';
 
-export const useLifecycleStore = createStoreHook((stores) => stores.lifecycle);
 export const useMessageStore = createStoreHook((stores) => stores.messages);
 export const useDialogStore = createStoreHook((stores) => stores.dialogs);
 export const usePreferenceStore = createStoreHook((stores) => stores.preferences);
@@ -11,4 +10,3 @@ export const useVolumeStore = createStoreHook((stores) => stores.volume);
 export const usePostureStore = createStoreHook((stores) => stores.posture);
 export const useDriveStore = createStoreHook((stores) => stores.drive);
 export const usePlaybackStore = createStoreHook((stores) => stores.playback);
-export const useSafetyStore = createStoreHook((stores) => stores.safety);

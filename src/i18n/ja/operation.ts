@@ -29,8 +29,13 @@ export const operationTexts: typeof englishTexts = {
     slotLabel: { speech: 'セリフ{{slot}}：{{name}}', action: 'アクション{{slot}}：{{name}}' },
     emptySlot: '未登録',
     emptyGridHint: '設定でボタンを登録できます',
-    playing: '再生中：{{name}}',
   },
+  playback: {
+    playing: '再生中：{{name}}',
+    waiting: '起きたら再生：{{name}}',
+    pose: '関節マップのポーズ',
+  },
+  message: { title: 'メッセージ', openHint: 'メッセージの全文を開きます' },
   drive: {
     ready: '走行できます',
     readyHint: '両パッドを押して傾ける',
@@ -43,15 +48,31 @@ export const operationTexts: typeof englishTexts = {
       left: '左に旋回中',
       right: '右に旋回中',
     },
+    leveling: '傾きを戻してください',
+    levelingHint: {
+      none: '動かさずに持つ',
+      forward: '奥側を上げる',
+      backward: '奥側を下げる',
+      left: '左側を上げる',
+      right: '右側を上げる',
+    },
+    paused: '一時停止：Wi-Fiが不安定',
+    pausedHint: '押し続けると再開、離すと停止',
     stopped: '停止しました',
     releaseHint: '両方の指を離して押し直してください',
-    sensorTimeout: '傾きを読めません。水平に持ってください。',
+    sensorTimeout: '傾きの読み取りが途切れました。',
     slowMode: '低速',
     blocked: {
       noSensor: { title: 'モーションセンサーなし', hint: 'この端末では走行できません' },
+      unsupported: {
+        title: 'このロボットは走行不可',
+        hint: '速度を制限できません。ほかのボタンは使えます',
+      },
+      portrait: { title: '画面が縦向きです', hint: '横向きにすると走行できます' },
+      sideUnknown: { title: '画面の向きが不明です', hint: '画面を手前に起こしてください' },
       asleep: { title: 'ロボットはスリープ中', hint: '設定で起こすと走行できます' },
-      powerChangePending: { title: 'ロボットを待っています', hint: '走行は一時停止中です' },
-      imageLoading: { title: '画像を取得中', hint: '走行は一時停止中です' },
+      powerChangePending: { title: 'ロボットを待っています', hint: '終わるまでお待ちください' },
+      imageLoading: { title: '画像を取得中', hint: '終わるまでお待ちください' },
     },
   },
   health: {
@@ -59,31 +80,62 @@ export const operationTexts: typeof englishTexts = {
     lowBattery: 'ロボットのバッテリー残量低下：{{percent}}%',
     link: '通信：{{quality}}',
     quality: { good: '良好', fair: '普通', slow: '遅い' },
-    lowBatteryWarning: 'ロボットのバッテリーが残りわずかです。充電してください。',
-    slowLinkWarning: 'Wi-Fiが遅くなっています。ロボットの反応が遅れることがあります。',
+    parts: {
+      head: '頭',
+      leftArm: '左腕',
+      rightArm: '右腕',
+      hips: '腰',
+      wheels: '車輪',
+      battery: 'バッテリー',
+    },
+    overheating: '過熱：$t(health.parts.{{part}})',
+    safeguard: 'セーフガード作動中',
+    warnings: {
+      lowBattery: 'バッテリーが残りわずかです。ロボットを充電してください。',
+      slowLink: 'Wi-Fiが遅く、ロボットの反応が遅れることがあります。',
+      overheating: '$t(health.parts.{{part}})が過熱。脱力する前にスリープさせてください。',
+      safeguard: 'セーフガード作動中です。衝突や故障を確認してください。',
+    },
   },
   power: {
     sleep: 'スリープ',
     wake: '起こす',
-    sleepPrompt: {
-      title: 'ロボットをスリープさせますか？',
-      message: '前かがみになり、モーターが切れます。周りに人がいないことを確認してください。',
-    },
-    wakePrompt: {
-      title: 'ロボットを起こしますか？',
-      message: '起き上がり、腕を動かすことがあります。周りに人がいないことを確認してください。',
-    },
-    asleepPrompt: {
-      title: '先にロボットを起こしますか？',
-      message:
-        'スリープ中は動けません。起きるまで最長30秒かかります。周りに人がいないことを確認してください。',
+    prompts: {
+      sleep: {
+        title: 'ロボットをスリープさせますか？',
+        message: '前かがみになり、モーターが切れます。周りに人がいないことを確認してください。',
+        confirm: 'スリープ',
+      },
+      wake: {
+        title: 'ロボットを起こしますか？',
+        message: '起き上がり、腕を動かすことがあります。周りに人がいないことを確認してください。',
+        confirm: '起こす',
+      },
+      wakeBeforeMove: {
+        title: '先にロボットを起こしますか？',
+        message:
+          'スリープ中は動けません。起きるまで最長30秒かかります。周りに人がいないことを確認してください。',
+        confirm: '起こす',
+      },
+      enableAutonomousLife: {
+        title: '自律モードをオンにしますか？',
+        message: 'ロボットが起き上がります。周りに人がいないことを確認してください。',
+        confirm: 'オンにする',
+      },
+      disableAutonomousLife: {
+        title: '自律モードをオフにしますか？',
+        message:
+          'ロボットが前かがみになり、モーターが切れます。周りに人がいないことを確認してください。',
+        confirm: 'オフにする',
+      },
     },
     pending: {
       sleep: 'スリープに移行しています…',
       wake: 'ロボットを起こしています…',
-      lifeOn: '自律モードをオンにしています…',
-      lifeOff: '自律モードをオフにしています…',
+      enableAutonomousLife: '自律モードをオンにしています…',
+      disableAutonomousLife: '自律モードをオフにしています…',
     },
+    uncertain: '応答がありません。後から動くことがあります。離れてください。',
     unconfirmed: 'ロボットの状態が変わったことを確認できませんでした。',
   },
 };

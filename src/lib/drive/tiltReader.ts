@@ -1,70 +1,116 @@
-import type { Tilt, TiltReading, TiltSensor } from '@/lib/services';
-import { createWatchdog } from '@/lib/timers';
+import type { Unsubscribe } from '@/lib/emitter';
+import type { AppServices, Tilt, TiltReading } from '@/lib/services';
+import { createWatchdog, getMonotonicTimeMs } from '@/lib/timers';
 
-import { DRIVE_INTERVAL_MS } from './driveLoop';
+import {
+  getTiltFromNeutral,
+  isInDeadZone,
+  isInDrivingZone,
+  isInStartZone,
+  type NeutralAngle,
+} from './tiltZones';
 
-const SAMPLE_TIMEOUT_MS = 500;
+const MAX_SAMPLE_GAP_MS = 500;
 
 export const ZERO_TILT: Tilt = { pitchDeg: 0, rollDeg: 0 };
 
-interface TiltReaderListeners {
-  /** Called at 10 Hz while reading. */
-  onTilt: (tilt: Tilt) => void;
-  onSampleTimeout: () => void;
-  onOrientationError: (error: unknown) => void;
+export type OrientationFault = 'portrait' | 'sideUnknown';
+
+interface TiltReaderOptions {
+  getNeutralAngle: () => NeutralAngle;
+  onSampleGap: () => void;
+  onOrientationFaultChange: () => void;
 }
 
 export interface TiltReader {
-  /** Runs the sensor ahead of `startReading`, so its filter has settled when a pad is pressed. */
+  /** Runs the sensor ahead of a pad press, so that the attitude is known by then. */
   setSensorEnabled: (isEnabled: boolean) => void;
-  /** Locks the screen orientation and takes the neutral pitch from the next sample. */
-  startReading: () => void;
-  stopReading: () => void;
-  /** Returns the latest tilt, with its pitch measured from the neutral pitch. */
+  /** Lasts while the sensor runs: a phone still tilted after a drive would rotate the screen. */
+  lockOrientation: () => void;
+  /** Decides from the present attitude whether the phone must be leveled first. */
+  startSteering: () => void;
+  /** Returns the latest tilt from neutral. */
   getTilt: () => Tilt;
+  /** Returns the tilt to drive by, or undefined until the phone has entered the dead zone. */
+  getSteeringTilt: () => Tilt | undefined;
+  getOrientationFault: () => OrientationFault | undefined;
+  hasSampleGap: () => boolean;
 }
 
-export function createTiltReader(sensor: TiltSensor, listeners: TiltReaderListeners): TiltReader {
-  let unsubscribe: (() => void) | undefined;
-  let interval: ReturnType<typeof setInterval> | undefined;
-  let neutralPitchDeg: number | undefined;
-  let tilt = ZERO_TILT;
-  const watchdog = createWatchdog(SAMPLE_TIMEOUT_MS, listeners.onSampleTimeout);
+export function createTiltReader(
+  { tiltSensor, reporter }: Pick<AppServices, 'tiltSensor' | 'reporter'>,
+  { getNeutralAngle, onSampleGap, onOrientationFaultChange }: TiltReaderOptions,
+): TiltReader {
+  const watchdog = createWatchdog(MAX_SAMPLE_GAP_MS, onSampleGap);
+  let unsubscribe: Unsubscribe | undefined;
+  let isOrientationLocked = false;
+  let reading: TiltReading | undefined;
+  let readAtMs = 0;
+  let needsLeveling = true;
 
-  function handleSample(reading: TiltReading): void {
-    if (interval === undefined || reading.status !== 'measured') return;
-    const sample = reading.tilt;
+  function getMeasuredTilt(): Tilt | undefined {
+    if (reading?.status !== 'measured') return undefined;
+    return getTiltFromNeutral(reading.tilt, getNeutralAngle());
+  }
+
+  function getOrientationFault(): OrientationFault | undefined {
+    const status = reading?.status;
+    return status === 'portrait' || status === 'sideUnknown' ? status : undefined;
+  }
+
+  /** After the JavaScript thread was blocked, samples and other timers run before the watchdog. */
+  function hasSampleGap(): boolean {
+    return getMonotonicTimeMs() - readAtMs >= MAX_SAMPLE_GAP_MS;
+  }
+
+  function restartGapTimer(): void {
+    readAtMs = getMonotonicTimeMs();
     watchdog.restartTimer();
-    // A phone is held 30-45° toward the face, which measured from level would be full reverse.
-    neutralPitchDeg ??= Math.min(sample.pitchDeg, 0);
-    tilt = { pitchDeg: sample.pitchDeg - neutralPitchDeg, rollDeg: sample.rollDeg };
+  }
+
+  function handleReading(nextReading: TiltReading): void {
+    if (hasSampleGap()) onSampleGap();
+    restartGapTimer();
+    const previousFault = getOrientationFault();
+    reading = nextReading;
+
+    const tilt = getMeasuredTilt();
+    if (!tilt || !isInDrivingZone(tilt)) needsLeveling = true;
+    else if (isInDeadZone(tilt)) needsLeveling = false;
+
+    if (getOrientationFault() === previousFault) return;
+    setOrientationLocked(false);
+    onOrientationFaultChange();
+  }
+
+  function setOrientationLocked(isLocked: boolean): void {
+    if (isLocked === isOrientationLocked) return;
+    isOrientationLocked = isLocked;
+    const change = isLocked ? tiltSensor.lockOrientation() : tiltSensor.unlockOrientation();
+    change.catch(reporter.reportError);
   }
 
   return {
     setSensorEnabled(isEnabled) {
-      if (isEnabled) {
-        unsubscribe ??= sensor.subscribeToTilt(handleSample);
-      } else if (unsubscribe) {
+      if (isEnabled && !unsubscribe) {
+        restartGapTimer();
+        unsubscribe = tiltSensor.subscribeToTilt(handleReading);
+      } else if (!isEnabled && unsubscribe) {
         unsubscribe();
         unsubscribe = undefined;
-        // Not in stopReading: a phone still tilted forward would rotate to the other landscape side.
-        sensor.unlockOrientation().catch(listeners.onOrientationError);
+        reading = undefined;
+        watchdog.stopTimer();
+        setOrientationLocked(false);
       }
     },
-    startReading() {
-      if (interval !== undefined) return;
-      interval = setInterval(() => listeners.onTilt(tilt), DRIVE_INTERVAL_MS);
-      watchdog.restartTimer();
-      sensor.lockOrientation().catch(listeners.onOrientationError);
+    lockOrientation: () => setOrientationLocked(true),
+    startSteering() {
+      const tilt = getMeasuredTilt();
+      needsLeveling = !tilt || !isInStartZone(tilt);
     },
-    stopReading() {
-      if (interval === undefined) return;
-      clearInterval(interval);
-      watchdog.stopTimer();
-      interval = undefined;
-      neutralPitchDeg = undefined;
-      tilt = ZERO_TILT;
-    },
-    getTilt: () => tilt,
+    getTilt: () => getMeasuredTilt() ?? ZERO_TILT,
+    getSteeringTilt: () => (needsLeveling || hasSampleGap() ? undefined : getMeasuredTilt()),
+    getOrientationFault,
+    hasSampleGap,
   };
 }

@@ -5,6 +5,8 @@ import type { Tilt } from '@/lib/services';
 export const DEAD_ZONE_DEG = 8;
 export const FULL_SPEED_TILT_DEG = 30;
 
+export const ZERO_VELOCITY: Velocity = { linear: 0, turn: 0 };
+
 export const SPEED_MODES = ['normal', 'slow'] as const;
 export type SpeedMode = (typeof SPEED_MODES)[number];
 
@@ -29,9 +31,8 @@ export function computeVelocity(tilt: Tilt, speedMode: SpeedMode): Velocity {
 
 export type DriveDirection = 'forward' | 'backward' | 'left' | 'right';
 
-/** Returns the directions that `tilt` drives in, the linear one first. */
-export function getDriveDirections(tilt: Tilt): DriveDirection[] {
-  const { linear, turn } = computeVelocity(tilt, 'normal');
+/** Returns the directions of a velocity, the linear one first. */
+export function getDriveDirections({ linear, turn }: Velocity): DriveDirection[] {
   const directions: DriveDirection[] = [];
   if (linear !== 0) directions.push(linear > 0 ? 'forward' : 'backward');
   if (turn !== 0) directions.push(turn > 0 ? 'left' : 'right');

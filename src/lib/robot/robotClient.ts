@@ -73,7 +73,7 @@ export interface MotionCommands {
   stopMotion: () => Promise<void>;
   /** Halts only the wheels. Present together with `stopJoints`. */
   stopWheels?: () => Promise<void>;
-  /** Halts only this client's joint moves and animations. */
+  /** Halts only this client's joint moves and animations. Sends nothing if it has none. */
   stopJoints?: () => Promise<void>;
   /**
    * Replaces the current speech, whoever started it. If the robot reports `speaking`, it is true on

@@ -1,35 +1,36 @@
-import type { RobotClient, RobotState } from './robotClient';
+import type { RobotClient, RobotState } from '@/lib/robot/robotClient';
 
 /**
- * Resolves with true when the robot reports a state that satisfies `predicate`, and with false
- * after `timeoutMs` or when `signal` aborts.
+ * Resolves with the next reported state that satisfies `predicate`, or with undefined after
+ * `timeoutMs` or when `signal` aborts.
  */
 export function waitForState(
   client: RobotClient,
   predicate: (state: RobotState) => boolean,
   timeoutMs: number,
   signal: AbortSignal,
-): Promise<boolean> {
-  if (signal.aborted) return Promise.resolve(false);
+): Promise<RobotState | undefined> {
+  if (signal.aborted) return Promise.resolve(undefined);
+
   return new Promise((resolve) => {
     const timer = setTimeout(cancelWaiting, timeoutMs);
     signal.addEventListener('abort', cancelWaiting);
     const unsubscribe = client.subscribeToState((state) => {
-      if (predicate(state)) finishWaiting(true);
+      if (predicate(state)) finishWaiting(state);
     });
     client.getState().catch(() => {
       // The heartbeat repeats this request and reports its failure.
     });
 
     function cancelWaiting(): void {
-      finishWaiting(false);
+      finishWaiting(undefined);
     }
 
-    function finishWaiting(isSatisfied: boolean): void {
+    function finishWaiting(state: RobotState | undefined): void {
       clearTimeout(timer);
       signal.removeEventListener('abort', cancelWaiting);
       unsubscribe();
-      resolve(isSatisfied);
+      resolve(state);
     }
   });
 }

@@ -1,11 +1,11 @@
-import { createWatchdog } from '@/lib/timers';
-
-import type { RobotClient } from './robotClient';
-import { hasErrorCode } from './robotError';
+import type { RobotClient } from '@/lib/robot/robotClient';
+import { hasErrorCode } from '@/lib/robot/robotError';
+import { createWatchdog, getMonotonicTimeMs } from '@/lib/timers';
 
 const PING_INTERVAL_MS = 3000;
+const MAX_MISSED_PING_COUNT = 2;
 /** Two ping intervals, plus 500 ms for the second ping's reply, so one miss does not disconnect. */
-const LINK_TIMEOUT_MS = 6500;
+const SILENCE_TIMEOUT_MS = 6500;
 
 interface HeartbeatListeners {
   /** An unanswered ping reports the command timeout as its round trip. */
@@ -18,22 +18,31 @@ interface HeartbeatListeners {
 /** Pings and refreshes the state now and every 3 s. Returns a function that stops the heartbeat. */
 export function startHeartbeat(client: RobotClient, listeners: HeartbeatListeners): () => void {
   let isRunning = true;
-  const watchdog = createWatchdog(LINK_TIMEOUT_MS, listeners.onLinkTimeout);
+  let missedPingCount = 0;
+  const watchdog = createWatchdog(SILENCE_TIMEOUT_MS, listeners.onLinkTimeout);
   const unsubscribe = client.subscribeToInboundMessages(watchdog.restartTimer);
   const interval = setInterval(sendHeartbeat, PING_INTERVAL_MS);
   watchdog.restartTimer();
   sendHeartbeat();
 
   function sendHeartbeat(): void {
-    const startTimeMs = Date.now();
-    const reportRoundTrip = (): void => {
-      if (isRunning) listeners.onRoundTrip(Date.now() - startTimeMs);
-    };
-    client.sendPing().then(reportRoundTrip, reportRoundTrip);
+    void sendPing();
     client.getState().catch((error: unknown) => {
-      // Timeouts are left to the watchdog.
+      // Timeouts are left to the ping.
       if (isRunning && !hasErrorCode(error, 'timeout')) listeners.onStateError(error);
     });
+  }
+
+  async function sendPing(): Promise<void> {
+    const sentAtMs = getMonotonicTimeMs();
+    const isMissed = await client.sendPing().then(
+      () => false,
+      (error: unknown) => hasErrorCode(error, 'timeout'),
+    );
+    if (!isRunning) return;
+    missedPingCount = isMissed ? missedPingCount + 1 : 0;
+    if (missedPingCount === MAX_MISSED_PING_COUNT) listeners.onLinkTimeout();
+    else listeners.onRoundTrip(getMonotonicTimeMs() - sentAtMs);
   }
 
   return () => {

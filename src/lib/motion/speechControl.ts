@@ -1,0 +1,60 @@
+import type { RobotClient, Utterance } from '@/lib/robot/robotClient';
+import { hasErrorCode } from '@/lib/robot/robotError';
+import { getMonotonicTimeMs } from '@/lib/timers';
+
+import { waitForState } from './waitForState';
+
+const MAX_SPEECH_WAIT_MS = 60_000;
+/** Allows 200 characters that are each read as a word, such as digits or kanji. */
+const MAX_SPEECH_DURATION_MS = 120_000;
+
+interface StartedSpeech {
+  acceptance: Promise<void>;
+  /** Resolves when the speech has ended or was cancelled. Rejects when `acceptance` does. */
+  completion: Promise<void>;
+}
+
+export interface SpeechControl {
+  startSpeech: (utterance: Utterance) => StartedSpeech;
+  /** Forgets this phone's speech, and returns whether it may be running. Sends nothing. */
+  cancelSpeech: () => boolean;
+}
+
+/** Starts the speech of one connection, and knows whether it may still be running. */
+export function createSpeechControl(client: RobotClient): SpeechControl {
+  let currentSpeech: { controller: AbortController; endsByMs: number } | undefined;
+
+  function startSpeech(utterance: Utterance): StartedSpeech {
+    const controller = new AbortController();
+    const speech = { controller, endsByMs: getMonotonicTimeMs() + MAX_SPEECH_DURATION_MS };
+    currentSpeech = speech;
+    const acceptance = client.startSpeech(utterance).catch((error: unknown) => {
+      // Speech that timed out may still start.
+      if (!hasErrorCode(error, 'timeout')) speech.endsByMs = -Infinity;
+      throw error;
+    });
+
+    async function waitForCompletion(): Promise<void> {
+      await acceptance;
+      const state = await waitForState(
+        client,
+        ({ speaking }) => !speaking,
+        MAX_SPEECH_WAIT_MS,
+        controller.signal,
+      );
+      // A robot that does not report `speaking` may still be speaking.
+      if (state?.speaking === false) speech.endsByMs = -Infinity;
+    }
+
+    return { acceptance, completion: waitForCompletion() };
+  }
+
+  function cancelSpeech(): boolean {
+    const speech = currentSpeech;
+    currentSpeech = undefined;
+    speech?.controller.abort();
+    return speech !== undefined && getMonotonicTimeMs() < speech.endsByMs;
+  }
+
+  return { startSpeech, cancelSpeech };
+}
