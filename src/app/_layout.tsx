@@ -25,6 +25,7 @@ export default function RootLayout(): ReactNode {
       <Stack.Screen name="remote" options={{ animation: 'fade', gestureEnabled: false }} />
       <Stack.Screen name="camera" options={SHEET_OPTIONS} />
       <Stack.Screen name="say" options={SHEET_OPTIONS} />
+      <Stack.Screen name="choose-set" options={SHEET_OPTIONS} />
     </Stack>
   );
 }

@@ -2,20 +2,36 @@ import { z } from 'zod';
 
 import type { KeyValueStorage } from './services';
 
-const STORAGE_VERSION = 1;
-
-export function serializeValue(value: unknown): string {
-  return JSON.stringify({ version: STORAGE_VERSION, value });
+/** Each key has its own version, which starts at 1. */
+export function serializeValue(value: unknown, version = 1): string {
+  return JSON.stringify({ version, value });
 }
 
-/** Resolves with undefined if `key` is absent. Rejects if its value is unreadable or invalid. */
-export async function readValue<Value>(
+export function createRecordSchema<Value>(
+  version: number,
+  valueSchema: z.ZodType<Value>,
+): z.ZodType<Value> {
+  return z
+    .object({ version: z.literal(version), value: z.unknown() })
+    .transform((record): unknown => record.value)
+    .pipe(valueSchema);
+}
+
+/** Resolves with undefined if `key` is absent. Rejects if its record is unreadable or invalid. */
+export async function readRecord<Value>(
   storage: KeyValueStorage,
   key: string,
-  schema: z.ZodType<Value>,
+  recordSchema: z.ZodType<Value>,
 ): Promise<Value | undefined> {
   const text = await storage.getItem(key);
-  if (text === null) return undefined;
-  const recordSchema = z.object({ version: z.literal(STORAGE_VERSION), value: schema });
-  return recordSchema.parse(JSON.parse(text)).value;
+  return text === null ? undefined : recordSchema.parse(JSON.parse(text));
+}
+
+/** Like `readRecord`, for a key that has only version 1. */
+export function readValue<Value>(
+  storage: KeyValueStorage,
+  key: string,
+  valueSchema: z.ZodType<Value>,
+): Promise<Value | undefined> {
+  return readRecord(storage, key, createRecordSchema(1, valueSchema));
 }

@@ -21,20 +21,19 @@ export function createFakeStorage(entries: Iterable<[string, string]> = []): Fak
     }
   }
 
-  const storage = {
+  return {
     values,
     getAllKeys: () => Promise.resolve([...values.keys()]),
-    getItem: (key: string) => Promise.resolve(values.get(key) ?? null),
-    setItem: (key: string, value: string) => writeEntries([[key, value]]),
-    removeItem: (key: string) => writeEntries([[key]]),
+    getItem: (key) => Promise.resolve(values.get(key) ?? null),
+    setItem: (key, value) => writeEntries([[key, value]]),
+    removeItem: (key) => writeEntries([[key]]),
     multiSet: writeEntries,
-    multiRemove: (keys: string[]) => writeEntries(keys.map((key) => [key])),
-    setWriteFailing(isWriteFailing: boolean) {
+    multiRemove: (keys) => writeEntries(keys.map((key) => [key])),
+    setWriteFailing(isWriteFailing) {
       remainingKeyCount = isWriteFailing ? 0 : Infinity;
     },
-    interruptAfter(keyCount: number) {
+    interruptAfter(keyCount) {
       remainingKeyCount = keyCount;
     },
   };
-  return storage;
 }

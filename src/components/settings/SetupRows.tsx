@@ -3,15 +3,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SettingsRow } from '@/components/ui/SettingsRow';
+import { useCurrentSetName } from '@/hooks/useCurrentSetName';
 import { useUsedSlotCount } from '@/hooks/useUsedSlotCount';
 
 export function SetupRows(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
+  const currentSetName = useCurrentSetName();
   const usedSpeechCount = useUsedSlotCount('speech');
   const usedActionCount = useUsedSlotCount('action');
   return (
     <>
+      <SettingsRow
+        title={t('authoring.sets.title')}
+        description={currentSetName}
+        onPress={() => router.navigate('/button-sets')}
+      />
       <SettingsRow
         title={t('settings.speechSetup')}
         description={t('settings.usedSlots', { usedCount: usedSpeechCount })}

@@ -1,89 +1,102 @@
 import { z } from 'zod';
 
-import { indexBySlot, type ButtonSet, type SlotKind } from './buttons';
-import {
-  actionButtonSchema,
-  requireUniqueKey,
-  slotSchema,
-  speechButtonSchema,
-} from './buttonSchemas';
+import { parseButtonLists, type ButtonListError, type ButtonLists } from './buttonLists';
+import { indexBySlot } from './buttons';
+import { MAX_SET_NAME_LENGTH, setNameSchema, type NamedButtonSet } from './buttonSets';
+import { upgradeVersion1Button } from './upgradeButton';
 
 const BACKUP_FORMAT = 'tiltpad-buttons';
-const BACKUP_VERSION = 1;
+const BACKUP_VERSION = 2;
 
 /** What a UTF-8 decoder substitutes for the bytes of another encoding, such as Shift JIS. */
 const REPLACEMENT_CHARACTER = '\ufffd';
 
-export const MAX_BACKUP_SIZE_BYTES = 1_000_000;
+/** More than twice the export of 50 full sets, which leaves room for an editor's indentation. */
+export const MAX_BACKUP_SIZE_BYTES = 10_000_000;
 
 export type BackupError =
   | { code: 'invalidEncoding' | 'invalidJson' | 'unknownFormat' | 'newerVersion' }
-  | { code: 'invalidList'; field: string }
-  | { code: 'invalidSlotNumber'; field: string; entryNumber: number }
-  | { code: 'duplicateSlot'; kind: SlotKind; slot: number }
-  | { code: 'invalidField'; kind: SlotKind; slot: number; field: string }
-  | { code: 'invalidPoseField'; kind: SlotKind; slot: number; poseNumber: number; field: string };
+  | { code: 'invalidSetName'; entryNumber: number; maxLength: number }
+  | ButtonListError;
 
-export type BackupParseResult = { buttonSet: ButtonSet } | { error: BackupError };
+export interface BackupFailure {
+  error: BackupError;
+  /** The set that contains the error. */
+  setName?: string;
+}
+
+type BackupParseResult = { sets: NamedButtonSet[] } | BackupFailure;
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+const setListSchema = z.object({ sets: z.array(z.unknown()) });
+const setHeaderSchema = z.object({ name: setNameSchema });
 
-const slotListSchema = z.array(z.object({ slot: slotSchema }));
-const slotListsSchema = z.object({ speechButtons: slotListSchema, actionButtons: slotListSchema });
-
-const requireUniqueSlot = requireUniqueKey<{ slot: number }>('slot');
-const buttonListsSchema = z.object({
-  speechButtons: z.array(speechButtonSchema).superRefine(requireUniqueSlot),
-  actionButtons: z.array(actionButtonSchema).superRefine(requireUniqueSlot),
-});
-
-function getFirstIssuePath(error: z.ZodError): string[] {
-  return error.issues[0]?.path.map(String) ?? [];
-}
-
-function describeListError([field = '', index]: string[]): BackupError {
-  return index === undefined
-    ? { code: 'invalidList', field }
-    : { code: 'invalidSlotNumber', field, entryNumber: Number(index) + 1 };
-}
-
-function describeButtonError(
-  [listName, index, field = '', poseIndex, ...poseFields]: string[],
-  slotLists: z.infer<typeof slotListsSchema>,
-): BackupError {
-  const kind = listName === 'speechButtons' ? 'speech' : 'action';
-  const slot = Number(slotLists[`${kind}Buttons`][Number(index)]?.slot);
-  if (field === 'slot') {
-    return { code: 'duplicateSlot', kind, slot };
-  }
-  if (poseFields.length > 0) {
-    const poseNumber = Number(poseIndex) + 1;
-    return { code: 'invalidPoseField', kind, slot, poseNumber, field: poseFields.join('.') };
-  }
-  return { code: 'invalidField', kind, slot, field };
-}
-
-/** Returns a name that contains the local date of `date`. */
-export function getBackupFileName(date: Date): string {
+/** Returns a name with the letters and digits of `title` and the local date of `date`. */
+export function getBackupFileName(title: string, date: Date): string {
+  const titleWords = title.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? [];
   const dateParts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
   const localDate = dateParts.map((part) => String(part).padStart(2, '0')).join('-');
-  return `${BACKUP_FORMAT}-${localDate}.json`;
+  return `${['tiltpad', ...titleWords, localDate].join('-')}.json`;
 }
 
-export function serializeBackup({ speechButtons, actionButtons }: ButtonSet): string {
+export function serializeBackup(sets: NamedButtonSet[]): string {
   const backup = {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
-    speechButtons: Object.values(speechButtons).filter(Boolean),
-    actionButtons: Object.values(actionButtons).filter(Boolean),
+    sets: sets.map(({ name, speechButtons, actionButtons }) => ({
+      name,
+      speechButtons: Object.values(speechButtons).filter(Boolean),
+      actionButtons: Object.values(actionButtons).filter(Boolean),
+    })),
   };
   // Escaped, so that import does not mistake one in a user's text for a decoding error.
   return `${JSON.stringify(backup, null, 2).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd')}\n`;
 }
 
-/** Validates the whole file and returns either all its buttons or its first error. */
-export function parseBackup(text: string): BackupParseResult {
-  if (text.includes(REPLACEMENT_CHARACTER)) {
+function createSet(name: string, { speechButtons, actionButtons }: ButtonLists): NamedButtonSet {
+  return {
+    name,
+    speechButtons: indexBySlot(speechButtons),
+    actionButtons: indexBySlot(actionButtons),
+  };
+}
+
+function parseVersion1(backup: unknown, setName: string): BackupParseResult {
+  const lists = parseButtonLists(backup);
+  if ('error' in lists) return lists;
+  const speechButtons = lists.speechButtons.map(upgradeVersion1Button);
+  const actionButtons = lists.actionButtons.map(upgradeVersion1Button);
+  return { sets: [createSet(setName, { speechButtons, actionButtons })] };
+}
+
+function parseVersion2(backup: unknown): BackupParseResult {
+  const setList = setListSchema.safeParse(backup);
+  if (!setList.success) return { error: { code: 'invalidList', field: 'sets' } };
+
+  const sets: NamedButtonSet[] = [];
+  for (const [index, fileEntry] of setList.data.sets.entries()) {
+    const setName = setHeaderSchema.safeParse(fileEntry).data?.name;
+    if (setName === undefined) {
+      const entryNumber = index + 1;
+      return { error: { code: 'invalidSetName', entryNumber, maxLength: MAX_SET_NAME_LENGTH } };
+    }
+    const lists = parseButtonLists(fileEntry);
+    if ('error' in lists) return { ...lists, setName };
+    sets.push(createSet(setName, lists));
+  }
+  return { sets };
+}
+
+/**
+ * Validates the whole file and returns either all its sets or its first error. A version 1 file has
+ * one set, which is named `defaultSetName`.
+ */
+export function parseBackup(text: string, defaultSetName: string): BackupParseResult {
+  // UTF-16 has a null byte beside each ASCII letter, and is reported as an encoding error below.
+  if (!text.replaceAll('\0', '').includes(BACKUP_FORMAT)) {
+    return { error: { code: 'unknownFormat' } };
+  }
+  if (text.includes(REPLACEMENT_CHARACTER) || text.includes('\0')) {
     return { error: { code: 'invalidEncoding' } };
   }
 
@@ -95,28 +108,8 @@ export function parseBackup(text: string): BackupParseResult {
     return { error: { code: 'invalidJson' } };
   }
 
-  const header = headerSchema.safeParse(backup);
-  if (!header.success) {
-    return { error: { code: 'unknownFormat' } };
-  }
-  if (header.data.version > BACKUP_VERSION) {
-    return { error: { code: 'newerVersion' } };
-  }
-
-  // Slot numbers are validated first, so that every later error can name its slot.
-  const slotLists = slotListsSchema.safeParse(backup);
-  if (!slotLists.success) {
-    return { error: describeListError(getFirstIssuePath(slotLists.error)) };
-  }
-
-  const buttonLists = buttonListsSchema.safeParse(backup);
-  if (!buttonLists.success) {
-    return { error: describeButtonError(getFirstIssuePath(buttonLists.error), slotLists.data) };
-  }
-  return {
-    buttonSet: {
-      speechButtons: indexBySlot(buttonLists.data.speechButtons),
-      actionButtons: indexBySlot(buttonLists.data.actionButtons),
-    },
-  };
+  const version = headerSchema.safeParse(backup).data?.version;
+  if (version === undefined) return { error: { code: 'unknownFormat' } };
+  if (version > BACKUP_VERSION) return { error: { code: 'newerVersion' } };
+  return version === 1 ? parseVersion1(backup, defaultSetName) : parseVersion2(backup);
 }

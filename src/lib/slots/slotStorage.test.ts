@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getSlotKey, readAllSlots, writeSlot } from './slotStorage';
+import { readAllSlots, writeSlot } from './slotStorage';
 import { createFakeStorage } from '../../../test/fakes/fakeStorage';
 import {
   actionButtonArbitrary,
@@ -20,17 +20,17 @@ function serializeRecord(changes: object, version = 1) {
 }
 
 test('a fresh install has 20 empty slots', async () => {
-  expect(await readAllSlots(createFakeStorage())).toEqual(EMPTY_SLOTS);
+  expect(await readAllSlots(createFakeStorage(), 1)).toEqual(EMPTY_SLOTS);
 });
 
 test('any valid button survives save and load unchanged', async () => {
   await fc.assert(
     fc.asyncProperty(speechButtonArbitrary, actionButtonArbitrary, async (speech, action) => {
       const storage = createFakeStorage();
-      await writeSlot(storage, 'speech', speech.slot, speech);
-      await writeSlot(storage, 'action', action.slot, action);
+      await writeSlot(storage, { setId: 1, kind: 'speech', slot: speech.slot }, speech);
+      await writeSlot(storage, { setId: 1, kind: 'action', slot: action.slot }, action);
 
-      expect(await readAllSlots(storage)).toEqual({
+      expect(await readAllSlots(storage, 1)).toEqual({
         ...EMPTY_SLOTS,
         speechButtons: { [speech.slot]: speech },
         actionButtons: { [action.slot]: action },
@@ -42,18 +42,18 @@ test('any valid button survives save and load unchanged', async () => {
 
 test('a cleared slot loads as empty', async () => {
   const storage = createFakeStorage();
-  await writeSlot(storage, 'action', 1, createActionButton());
+  await writeSlot(storage, { setId: 1, kind: 'action', slot: 1 }, createActionButton());
 
-  await writeSlot(storage, 'action', 1, undefined);
+  await writeSlot(storage, { setId: 1, kind: 'action', slot: 1 }, undefined);
 
-  expect(await readAllSlots(storage)).toEqual(EMPTY_SLOTS);
+  expect(await readAllSlots(storage, 1)).toEqual(EMPTY_SLOTS);
 });
 
 test('a record without moveWhileSpeaking loads with false', async () => {
   const storage = createFakeStorage();
   storage.values.set('tiltpad.action.2', serializeRecord({ moveWhileSpeaking: undefined }));
 
-  const { actionButtons } = await readAllSlots(storage);
+  const { actionButtons } = await readAllSlots(storage, 1);
 
   expect(actionButtons[2]).toEqual(createActionButton({ slot: 2, moveWhileSpeaking: false }));
 });
@@ -61,24 +61,25 @@ test('a record without moveWhileSpeaking loads with false', async () => {
 test.each([
   ['truncated JSON', '{"version":1,"val'],
   ['an empty string', ''],
-  ['a newer version', serializeRecord({}, 2)],
+  ['a newer version', serializeRecord({}, 3)],
+  ['an unlisted animation', serializeRecord({ animationId: 'boot-config' }, 2)],
   ['seven poses', serializeRecord({ poses: createPoses(7) })],
 ])('%s makes only its own slot unreadable and stays in storage', async (_, value) => {
   const storage = createFakeStorage();
-  await writeSlot(storage, 'action', 1, createActionButton());
-  storage.values.set(getSlotKey('action', 2), value);
+  await writeSlot(storage, { setId: 1, kind: 'action', slot: 1 }, createActionButton());
+  storage.values.set('tiltpad.action.2', value);
 
-  expect(await readAllSlots(storage)).toEqual({
+  expect(await readAllSlots(storage, 1)).toEqual({
     speechButtons: {},
     actionButtons: { 1: createActionButton() },
     unreadableSlots: { speech: [], action: [2] },
   });
-  expect(storage.values.get(getSlotKey('action', 2))).toBe(value);
+  expect(storage.values.get('tiltpad.action.2')).toBe(value);
 });
 
 test('a rejected read makes only its own slot unreadable', async () => {
   const storage = createFakeStorage();
   jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
 
-  expect((await readAllSlots(storage)).unreadableSlots).toEqual({ speech: [1], action: [] });
+  expect((await readAllSlots(storage, 1)).unreadableSlots).toEqual({ speech: [1], action: [] });
 });

@@ -7,8 +7,11 @@ import type { MessageStore } from '../messageStore';
 import type { PlaybackStore } from '../playbackStore';
 import type { SessionStore } from '../sessionStore';
 import { createBackupStore, type BackupStore } from './backupStore';
+import { createButtonCopier, type ButtonCopier } from './buttonCopier';
+import { createButtonSetStore, type ButtonSetStore } from './buttonSetStore';
 import { createJointMapStore, type JointMapStore } from './jointMapStore';
 import { createPoseEditorStore, type PoseEditorStore } from './poseEditorStore';
+import { createScriptStore, type ScriptStore } from './scriptStore';
 import {
   createActionEditorStore,
   createSpeechEditorStore,
@@ -19,6 +22,9 @@ import { createSlotStore, type SlotStore } from './slotStore';
 
 export interface AuthoringStores {
   slots: SlotStore;
+  buttonSets: ButtonSetStore;
+  buttonCopier: ButtonCopier;
+  script: ScriptStore;
   speechEditor: SpeechEditorStore;
   actionEditor: ActionEditorStore;
   poseEditor: PoseEditorStore;
@@ -37,11 +43,15 @@ interface Dependencies {
 
 export function createAuthoringStores(coreDependencies: Dependencies): AuthoringStores {
   const slots = createSlotStore(coreDependencies);
-  const dependencies = { ...coreDependencies, slots };
+  const buttonSets = createButtonSetStore({ ...coreDependencies, slots });
+  const dependencies = { ...coreDependencies, slots, buttonSets };
   const actionEditor = createActionEditorStore(dependencies);
   const jointMap = createJointMapStore(dependencies);
   return {
     slots,
+    buttonSets,
+    buttonCopier: createButtonCopier(dependencies),
+    script: createScriptStore(dependencies),
     speechEditor: createSpeechEditorStore(dependencies),
     actionEditor,
     poseEditor: createPoseEditorStore({ ...dependencies, actionEditor, jointMap }),

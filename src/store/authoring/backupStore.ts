@@ -8,17 +8,23 @@ import {
   MAX_BACKUP_SIZE_BYTES,
   parseBackup,
   serializeBackup,
-  type BackupError,
+  type BackupFailure,
 } from '@/lib/slots/backupFile';
-import { countSlots, type ButtonSet } from '@/lib/slots/buttons';
-import { planImport, SLOT_CHANGES } from '@/lib/slots/importPlan';
+import { countSlots, listButtons } from '@/lib/slots/buttons';
+import type { SetHeader } from '@/lib/slots/buttonSets';
 
 import type { DialogStore } from '../dialogStore';
 import type { MessageStore } from '../messageStore';
+import type { ButtonSetStore } from './buttonSetStore';
+import { formatSetName } from './setNames';
 import { formatSlotName, formatSlotNames } from './slotNames';
 import type { SlotStore } from './slotStore';
 
+type TransferKind = 'export' | 'import';
+
 interface BackupState {
+  activeTransfer: TransferKind | undefined;
+  /** Asks whether to export the current set or all, if there are several. */
   exportButtons: () => Promise<void>;
   importButtons: () => Promise<void>;
 }
@@ -28,36 +34,66 @@ export type BackupStore = StoreApi<BackupState>;
 interface Dependencies {
   services: Pick<AppServices, 'fileTransfer'>;
   slots: SlotStore;
+  buttonSets: ButtonSetStore;
   dialogs: DialogStore;
   messages: MessageStore;
   i18n: I18n;
 }
 
 export function createBackupStore(dependencies: Dependencies): BackupStore {
-  const { services, slots, dialogs, messages, i18n } = dependencies;
-  const { showInfoMessage, showErrorMessage, dismissMessage } = messages.getState();
-  let isTransferring = false;
+  const { services, slots, buttonSets, dialogs, messages, i18n } = dependencies;
+  const { showInfoMessage, showErrorMessage, handleError, dismissMessage } = messages.getState();
+
+  const store = createStore<BackupState>(() => ({
+    activeTransfer: undefined,
+    exportButtons: () => runTransfer('export', exportBackup),
+    importButtons: () => runTransfer('import', importBackup),
+  }));
 
   /** The share sheet and the file picker each reject a second request while they are open. */
-  async function runTransfer(transfer: () => Promise<void>, failure: LocalizedText): Promise<void> {
-    if (isTransferring) return;
-    isTransferring = true;
+  async function runTransfer(kind: TransferKind, transfer: () => Promise<void>): Promise<void> {
+    if (store.getState().activeTransfer) return;
+    store.setState({ activeTransfer: kind });
     dismissMessage();
-    try {
-      await transfer();
-    } catch {
-      showErrorMessage(failure);
-    } finally {
-      isTransferring = false;
-    }
+    await transfer().catch((error: unknown) =>
+      handleError(error, { text: { key: `authoring.backup.failures.${kind}` } }),
+    );
+    store.setState({ activeTransfer: undefined });
   }
 
-  async function shareBackup(): Promise<void> {
-    const storedSlots = slots.getState();
-    const fileName = getBackupFileName(new Date());
-    await services.fileTransfer.shareFile(fileName, serializeBackup(storedSlots));
-    if (countSlots(storedSlots.unreadableSlots) > 0) {
-      const slotNames = formatSlotNames(i18n, storedSlots.unreadableSlots);
+  async function exportBackup(): Promise<void> {
+    const { sets, currentSet } = slots.getState();
+    const name = formatSetName(i18n.t, currentSet);
+    if (sets.length === 1) return shareSets(sets, name);
+    const choiceId = await dialogs.getState().showDialog({
+      title: { key: 'authoring.backup.exportTitle', values: { name } },
+      choices: [
+        { id: 'all', label: { key: 'authoring.backup.allSets' } },
+        { id: 'current', label: { key: 'authoring.backup.currentSet' } },
+      ],
+    });
+    if (choiceId === 'all') await shareSets(sets, i18n.t('authoring.backup.allSets'));
+    if (choiceId === 'current') await shareSets([currentSet], name);
+  }
+
+  async function shareSets(headers: SetHeader[], title: string): Promise<void> {
+    const sets = await Promise.all(
+      headers.map(async (header) => ({
+        ...(await slots.getState().readSlots(header.id)),
+        name: formatSetName(i18n.t, header),
+      })),
+    );
+    if (sets.flatMap(listButtons).length === 0) {
+      return showErrorMessage({ key: 'authoring.backup.nothingToExport' });
+    }
+    const fileName = getBackupFileName(title, new Date());
+    await services.fileTransfer.shareFile(fileName, serializeBackup(sets));
+
+    const slotNames = sets
+      .filter(({ unreadableSlots }) => countSlots(unreadableSlots) > 0)
+      .map(({ name, unreadableSlots }) => `${formatSlotNames(i18n, unreadableSlots)} (${name})`)
+      .join(' / ');
+    if (slotNames !== '') {
       showErrorMessage({ key: 'authoring.backup.exportIncomplete', values: { slotNames } });
     }
   }
@@ -66,41 +102,24 @@ export function createBackupStore(dependencies: Dependencies): BackupStore {
     const file = await services.fileTransfer.pickFile();
     if (!file) return;
     if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) {
-      showErrorMessage({ key: 'authoring.backup.errors.tooLarge' });
-      return;
+      return showErrorMessage({ key: 'authoring.backup.errors.tooLarge' });
     }
-    const result = parseBackup(await file.readText());
-    if ('error' in result) showErrorMessage(describeBackupError(result.error));
-    else await confirmAndImport(result.buttonSet);
+    const result = parseBackup(await file.readText(), i18n.t('authoring.sets.names.imported'));
+    if ('error' in result) return showErrorMessage(describeFailure(result));
+
+    const buttonCount = result.sets.flatMap(listButtons).length;
+    if (buttonCount === 0) return showErrorMessage({ key: 'authoring.backup.errors.noButtons' });
+    if (await buttonSets.getState().addSets(result.sets)) {
+      const values = { setCount: result.sets.length, buttonCount };
+      showInfoMessage({ key: 'authoring.backup.imported', values });
+    }
   }
 
-  function describeBackupError({ code, ...details }: BackupError): LocalizedText {
+  function describeFailure({ error: { code, ...details }, setName }: BackupFailure): LocalizedText {
     const slotName = 'kind' in details ? formatSlotName(i18n, details.kind, details.slot) : '';
-    return { key: `authoring.backup.errors.${code}`, values: { ...details, slotName } };
+    const setPrefix = setName === undefined ? '' : `${setName} / `;
+    return { key: `authoring.backup.errors.${code}`, values: { ...details, slotName, setPrefix } };
   }
 
-  async function confirmAndImport(buttonSet: ButtonSet): Promise<void> {
-    const plan = planImport(slots.getState(), buttonSet);
-    const changes = SLOT_CHANGES.filter((change) => countSlots(plan[change]) > 0);
-    if (changes.length === 0) {
-      showInfoMessage({ key: 'authoring.backup.unchanged' });
-      return;
-    }
-    const lines = changes.map((change) =>
-      i18n.t(`authoring.backup.changes.${change}`, {
-        slotNames: formatSlotNames(i18n, plan[change]),
-      }),
-    );
-    const isConfirmed = await dialogs.getState().requestConfirmation({
-      title: { key: 'authoring.backup.confirmTitle' },
-      message: { key: 'authoring.backup.confirmMessage', values: { changes: lines.join('\n') } },
-      confirmLabel: { key: 'authoring.backup.import' },
-    });
-    if (isConfirmed) await slots.getState().replaceAllSlots(buttonSet);
-  }
-
-  return createStore<BackupState>(() => ({
-    exportButtons: () => runTransfer(shareBackup, { key: 'authoring.backup.exportFailed' }),
-    importButtons: () => runTransfer(importBackup, { key: 'authoring.backup.errors.readFailed' }),
-  }));
+  return store;
 }

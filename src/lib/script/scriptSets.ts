@@ -1,0 +1,77 @@
+import { getAutomaticName, putButton } from '@/lib/slots/automaticNames';
+import {
+  countCodePoints,
+  MAX_NAME_LENGTH,
+  SLOT_NUMBERS,
+  type ButtonSet,
+  type SpeechButton,
+} from '@/lib/slots/buttons';
+
+import { normalizeScript, parseScript, type ScriptLine } from './parseScript';
+
+export const MAX_SCRIPT_LENGTH = 20_000;
+
+/** The name of a line that has only voice tags. */
+const WORDLESS_NAME = '…';
+
+export interface ScriptOptions extends Pick<SpeechButton, 'animated' | 'language'> {
+  /** Copied into every set. */
+  actionButtons: ButtonSet['actionButtons'];
+  freeSetCount: number;
+}
+
+export interface ScriptSet extends ButtonSet {
+  /** The source of each speech button, in slot order. */
+  lines: ScriptLine[];
+}
+
+export type ScriptError =
+  { code: 'tooLong' } | { code: 'tooManySets'; neededCount: number; freeCount: number };
+
+/** `sets` is empty if there is an error. */
+export interface ScriptConversion {
+  sets: ScriptSet[];
+  error?: ScriptError;
+}
+
+function createScriptSet(lines: ScriptLine[], options: ScriptOptions): ScriptSet {
+  const { animated, language, actionButtons } = options;
+  const updatedAt = new Date().toISOString();
+  let buttonSet: ButtonSet = { speechButtons: {}, actionButtons };
+  for (const [index, { name, text, isContinuation }] of lines.entries()) {
+    const button: SpeechButton = {
+      slot: index + 1,
+      name: name ?? WORDLESS_NAME,
+      text,
+      animated,
+      language,
+      updatedAt,
+    };
+    if (name === undefined) {
+      button.hasAutomaticName = true;
+    } else if (isContinuation || countCodePoints(name) > MAX_NAME_LENGTH) {
+      // Shortens and numbers the given name as it would a text.
+      button.name = getAutomaticName(buttonSet, { ...button, text: name });
+    }
+    buttonSet = putButton(buttonSet, button);
+  }
+  return { ...buttonSet, lines };
+}
+
+/** Fills as many sets as the lines of `script` need. */
+export function convertScript(script: string, options: ScriptOptions): ScriptConversion {
+  if (countCodePoints(normalizeScript(script)) > MAX_SCRIPT_LENGTH) {
+    return { sets: [], error: { code: 'tooLong' } };
+  }
+  const lines = parseScript(script);
+  const slotCount = SLOT_NUMBERS.length;
+  const neededCount = Math.ceil(lines.length / slotCount);
+  const freeCount = options.freeSetCount;
+  if (neededCount > freeCount) {
+    return { sets: [], error: { code: 'tooManySets', neededCount, freeCount } };
+  }
+  const sets = Array.from({ length: neededCount }, (_, index) =>
+    createScriptSet(lines.slice(index * slotCount, (index + 1) * slotCount), options),
+  );
+  return { sets };
+}

@@ -1,0 +1,11 @@
+type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that starts each task once the earlier ones have settled. */
+export function createSerialQueue(): Enqueue {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+}

@@ -1,0 +1,73 @@
+import type { i18n as I18n } from 'i18next';
+
+import { getButtons, type SlotKind } from '@/lib/slots/buttons';
+import type { SetHeader } from '@/lib/slots/buttonSets';
+import type { SlotChange } from '@/lib/slots/slotChanges';
+import { getStoredSlotStatus } from '@/lib/slots/slotStorage';
+
+import type { DialogStore } from '../dialogStore';
+import type { MessageStore } from '../messageStore';
+import { formatSetName } from './setNames';
+import { formatSlotName } from './slotNames';
+import type { SlotStore } from './slotStore';
+
+interface CopyRequest {
+  kind: SlotKind;
+  /** A slot of the current set. */
+  sourceSlot: number;
+  targetSet: SetHeader;
+  targetSlot: number;
+  /** Empties the source slot once the copy is stored. */
+  isMove: boolean;
+}
+
+export interface ButtonCopier {
+  /** Asks before it replaces a button. Resolves with true once the request is in storage. */
+  copyButton: (request: CopyRequest) => Promise<boolean>;
+}
+
+interface Dependencies {
+  slots: SlotStore;
+  dialogs: DialogStore;
+  messages: MessageStore;
+  i18n: I18n;
+}
+
+export function createButtonCopier({ slots, dialogs, messages, i18n }: Dependencies): ButtonCopier {
+  async function confirmTarget({ kind, targetSet, targetSlot }: CopyRequest): Promise<boolean> {
+    const targetSlots = await slots.getState().readSlots(targetSet.id);
+    if (getStoredSlotStatus(targetSlots, kind, targetSlot) === 'empty') return true;
+    const name =
+      getButtons(targetSlots, kind)[targetSlot]?.name ?? formatSlotName(i18n, kind, targetSlot);
+    return dialogs.getState().requestConfirmation({
+      title: { key: 'authoring.copy.replaceTitle', values: { name } },
+      message: { key: 'authoring.copy.replaceMessage' },
+      confirmLabel: { key: 'authoring.copy.replace' },
+    });
+  }
+
+  return {
+    async copyButton(request) {
+      const { kind, sourceSlot, targetSet, targetSlot, isMove } = request;
+      const { currentSet, changeSlots } = slots.getState();
+      const button = getButtons(slots.getState(), kind)[sourceSlot];
+      const isSameSlot = targetSet.id === currentSet.id && targetSlot === sourceSlot;
+      if (!button || isSameSlot || !(await confirmTarget(request))) return false;
+
+      const slotName = formatSlotName(i18n, kind, targetSlot);
+      // An action without a name or text is named after its slot.
+      const name = button.name === formatSlotName(i18n, kind, sourceSlot) ? slotName : button.name;
+      const changes: SlotChange[] = [
+        { setId: targetSet.id, kind, slot: targetSlot, button: { ...button, name } },
+      ];
+      if (isMove) changes.push({ setId: currentSet.id, kind, slot: sourceSlot, button: undefined });
+      if (!(await changeSlots(changes, { key: 'authoring.sets.saveFailed' }))) return false;
+
+      messages.getState().showInfoMessage({
+        key: `authoring.copy.${isMove ? 'moved' : 'copied'}`,
+        values: { slotName, setName: formatSetName(i18n.t, targetSet) },
+      });
+      return true;
+    },
+  };
+}
