@@ -1,13 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { LANGUAGES } from '@/i18n';
 import { RobotError } from '@/lib/robot/robotError';
 
 import { createActionButton } from '../fixtures/buttons';
-import { findLayoutDefects } from './support/layoutDefects';
+import { findLayoutDefects, getVisibleRect } from './support/layoutDefects';
 import { renderApp, renderConnectedApp, ROBOT_IP } from './support/renderApp';
 import { layOutPager } from './support/setupActions';
 import { connectToAddress, enterText, pressControl } from './support/userActions';
@@ -43,6 +44,16 @@ const SCREEN_OPENERS = {
   },
   Camera: () => renderApp({ location: '/camera' }),
   Settings: () => renderApp({ location: '/settings' }),
+  'Button Sets': () =>
+    renderApp({ location: '/button-sets', actionButtons: [createActionButton()] }),
+  'the rename dialog': () =>
+    renderApp({ location: '/button-sets' }).then(() => pressControl('Rename')),
+  'Paste script': () =>
+    renderApp({ location: '/paste-script' }).then(() =>
+      enterText('Script', 'Hello\nThis way, please'),
+    ),
+  'the set picker': () => renderApp({ location: '/choose-set' }),
+  'Joint Map': () => renderApp({ location: '/joint-map' }).then(() => pressControl('Right arm')),
   'Speech Setup': () => renderApp({ location: '/speech-setup' }).then(layOutPager),
   'Action Setup': () =>
     renderApp({ location: '/action-setup', actionButtons: [createActionButton()] }).then(
@@ -73,7 +84,16 @@ async function measureLineHeight(text: string, window) {
   return boxes.find((box) => box.type === 'Text' && box.text === text).measureText(Infinity).height;
 }
 
-beforeEach(() => resizeWindow(WINDOWS.smallPhone));
+function setKeyboardHeight(height: number) {
+  jest
+    .mocked(useKeyboardState)
+    .mockImplementation((select) => select({ isVisible: height > 0, height }));
+}
+
+beforeEach(async () => {
+  setKeyboardHeight(0);
+  await resizeWindow(WINDOWS.smallPhone);
+});
 
 test.each(Object.entries(SCREEN_OPENERS))(
   'on %s nothing is collapsed, clipped, overlapping or too small to touch',
@@ -89,6 +109,7 @@ test.each(Object.entries(SCREEN_OPENERS))(
 
 test.each([
   ['Settings', 'Motors'],
+  ['Button Sets', 'Rename'],
   ['Speech Setup', 'Spoken text'],
   ['Action Setup', 'Spoken text'],
 ])('text on %s follows the system size to 150 percent', async (title, text) => {
@@ -105,6 +126,23 @@ test('text grows when the window is resized from a phone to a tablet', async () 
   const tabletHeight = await measureLineHeight('Motors', WINDOWS.tablet);
 
   expect(tabletHeight / phoneHeight).toBeCloseTo(1.5, 1);
+});
+
+test("a dialog's field and buttons stay whole above the keyboard", async () => {
+  const keyboardHeight = 220;
+  setKeyboardHeight(keyboardHeight);
+  await SCREEN_OPENERS['the rename dialog']();
+
+  const boxes = await computeLayout();
+
+  for (const label of ['Set name', 'Cancel', 'Rename']) {
+    const box = boxes.findLast(
+      ({ props }) => (props['aria-label'] ?? props.accessibilityLabel) === label,
+    );
+    const { y, height } = getVisibleRect(box);
+    expect(height).toBeGreaterThanOrEqual(44);
+    expect(y + height).toBeLessThanOrEqual(WINDOWS.smallPhone.height - keyboardHeight);
+  }
 });
 
 function findNearestScrollView(element) {

@@ -67,14 +67,23 @@ function findBoxDefect(box) {
   return isClipped(box) ? 'is clipped' : undefined;
 }
 
-function getVisibleRect(box) {
+/** Returns the part of `box` that is in view before any scrolling. */
+export function getVisibleRect(box) {
   return getAncestors(box)
     .filter(({ type }) => type === 'RCTScrollView')
     .reduce((rect, scrollView) => intersectRects(rect, scrollView.rect), box.rect);
 }
 
+/** A caption may extend over the transparent margin of a slider, but not over its track. */
+function getOccupiedRect(box, otherBox) {
+  return getVisibleRect(getRole(box) === 'adjustable' && isText(otherBox) ? box.children[0] : box);
+}
+
 function isOverlapping(first, second) {
-  const { width, height } = intersectRects(getVisibleRect(first), getVisibleRect(second));
+  const { width, height } = intersectRects(
+    getOccupiedRect(first, second),
+    getOccupiedRect(second, first),
+  );
   return Math.min(width, height) > TOLERANCE && !getAncestors(second).includes(first);
 }
 

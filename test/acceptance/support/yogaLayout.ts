@@ -137,8 +137,9 @@ export async function computeLayout() {
       props.jestAnimatedStyle?.value,
       parent?.props.contentContainerStyle,
     ]);
-    const box = { type, props, style, parent, node, text: getTextContent(element) };
+    const box = { type, props, style, parent, children: [], node, text: getTextContent(element) };
     boxes.push(box);
+    parent?.children.push(box);
     applyStyle(node, style);
     if (type === 'Text') {
       box.measureText = createTextMeasurer(box.text, style, props);
