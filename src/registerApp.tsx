@@ -8,10 +8,12 @@ import type { ReactNode } from 'react';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { createApp } from '@/createApp';
 import type { AppServices } from '@/lib/services';
+import { registerFatalErrorHandler } from '@/registerFatalErrorHandler';
 
 /** Starts the app on the services that an entry point passes in. */
 export function registerApp(services: AppServices): void {
   const app = createApp(services);
+  registerFatalErrorHandler(app.stores.lifecycle.handleFatalError, services.reporter);
   preventAutoHideAsync().catch(services.reporter.reportError);
 
   registerRootComponent(function App(): ReactNode {

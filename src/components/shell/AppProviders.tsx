@@ -11,6 +11,7 @@ import type { AppServices } from '@/lib/services';
 import type { AppStores } from '@/store/appStores';
 
 import { ConnectionWakeLock } from './ConnectionWakeLock';
+import { RootErrorBoundary } from './RootErrorBoundary';
 
 interface AppProvidersProps {
   services: AppServices;
@@ -19,8 +20,23 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
+export function AppProviders(props: AppProvidersProps): ReactNode {
+  const { services, stores, i18n } = props;
+
+  function handleRenderError(error: unknown): void {
+    stores.lifecycle.handleFatalError();
+    services.reporter.reportError(error);
+  }
+
+  return (
+    <RootErrorBoundary i18n={i18n} onError={handleRenderError}>
+      <ProviderTree {...props} />
+    </RootErrorBoundary>
+  );
+}
+
 /** Mounts no screen until stored data has loaded, so nothing can be written over it. */
-export function AppProviders({ services, stores, i18n, children }: AppProvidersProps): ReactNode {
+function ProviderTree({ services, stores, i18n, children }: AppProvidersProps): ReactNode {
   const isReady = useStartup(stores, services);
   const { RotationObserver } = services.tiltSensor;
   return (
