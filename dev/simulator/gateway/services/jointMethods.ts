@@ -5,7 +5,7 @@ import { roundToStep } from '@/lib/math';
 import { BODY_JOINT_NAMES, type BodyAngles, type BodyJointName } from '../../robot/joints';
 import type { SimulatedRobot } from '../../robot/simulatedRobot';
 import { defineMethod, NO_ARGUMENTS, type ServiceMethods } from '../naoqiMethod';
-import { decodeTargetAngle, encodeAngle } from './jointTable';
+import { decodeTargetAngle, encodeAngle, getCollisionFreeAngle } from './jointTable';
 import { createJointTasks, type JointTargets } from './jointTasks';
 
 /** Removes the residue of a 32-bit float. */
@@ -26,6 +26,11 @@ const retargetSchema = z
 /** The joint and task methods of ALMotion. */
 export function createJointMethods(robot: SimulatedRobot): ServiceMethods {
   const tasks = createJointTasks(robot);
+
+  function limitTargets(targets: JointTargets): JointTargets {
+    const getTarget = (name: BodyJointName): number => targets.get(name) ?? robot.joints.getAngle(name);
+    return new Map([...targets.keys()].map((name) => [name, getCollisionFreeAngle(name, getTarget)]));
+  }
 
   function readAngles(jointNames: BodyJointName[]): number[] {
     return jointNames.map((jointName) => encodeAngle(jointName, robot.joints.getAngle(jointName)));
@@ -54,7 +59,7 @@ export function createJointMethods(robot: SimulatedRobot): ServiceMethods {
             name: 'setJoints',
             payload: { angles: getLoggedAngles(targets), durationSec },
           },
-          execute: () => tasks.queueInterpolation(targets, durationSec),
+          execute: () => tasks.queueInterpolation(limitTargets(targets), durationSec),
         };
       },
     ),
@@ -66,7 +71,7 @@ export function createJointMethods(robot: SimulatedRobot): ServiceMethods {
         const targets = decodeTargets(jointNames, wireAngles);
         return {
           command: { name: 'setJoints', payload: { angles: getLoggedAngles(targets) } },
-          execute: () => tasks.retargetJoints(targets, velocityRatio),
+          execute: () => tasks.retargetJoints(limitTargets(targets), velocityRatio),
         };
       },
     ),

@@ -58,11 +58,9 @@ export function createAnimationControl(
       [],
       animationIdsSchema,
     );
-    await Promise.all(
-      runningIds.map((id) =>
-        behaviorManager.callMethod('stopBehavior', [ANIMATION_PATHS[id]], z.unknown()),
-      ),
-    );
+    const stops = runningIds.map((id) => behaviorManager.callMethod('stopBehavior', [ANIMATION_PATHS[id]], z.unknown()));
+    // The robot may refuse to stop an animation that has ended meanwhile.
+    await Promise.all(stops.map(readOptionalResult));
   }
 
   return { getInstalledAnimations, playAnimation, stopExternalAnimations };

@@ -27,13 +27,13 @@ export interface CallGroup {
   trackStopOperation: (operation: Promise<unknown>) => void;
   /**
    * Sends the stop request before returning, and repeats it for at most `STOP_TIMEOUT_MS` while a
-   * stopped call outlasts it. Resolves when the first request is accepted.
+   * stopped call outlasts it. Resolves when the first request is accepted. `calls` are those that
+   * `sendRequest` ends, by default all.
    */
-  stopCalls: (sendRequest?: SendStopRequest) => Promise<void>;
-  /**
-   * Stops the pending calls unless that is under way, and resolves when `isStopping` is false.
-   * Rejects after `STOP_TIMEOUT_MS`.
-   */
+  stopCalls: (sendRequest?: SendStopRequest, calls?: NaoqiCall[]) => Promise<void>;
+  /** Resolves when `isStopping` is false. Rejects after `STOP_TIMEOUT_MS`. */
+  waitForStop: () => Promise<void>;
+  /** Stops the pending calls unless that is under way, and then waits like `waitForStop`. */
   drainCalls: () => Promise<void>;
   getPendingCount: () => number;
   /** True while a stopped call or a stop request is pending. */
@@ -76,9 +76,10 @@ export function createCallGroup(
     });
   }
 
-  function stopPendingCalls(sendRequest = sendStopRequest): NaoqiCall {
-    runningCalls.forEach((call) => stoppedCalls.add(call));
-    runningCalls.clear();
+  function stopPendingCalls(sendRequest = sendStopRequest, calls = [...runningCalls]): NaoqiCall {
+    for (const call of calls) {
+      if (runningCalls.delete(call)) stoppedCalls.add(call);
+    }
     const deadlineMs = getMonotonicTimeMs() + STOP_TIMEOUT_MS;
 
     function sendRepeatingRequest(): NaoqiCall {
@@ -119,7 +120,10 @@ export function createCallGroup(
     return outcome.result;
   }
 
-  function waitForStopEnd(): Promise<void> {
+  function waitForStop(): Promise<void> {
+    if (!isStopping()) return Promise.resolve();
+    const haveRepeatsEnded = stopOperationCount === 0 && repeatTimer === undefined;
+    if (haveRepeatsEnded) stopPendingCalls();
     return new Promise((resolve, reject) => {
       const unsubscribe = stopEndEmitter.subscribe(() => {
         unsubscribe();
@@ -133,17 +137,16 @@ export function createCallGroup(
     });
   }
 
-  async function drainCalls(): Promise<void> {
-    const hasStopExpired =
-      stoppedCalls.size > 0 && stopOperationCount === 0 && repeatTimer === undefined;
-    if (runningCalls.size > 0 || hasStopExpired) stopPendingCalls();
-    if (isStopping()) await waitForStopEnd();
+  function drainCalls(): Promise<void> {
+    if (runningCalls.size > 0) stopPendingCalls();
+    return waitForStop();
   }
 
   return {
     trackCall,
     trackStopOperation,
-    stopCalls: (sendRequest) => stopPendingCalls(sendRequest).acceptance,
+    stopCalls: (sendRequest, calls) => stopPendingCalls(sendRequest, calls).acceptance,
+    waitForStop,
     drainCalls,
     getPendingCount: () => runningCalls.size + stoppedCalls.size,
     isStopping,

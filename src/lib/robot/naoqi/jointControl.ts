@@ -34,9 +34,7 @@ const STEPPED_JOINT_NAMES: NaoqiJointName[] = [
 const anglesSchema = z.array(z.number()).length(JOINT_NAMES.length);
 const taskListSchema = z.array(z.tuple([z.string()], z.unknown()));
 
-export interface JointControl extends Required<
-  Pick<RobotClient, 'getJoints' | 'setJoints' | 'retargetJoints' | 'stopJoints'>
-> {
+export interface JointControl extends Pick<RobotClient, 'getJoints' | 'setJoints' | 'retargetJoints' | 'stopJoints'> {
   /** Undefined without ALBehaviorManager. */
   animations: AnimationControl | undefined;
   /** Also ends the moves and animations of other connections, but no wake-up or rest. */
@@ -115,13 +113,11 @@ export function createJointControl(
   }
 
   async function stopAllJoints(): Promise<void> {
-    const stops = [
-      // While a move of this client is pending, its kill covers every joint at once.
-      scheduler.hasPendingCalls() ? undefined : killExternalTasks(),
-      scheduler.stopMoves(NAOQI_JOINT_NAMES),
-      retargeting.haltJoints(STEPPED_JOINT_NAMES),
-      animations?.stopExternalAnimations(),
-    ];
+    const stops = [scheduler.stopMoves(NAOQI_JOINT_NAMES)];
+    // While a move of this client is pending, no transition runs and its kill covers every joint.
+    if (!scheduler.hasPendingCalls()) stops.push(killExternalTasks());
+    if (retargeting.isSupported) stops.push(retargeting.haltJoints(STEPPED_JOINT_NAMES));
+    if (animations) stops.push(animations.stopExternalAnimations());
     scheduler.trackStopOperation(Promise.allSettled(stops));
     await Promise.all(stops);
   }
@@ -130,7 +126,7 @@ export function createJointControl(
     animations,
     getJoints,
     setJoints: (angles, durationSec) => interpolateJoints(createJointTargets(angles), durationSec),
-    retargetJoints,
+    retargetJoints: retargeting.isSupported ? retargetJoints : undefined,
     async stopJoints() {
       await Promise.all([scheduler.stopMoves(), retargeting.haltJoints()]);
     },

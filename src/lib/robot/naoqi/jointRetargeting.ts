@@ -9,6 +9,7 @@ const HALT_VELOCITY_RATIO = 0.2;
 
 /** Moves with `setAngles`, which replies at once, locks no joint and is unaffected by a kill. */
 export interface JointRetargeting {
+  isSupported: boolean;
   sendTargets: (targets: JointTargets, velocityDegPerSec: number) => Promise<void>;
   /** Halts the retargeted joints and `otherJointNames`. Sends nothing if there are none. */
   haltJoints: (otherJointNames?: NaoqiJointName[]) => Promise<void>;
@@ -70,5 +71,7 @@ export function createJointRetargeting(motion: NaoqiService): JointRetargeting {
     for (const jointName of jointNames) currentTargets.delete(jointName);
   }
 
-  return { sendTargets, haltJoints, discardTargets };
+  const isSupported = ['setAngles', 'changeAngles'].every((method) =>
+ motion.hasMethod(method, [['HeadYaw'], [0], HALT_VELOCITY_RATIO]));
+  return { isSupported, sendTargets, haltJoints, discardTargets };
 }

@@ -26,7 +26,7 @@ export interface JointMove {
 export interface JointScheduler {
   /** Resolves when the robot has accepted `move`, or when it was discarded unsent. */
   scheduleMove: (move: JointMove) => Promise<void>;
-  /** Ends the sent moves, discards the deferred ones, and kills the tasks of `otherJointNames`. */
+  /** Discards the deferred moves and ends any sent ones, with a kill that adds `otherJointNames`. */
   stopMoves: (otherJointNames?: NaoqiJointName[]) => Promise<void>;
   /** Like `stopMoves`, but resolves when no stop request can reach a later task. */
   drainMoves: () => Promise<void>;
@@ -35,60 +35,53 @@ export interface JointScheduler {
   hasPendingCalls: () => boolean;
 }
 
-export function createJointScheduler(
-  motion: NaoqiService,
-  reportError: ReportError,
-): JointScheduler {
-  const calls = createCallGroup(sendStopRequests, reportError);
-  const deferredMoves = new Set<JointMove>();
-  /** The moves whose call is pending, with the joints that the call locks. */
-  const sentMoves = new Map<JointMove, NaoqiJointName[]>();
+interface SentMove {
+  move: JointMove;
+  call: NaoqiCall;
+  lockedJointNames: NaoqiJointName[];
+}
 
-  function sendStopRequests(otherJointNames: NaoqiJointName[] = []): NaoqiCall {
+export function createJointScheduler(motion: NaoqiService, reportError: ReportError): JointScheduler {
+  const deferredMoves = new Set<JointMove>();
+  /** The moves whose call is pending. */
+  const sentMoves = new Set<SentMove>();
+  const calls = createCallGroup(() => sendStopRequests([...sentMoves]), reportError);
+
+  function sendStopRequests(moves: SentMove[], otherJointNames: NaoqiJointName[] = []): NaoqiCall {
     const requests: NaoqiCall[] = [];
     const jointNames = new Set(otherJointNames);
-    sentMoves.forEach((lockedJointNames, { sendStopRequest }) => {
-      if (sendStopRequest) requests.push(sendStopRequest());
+    for (const { move, lockedJointNames } of moves) {
+      if (move.sendStopRequest) requests.push(move.sendStopRequest());
       else lockedJointNames.forEach((jointName) => jointNames.add(jointName));
-    });
+    }
     if (jointNames.size > 0) {
-      requests.push(
-        motion.startCall('killTasksUsingResources', [[...jointNames]], STOP_TIMEOUT_MS),
-      );
+      requests.push(motion.startCall('killTasksUsingResources', [[...jointNames]], STOP_TIMEOUT_MS));
     }
     return combineCalls(requests);
   }
 
-  /** Returns whether `newMove` took a joint from `earlierMove`. */
-  function takeJoints(newMove: JointMove, earlierMove: JointMove): boolean {
-    if (newMove.queuesBehind?.(earlierMove)) return false;
-    const jointCount = earlierMove.jointNames.size;
-    newMove.jointNames.forEach((jointName) => earlierMove.jointNames.delete(jointName));
-    const hasTakenJoint = earlierMove.jointNames.size < jointCount;
-    if (hasTakenJoint && earlierMove.isIndivisible) earlierMove.jointNames.clear();
-    return hasTakenJoint;
-  }
-
-  /** A stop request ends whole moves, so the joints that they still own are resumed. */
-  function interruptSentMoves(): void {
-    // The move that waits for this stop fails in its place.
-    calls.stopCalls().catch(ignoreRobotError);
-    const remainders = [...sentMoves.keys()].map((move) => ({
-      move,
-      jointNames: [...move.jointNames],
-    }));
-    remainders.forEach(({ move }) => move.jointNames.clear());
-    remainders.forEach(
-      ({ move, jointNames }) => void move.resumeMove?.(jointNames).catch(reportError),
+  /** A kill ends every move that shares a joint with it, so their remaining joints are resumed. */
+  function interruptMoves(replacedMoves: SentMove[]): void {
+    const killedJointNames = replacedMoves.flatMap(({ lockedJointNames }) => lockedJointNames);
+    const endedMoves = [...sentMoves].filter(({ lockedJointNames }) =>
+      lockedJointNames.some((jointName) => killedJointNames.includes(jointName)),
     );
+    const endedCalls = endedMoves.map(({ call }) => call);
+    // If the stop fails, so does the move that waits for it.
+    calls.stopCalls(() => sendStopRequests(endedMoves), endedCalls).catch(ignoreRobotError);
+
+    const remainders = endedMoves.map(({ move }) => ({ move, jointNames: [...move.jointNames] }));
+    for (const { move } of remainders) move.jointNames.clear();
+    for (const { move, jointNames } of remainders) move.resumeMove?.(jointNames).catch(reportError);
   }
 
   async function sendRemainingJoints(move: JointMove): Promise<void> {
     if (move.jointNames.size === 0) return;
     const call = move.sendMove();
     if (!('acceptance' in call)) return call;
-    sentMoves.set(move, [...move.jointNames]);
-    void calls.trackCall(call).then(() => sentMoves.delete(move));
+    const sentMove = { move, call, lockedJointNames: [...move.jointNames] };
+    sentMoves.add(sentMove);
+    void calls.trackCall(call).then(() => sentMoves.delete(sentMove));
     await call.acceptance;
   }
 
@@ -97,9 +90,9 @@ export function createJointScheduler(
     deferredMoves.add(move);
     try {
       if (move.precondition) await move.precondition;
-      const replacedMoves = [...sentMoves.keys()].filter((sentMove) => takeJoints(move, sentMove));
-      if (replacedMoves.length > 0) interruptSentMoves();
-      if (calls.isStopping()) await calls.drainCalls();
+      const replacedMoves = [...sentMoves].filter((sentMove) => takeJoints(move, sentMove.move));
+      if (replacedMoves.length > 0) interruptMoves(replacedMoves);
+      if (calls.isStopping()) await calls.waitForStop();
     } finally {
       deferredMoves.delete(move);
     }
@@ -107,14 +100,16 @@ export function createJointScheduler(
   }
 
   function discardMoves(): void {
-    [...deferredMoves, ...sentMoves.keys()].forEach((move) => move.jointNames.clear());
+    deferredMoves.forEach((move) => move.jointNames.clear());
+    sentMoves.forEach(({ move }) => move.jointNames.clear());
   }
 
   return {
     scheduleMove,
     async stopMoves(otherJointNames) {
       discardMoves();
-      if (sentMoves.size > 0) await calls.stopCalls(() => sendStopRequests(otherJointNames));
+      if (sentMoves.size === 0) return;
+      await calls.stopCalls(() => sendStopRequests([...sentMoves], otherJointNames));
     },
     drainMoves() {
       discardMoves();
@@ -123,4 +118,14 @@ export function createJointScheduler(
     trackStopOperation: calls.trackStopOperation,
     hasPendingCalls: () => sentMoves.size > 0,
   };
+}
+
+/** Returns whether `newMove` took a joint from `earlierMove`. */
+function takeJoints(newMove: JointMove, earlierMove: JointMove): boolean {
+  if (newMove.queuesBehind?.(earlierMove)) return false;
+  const jointCount = earlierMove.jointNames.size;
+  newMove.jointNames.forEach((jointName) => earlierMove.jointNames.delete(jointName));
+  const hasTakenJoint = earlierMove.jointNames.size < jointCount;
+  if (hasTakenJoint && earlierMove.isIndivisible) earlierMove.jointNames.clear();
+  return hasTakenJoint;
 }

@@ -20,7 +20,8 @@ export interface SayRequest {
 }
 
 /** This client's `say` calls. A robot without ALAnimatedSpeech speaks every line plainly. */
-export interface SayCalls extends Pick<CallGroup, 'stopCalls' | 'drainCalls' | 'getPendingCount'> {
+export interface SayCalls extends Pick<CallGroup, 'drainCalls' | 'getPendingCount'> {
+  stopCalls: () => Promise<void>;
   sendSay: (request: SayRequest) => Promise<void>;
   /** Whether the call for `request` carries its language as an argument. */
   takesLanguage: (request: SayRequest) => boolean;
