@@ -67,6 +67,12 @@ test('sets the battery level, the obstacle and the charging flap', async () => {
   expect(simulator.robot.getStatus()).toMatchObject(changes);
 });
 
+test('overheats the hip', async () => {
+  await putControls({ isHipHot: true });
+
+  expect(simulator.robot.getStatus().hotDevices).toEqual(['HipPitch']);
+});
+
 test('rejects invalid controls and changes nothing', async () => {
   const response = await putControls({ hasObstacle: true, delayMs: -1 });
 

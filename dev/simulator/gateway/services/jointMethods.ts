@@ -28,8 +28,11 @@ export function createJointMethods(robot: SimulatedRobot): ServiceMethods {
   const tasks = createJointTasks(robot);
 
   function limitTargets(targets: JointTargets): JointTargets {
-    const getTarget = (name: BodyJointName): number => targets.get(name) ?? robot.joints.getAngle(name);
-    return new Map([...targets.keys()].map((name) => [name, getCollisionFreeAngle(name, getTarget)]));
+    const getTarget = (name: BodyJointName): number =>
+      targets.get(name) ?? robot.joints.getAngle(name);
+    return new Map(
+      [...targets.keys()].map((name) => [name, getCollisionFreeAngle(name, getTarget)]),
+    );
   }
 
   function readAngles(jointNames: BodyJointName[]): number[] {

@@ -50,10 +50,24 @@ export function encodeAngle(jointName: BodyJointName, angle: number): number {
 type LimitCurve = [inputDeg: number, limitDeg: number][];
 
 /** By the magnitude of HeadYaw. */
-const MIN_HEAD_PITCH: LimitCurve = [[33.33, -40.5], [61.6, -35.2], [91.4, -35.1], [119.5, -35]];
-const MAX_HEAD_PITCH: LimitCurve = [[33.33, 25.5], [61.6, 20.9], [91.4, 13.5]];
+const MIN_HEAD_PITCH: LimitCurve = [
+  [33.33, -40.5],
+  [61.6, -35.2],
+  [91.4, -35.1],
+  [119.5, -35],
+];
+const MAX_HEAD_PITCH: LimitCurve = [
+  [33.33, 25.5],
+  [61.6, 20.9],
+  [91.4, 13.5],
+];
 /** By LElbowYaw. The right arm is mirrored. */
-const MIN_LEFT_ELBOW_ROLL: LimitCurve = [[-60, -78], [0, -89.5], [99.5, -89.5], [119.5, -83]];
+const MIN_LEFT_ELBOW_ROLL: LimitCurve = [
+  [-60, -78],
+  [0, -89.5],
+  [99.5, -89.5],
+  [119.5, -83],
+];
 
 function getLimitDeg(curve: LimitCurve, inputDeg: number): number {
   const [startInput, startLimit] = curve.findLast(([input]) => input <= inputDeg) ?? curve[0]!;
@@ -63,12 +77,19 @@ function getLimitDeg(curve: LimitCurve, inputDeg: number): number {
 }
 
 /** Returns the angle at which `jointName` stops short of the robot's casing. */
-export function getCollisionFreeAngle(jointName: BodyJointName, getTarget: (jointName: BodyJointName) => number): number {
+export function getCollisionFreeAngle(
+  jointName: BodyJointName,
+  getTarget: (jointName: BodyJointName) => number,
+): number {
   const target = getTarget(jointName);
   switch (jointName) {
     case 'HeadPitch': {
       const yawDeg = Math.abs(getTarget('HeadYaw'));
-      return clamp(target, getLimitDeg(MIN_HEAD_PITCH, yawDeg), getLimitDeg(MAX_HEAD_PITCH, yawDeg));
+      return clamp(
+        target,
+        getLimitDeg(MIN_HEAD_PITCH, yawDeg),
+        getLimitDeg(MAX_HEAD_PITCH, yawDeg),
+      );
     }
     case 'LElbowRoll':
       return Math.max(target, getLimitDeg(MIN_LEFT_ELBOW_ROLL, getTarget('LElbowYaw')));

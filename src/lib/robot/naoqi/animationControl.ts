@@ -4,7 +4,7 @@ import { ANIMATION_IDS, ANIMATION_PATHS, type AnimationId } from '../animations'
 import type { RobotClient } from '../robotClient';
 import { RobotError } from '../robotError';
 import { STOP_TIMEOUT_MS } from './callGroup';
-import { cacheResult } from './callResults';
+import { cacheResult, readOptionalResult } from './callResults';
 import { NAOQI_JOINT_NAMES } from './jointHardware';
 import type { JointScheduler } from './jointScheduler';
 import type { NaoqiCall, NaoqiService } from './naoqiConnection';
@@ -58,7 +58,9 @@ export function createAnimationControl(
       [],
       animationIdsSchema,
     );
-    const stops = runningIds.map((id) => behaviorManager.callMethod('stopBehavior', [ANIMATION_PATHS[id]], z.unknown()));
+    const stops = runningIds.map((id) =>
+      behaviorManager.callMethod('stopBehavior', [ANIMATION_PATHS[id]], z.unknown()),
+    );
     // The robot may refuse to stop an animation that has ended meanwhile.
     await Promise.all(stops.map(readOptionalResult));
   }

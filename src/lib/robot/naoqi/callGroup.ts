@@ -20,9 +20,9 @@ type SendStopRequest = () => NaoqiCall;
 export interface CallGroup {
   /**
    * Resolves when `call` settles: with its result, or with undefined if it failed or was stopped.
-   * Passes a failure after acceptance to `onFailure`, unless the call was stopped.
+   * Reports a failure after acceptance, unless the call was stopped.
    */
-  trackCall: (call: NaoqiCall, onFailure?: ReportError) => Promise<unknown>;
+  trackCall: (call: NaoqiCall) => Promise<unknown>;
   /** Counts `operation` as a stop request until it settles. */
   trackStopOperation: (operation: Promise<unknown>) => void;
   /**
@@ -104,7 +104,7 @@ export function createCallGroup(
     return firstRequest;
   }
 
-  async function trackCall(call: NaoqiCall, onFailure = reportError): Promise<unknown> {
+  async function trackCall(call: NaoqiCall): Promise<unknown> {
     runningCalls.add(call);
     const outcome = await call.outcome;
     runningCalls.delete(call);
@@ -116,7 +116,7 @@ export function createCallGroup(
 
     // A call that timed out may be running, or may still arrive over a stalled link.
     if (outcome.error?.code === 'timeout') stopPendingCalls();
-    reportLateFailure(outcome, onFailure);
+    reportLateFailure(outcome, reportError);
     return outcome.result;
   }
 

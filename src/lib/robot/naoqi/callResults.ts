@@ -1,5 +1,7 @@
 import { hasErrorCode, RobotError } from '../robotError';
-import type { NaoqiCall } from './naoqiConnection';
+import type { CallOutcome, NaoqiCall } from './naoqiConnection';
+
+const SUCCESS: CallOutcome = { wasAccepted: true };
 
 /** Resolves with undefined if the robot lacks the value. A link failure still rejects. */
 export async function readOptionalResult<Result>(
@@ -32,11 +34,36 @@ export function cacheResult<Result>(readResult: () => Promise<Result>): () => Pr
 
 /** Returns one call that settles with the last of `calls`, and has the first failure among them. */
 export function combineCalls(calls: NaoqiCall[]): NaoqiCall {
-  const acceptance = Promise.all(calls.map((call) => call.acceptance)).then(() => undefined);
-  // `outcome` carries the same error.
-  acceptance.catch(ignoreRobotError);
-  const outcome = Promise.all(calls.map((call) => call.outcome)).then(
-    (outcomes) => outcomes.find(({ error }) => error) ?? { wasAccepted: true },
+  return createCall(
+    Promise.all(calls.map((call) => call.acceptance)).then(() => undefined),
+    Promise.all(calls.map((call) => call.outcome)).then(
+      (outcomes) => outcomes.find(({ error }) => error) ?? SUCCESS,
+    ),
   );
+}
+
+/** Returns `call` with an expected failure turned into a success without a result. */
+export function ignoreCallFailure(
+  call: NaoqiCall,
+  isExpected: (error: RobotError) => boolean,
+): NaoqiCall {
+  return createCall(
+    call.acceptance.catch((error: RobotError) => {
+      if (!isExpected(error)) throw error;
+    }),
+    call.outcome.then((outcome) =>
+      outcome.error && isExpected(outcome.error) ? SUCCESS : outcome,
+    ),
+  );
+}
+
+/** Returns `call` with an outcome that does not wait for its completion. */
+export function settleOnAcceptance({ acceptance, outcome }: NaoqiCall): NaoqiCall {
+  return { acceptance, outcome: acceptance.then(() => SUCCESS).catch(() => outcome) };
+}
+
+function createCall(acceptance: Promise<void>, outcome: Promise<CallOutcome>): NaoqiCall {
+  // `outcome` carries the same error, so a caller that reads only `outcome` has handled it.
+  acceptance.catch(ignoreRobotError);
   return { acceptance, outcome };
 }

@@ -1,7 +1,7 @@
 import { getMonotonicTimeMs } from './monotonicTime';
 import type { MotionCommands, Velocity } from '../robotClient';
-import type { RobotError } from '../robotError';
 import { createCallGroup, reportLateFailure, STOP_TIMEOUT_MS, type ReportError } from './callGroup';
+import { ignoreCallFailure, settleOnAcceptance } from './callResults';
 import { createDriveFailureReader, type ReadDriveFailure } from './driveFailure';
 import {
   createLimitedGoalArguments,
@@ -45,15 +45,9 @@ export function createDriveControl(
 
   /** `stopMove` replies after braking. A new goal may interrupt that, so acceptance settles it. */
   function sendStopMove(): NaoqiCall {
-    const { acceptance, outcome } = motion.startCall('stopMove', [], STOP_TIMEOUT_MS);
-    void outcome.then((finalOutcome) => reportLateFailure(finalOutcome, reportError));
-    return {
-      acceptance,
-      outcome: acceptance.then(
-        () => ({ wasAccepted: true }),
-        () => outcome,
-      ),
-    };
+    const call = motion.startCall('stopMove', [], STOP_TIMEOUT_MS);
+    void call.outcome.then((outcome) => reportLateFailure(outcome, reportError));
+    return settleOnAcceptance(call);
   }
 
   function usesTimedGoal(velocity: Velocity): boolean {
@@ -68,10 +62,13 @@ export function createDriveControl(
     );
   }
 
-  /** The gateway does not list overloads, so only a refusal shows that this one is absent. */
-  function handleTimedGoalFailure(error: RobotError): void {
-    if (error.code === 'refused') acceptsTimedGoals = false;
-    else reportError(error);
+  /** The gateway does not list overloads, so only a refusal shows that the timed one is absent. */
+  function startTimedGoal(velocity: Velocity): NaoqiCall {
+    const call = motion.startCall('moveTo', createTimedGoalArguments(velocity), GOAL_TIMEOUT_MS);
+    void call.outcome.then(({ error }) => {
+      if (error?.code === 'refused') acceptsTimedGoals = false;
+    });
+    return ignoreCallFailure(call, ({ code }) => code === 'refused');
   }
 
   async function sendGoal(velocity: Velocity): Promise<void> {
@@ -79,17 +76,13 @@ export function createDriveControl(
     const readFailure = currentDrive?.readFailure ?? createDriveFailureReader(memory);
     currentDrive = { goalSentAtMs: getMonotonicTimeMs(), readFailure };
 
-    const isTimed = usesTimedGoal(velocity);
-    const args = isTimed
-      ? createTimedGoalArguments(velocity)
-      : createLimitedGoalArguments(velocity);
-    const call = motion.startCall('moveTo', args, GOAL_TIMEOUT_MS);
-    void goals
-      .trackCall(call, isTimed ? handleTimedGoalFailure : reportError)
-      .then(async (result) => {
-        // A goal that a newer one replaced also returns false. One still in transit replaced nothing.
-        if (result === false && goalId >= acceptedGoalId) reportError(await readFailure());
-      });
+    const call = usesTimedGoal(velocity)
+      ? startTimedGoal(velocity)
+      : motion.startCall('moveTo', createLimitedGoalArguments(velocity), GOAL_TIMEOUT_MS);
+    void goals.trackCall(call).then(async (result) => {
+      // A goal that a newer one replaced also returns false. One still in transit replaced nothing.
+      if (result === false && goalId >= acceptedGoalId) reportError(await readFailure());
+    });
     await call.acceptance;
     acceptedGoalId = goalId;
   }

@@ -34,7 +34,10 @@ const STEPPED_JOINT_NAMES: NaoqiJointName[] = [
 const anglesSchema = z.array(z.number()).length(JOINT_NAMES.length);
 const taskListSchema = z.array(z.tuple([z.string()], z.unknown()));
 
-export interface JointControl extends Pick<RobotClient, 'getJoints' | 'setJoints' | 'retargetJoints' | 'stopJoints'> {
+export interface JointControl extends Pick<
+  RobotClient,
+  'getJoints' | 'setJoints' | 'retargetJoints' | 'stopJoints'
+> {
   /** Undefined without ALBehaviorManager. */
   animations: AnimationControl | undefined;
   /** Also ends the moves and animations of other connections, but no wake-up or rest. */

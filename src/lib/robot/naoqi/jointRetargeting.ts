@@ -72,6 +72,7 @@ export function createJointRetargeting(motion: NaoqiService): JointRetargeting {
   }
 
   const isSupported = ['setAngles', 'changeAngles'].every((method) =>
- motion.hasMethod(method, [['HeadYaw'], [0], HALT_VELOCITY_RATIO]));
+    motion.hasMethod(method, [['HeadYaw'], [0], HALT_VELOCITY_RATIO]),
+  );
   return { isSupported, sendTargets, haltJoints, discardTargets };
 }

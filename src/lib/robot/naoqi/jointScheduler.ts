@@ -41,7 +41,10 @@ interface SentMove {
   lockedJointNames: NaoqiJointName[];
 }
 
-export function createJointScheduler(motion: NaoqiService, reportError: ReportError): JointScheduler {
+export function createJointScheduler(
+  motion: NaoqiService,
+  reportError: ReportError,
+): JointScheduler {
   const deferredMoves = new Set<JointMove>();
   /** The moves whose call is pending. */
   const sentMoves = new Set<SentMove>();
@@ -55,7 +58,9 @@ export function createJointScheduler(motion: NaoqiService, reportError: ReportEr
       else lockedJointNames.forEach((jointName) => jointNames.add(jointName));
     }
     if (jointNames.size > 0) {
-      requests.push(motion.startCall('killTasksUsingResources', [[...jointNames]], STOP_TIMEOUT_MS));
+      requests.push(
+        motion.startCall('killTasksUsingResources', [[...jointNames]], STOP_TIMEOUT_MS),
+      );
     }
     return combineCalls(requests);
   }

@@ -80,7 +80,7 @@ export function createNaoqiClient(
     }),
     ...(services.videoDevice && createCameraControl(openCameraConnection, closeController.signal)),
     setJoints: createOperatorCommand(joints.setJoints),
-    retargetJoints: createOperatorCommand(joints.retargetJoints),
+    retargetJoints: joints.retargetJoints && createOperatorCommand(joints.retargetJoints),
     getJoints: joints.getJoints,
     async stopMotion() {
       // The wheels' stop is written first, ahead of the calls that suspend the abilities.

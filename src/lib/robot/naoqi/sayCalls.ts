@@ -2,14 +2,13 @@ import { hasVoiceSetting, sanitizeSpeechText, VOICE_RESET_TAG } from '@/lib/spee
 
 import type { RobotError } from '../robotError';
 import { createCallGroup, STOP_TIMEOUT_MS, type CallGroup, type ReportError } from './callGroup';
+import { ignoreCallFailure } from './callResults';
 import type { NaoqiCall } from './naoqiConnection';
 import type { NaoqiServices } from './naoqiServices';
 
 /** Allows 200 characters that are each read as a word, or that are all pauses. */
 const SPEECH_TIMEOUT_MS = 200_000;
 const ANIMATION_CONFIG = { bodyLanguageMode: 'contextual' };
-/** How an animated `say` fails when another connection stops it. */
-const CANCELLATION_PATTERN = /future cancell?ed/i;
 
 export interface SayRequest {
   /** As the operator wrote it. */
@@ -61,15 +60,12 @@ export function createSayCalls(
     return textToSpeech.startCall('say', args, SPEECH_TIMEOUT_MS);
   }
 
-  function handleFailure(error: RobotError): void {
-    if (!CANCELLATION_PATTERN.test(error.details.refusalText ?? '')) reportError(error);
-  }
-
   function sendSay(request: SayRequest): Promise<void> {
     const prefix = mayHaveChangedVoice ? `${VOICE_RESET_TAG} ` : '';
+    const naoqiText = prefix + sanitizeSpeechText(request.text);
     mayHaveChangedVoice = hasVoiceSetting(request.text);
-    const call = startSayCall(request, prefix + sanitizeSpeechText(request.text));
-    void calls.trackCall(call, handleFailure).then(onCallEnd);
+    const call = ignoreCallFailure(startSayCall(request, naoqiText), isCancellation);
+    void calls.trackCall(call).then(onCallEnd);
     return call.acceptance;
   }
 
@@ -81,4 +77,9 @@ export function createSayCalls(
     drainCalls: calls.drainCalls,
     getPendingCount: calls.getPendingCount,
   };
+}
+
+/** An animated `say` fails in this way when another connection stops it. */
+function isCancellation({ details }: RobotError): boolean {
+  return /future cancell?ed/i.test(details.refusalText ?? '');
 }
