@@ -14,9 +14,12 @@ export function createAutonomousLifeService(
   motors: Motors,
   isSetupWizardUnfinished: boolean,
 ): ServiceMethods {
+  /** `getState` reports the new state from the start of a change. */
+  let pendingEnabled: boolean | undefined;
+
   function getLifeState(): string {
     const { autonomousLife, isInSafeguard } = robot.getStatus();
-    if (!autonomousLife) return 'disabled';
+    if (!(pendingEnabled ?? autonomousLife)) return 'disabled';
     return isInSafeguard ? 'safeguard' : 'solitary';
   }
 
@@ -28,10 +31,12 @@ export function createAutonomousLifeService(
     if (enabled && autonomousLife) {
       throw new Error('state=solitary can be set only from state=disabled');
     }
+    pendingEnabled = enabled;
     await Promise.all([
       new Promise((resolve) => robot.power.setAutonomousLife(enabled, resolve)),
       awake === enabled ? undefined : motors.setAwake(enabled),
     ]);
+    pendingEnabled = undefined;
   }
 
   return {

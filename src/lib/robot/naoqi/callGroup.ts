@@ -1,6 +1,6 @@
 import { createEmitter } from '@/lib/emitter';
+import { getMonotonicTimeMs } from '@/lib/timers';
 
-import { getMonotonicTimeMs } from './monotonicTime';
 import { RobotError } from '../robotError';
 import { ignoreRobotError } from './callResults';
 import type { CallOutcome, NaoqiCall } from './naoqiConnection';

@@ -33,7 +33,10 @@ const stepsArbitrary = fc.array(
 
 async function assertAfterAnySequence(assertPepper) {
   const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
-    const pepper = await connectToPepper({ speechMsPerCharacter: Infinity, speechPreparationMs: 200 });
+    const pepper = await connectToPepper({
+      speechMsPerCharacter: Infinity,
+      speechPreparationMs: 200,
+    });
     for (const { command, delayedName, delayMs, pauseMs } of steps) {
       const [method, ...args] = command;
       pepper.faults.setFault(delayedName, { type: 'delay', delayMs });

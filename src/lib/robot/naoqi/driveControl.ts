@@ -1,4 +1,5 @@
-import { getMonotonicTimeMs } from './monotonicTime';
+import { getMonotonicTimeMs } from '@/lib/timers';
+
 import type { MotionCommands, Velocity } from '../robotClient';
 import { createCallGroup, reportLateFailure, STOP_TIMEOUT_MS, type ReportError } from './callGroup';
 import { ignoreCallFailure, settleOnAcceptance } from './callResults';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { createJointAngles, JOINT_NAMES, type JointAngles } from '@/lib/joints/jointLimits';
+import { getMonotonicTimeMs } from '@/lib/timers';
 
-import { getMonotonicTimeMs } from './monotonicTime';
 import type { RobotClient } from '../robotClient';
 import { createAnimationControl, type AnimationControl } from './animationControl';
 import type { ReportError } from './callGroup';

@@ -39,7 +39,7 @@ export function createNaoqiClient(
     refreshState: () => state.refreshState(),
     reportError: createErrorReporter('power'),
   });
-  const state = createStateControl(services, power.readAwake, emitState);
+  const state = createStateControl(services, power.readPowerState, emitState);
   const drive = createDriveControl(services, createErrorReporter('drive'));
   const joints = createJointControl(
     services,
@@ -60,6 +60,8 @@ export function createNaoqiClient(
       await command(...args);
     };
   }
+
+  const stopAllJoints = createOperatorCommand(joints.stopAllJoints);
 
   connection.subscribeToClose(() => {
     // This only clears the timers now. The next connection finds the lease and restores from it.
@@ -84,7 +86,7 @@ export function createNaoqiClient(
     getJoints: joints.getJoints,
     async stopMotion() {
       // The wheels' stop is written first, ahead of the calls that suspend the abilities.
-      await Promise.all([drive.stopWheels(), createOperatorCommand(joints.stopAllJoints)()]);
+      await Promise.all([drive.stopWheels(), stopAllJoints()]);
     },
     stopWheels: drive.stopWheels,
     stopJoints: joints.stopJoints,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import type { MotionCommands } from '../robotClient';
+import type { MotionCommands, RobotState } from '../robotClient';
 import { RobotError } from '../robotError';
 import { reportLateFailure, type ReportError } from './callGroup';
-import { ignoreRobotError } from './callResults';
+import { ignoreRobotError, readOptionalResult } from './callResults';
 import type { NaoqiCall, NaoqiService } from './naoqiConnection';
 import type { NaoqiServices } from './naoqiServices';
 import {
@@ -13,9 +13,11 @@ import {
 } from './powerTransitions';
 import { isDisabledByProtection } from './robotMemory';
 
+export type PowerState = Pick<RobotState, 'awake' | 'autonomousLife' | 'isInSafeguard'>;
+
 export interface PowerControl extends Pick<MotionCommands, 'setAwake' | 'setAutonomousLife'> {
-  /** Unlike `robotIsWakeUp`, which means stiff legs, stays false until a wake-up has finished. */
-  readAwake: () => Promise<boolean>;
+  /** NAOqi reports stiff legs and a new Life state early. This waits for the transition's end. */
+  readPowerState: () => Promise<PowerState>;
   isTransitionRunning: () => Promise<boolean>;
 }
 
@@ -38,6 +40,7 @@ export function createPowerControl(
   const readRobotTransition = createTransitionReader(memory);
   let ownTransition: { type: PowerTransition; call: NaoqiCall } | undefined;
   let hasWokenUp = false;
+  let isLifeEnabled: boolean | undefined;
 
   async function readTransition(): Promise<PowerTransition | undefined> {
     const robotTransition = await readRobotTransition();
@@ -48,10 +51,21 @@ export function createPowerControl(
     return motion.callMethod('robotIsWakeUp', [], z.boolean());
   }
 
-  async function readAwake(): Promise<boolean> {
-    const [isStiff, transition] = await Promise.all([areLegsStiff(), readTransition()]);
+  async function readPowerState(): Promise<PowerState> {
+    const [isStiff, lifeState, transition] = await Promise.all([
+      areLegsStiff(),
+      readOptionalResult(autonomousLife && readLifeState(autonomousLife)),
+      readTransition(),
+    ]);
     hasWokenUp = isStiff && (hasWokenUp || transition !== 'wakeUp');
-    return hasWokenUp;
+    if (lifeState === undefined) return { awake: hasWokenUp };
+
+    if (!transition || isLifeEnabled === undefined) isLifeEnabled = lifeState !== 'disabled';
+    return {
+      awake: hasWokenUp,
+      autonomousLife: isLifeEnabled,
+      isInSafeguard: lifeState === 'safeguard',
+    };
   }
 
   /** Resolves with true if `call` completed and no newer transition has replaced it. */
@@ -106,7 +120,7 @@ export function createPowerControl(
   }
 
   return {
-    readAwake,
+    readPowerState,
     isTransitionRunning: async () => (await readTransition()) !== undefined,
     setAwake,
     setAutonomousLife: autonomousLife && ((enabled) => setLifeEnabled(autonomousLife, enabled)),

@@ -1,4 +1,5 @@
-import { getMonotonicTimeMs } from './monotonicTime';
+import { getMonotonicTimeMs } from '@/lib/timers';
+
 import type { NaoqiService } from './naoqiConnection';
 import { readEventTimeSec } from './robotMemory';
 

@@ -5,7 +5,7 @@ import { ignoreRobotError, readOptionalResult } from './callResults';
 import { readHotParts } from './hotParts';
 import type { NaoqiService } from './naoqiConnection';
 import type { NaoqiServices } from './naoqiServices';
-import { readLifeState } from './powerControl';
+import type { PowerState } from './powerControl';
 
 const percentSchema = z.int().min(0).max(100);
 
@@ -16,8 +16,8 @@ export interface StateControl extends Pick<RobotClient, 'getState' | 'getIdentit
 }
 
 export function createStateControl(
-  { memory, autonomousLife, audioDevice, battery, system }: NaoqiServices,
-  readAwake: () => Promise<boolean>,
+  { memory, audioDevice, battery, system }: NaoqiServices,
+  readPowerState: () => Promise<PowerState>,
   emitState: (state: RobotState) => void,
 ): StateControl {
   let latestReading: { readingId: number; state: RobotState } | undefined;
@@ -26,20 +26,13 @@ export function createStateControl(
 
   /** Takes one round trip. */
   async function readState(): Promise<RobotState> {
-    const [awake, lifeState, volume, batteryPercent, hotParts] = await Promise.all([
-      readAwake(),
-      readOptionalResult(autonomousLife && readLifeState(autonomousLife)),
+    const [powerState, volume, batteryPercent, hotParts] = await Promise.all([
+      readPowerState(),
       readOptionalResult(audioDevice?.callMethod('getOutputVolume', [], percentSchema)),
       readOptionalResult(battery?.callMethod('getBatteryCharge', [], percentSchema)),
       readOptionalResult(readHotParts(memory)),
     ]);
-    const state: RobotState = { awake, volume, batteryPercent, hotParts };
-    if (lifeState === undefined) return state;
-    return {
-      ...state,
-      autonomousLife: lifeState !== 'disabled',
-      isInSafeguard: lifeState === 'safeguard',
-    };
+    return { ...powerState, volume, batteryPercent, hotParts };
   }
 
   async function getState(): Promise<RobotState> {
