@@ -1,21 +1,18 @@
-import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ScriptCommands } from '@/components/script/ScriptCommands';
 import { ScriptOptions } from '@/components/script/ScriptOptions';
 import { ScriptPreview } from '@/components/script/ScriptPreview';
 import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
 import { TitleHeader } from '@/components/shell/TitleHeader';
 import { SpeechLanguageDialog } from '@/components/speech/SpeechLanguagePicker';
-import { ButtonColumn } from '@/components/ui/ButtonColumn';
-import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { LcdPanel } from '@/components/ui/LcdPanel';
 import { LcdTextField } from '@/components/ui/LcdTextField';
-import { useButtonSetStore, useScriptStore } from '@/hooks/stores/buttonSetStores';
+import { useScriptStore } from '@/hooks/stores/buttonSetStores';
 import { useScriptConversion } from '@/hooks/useScriptConversion';
-import { getSetNameError } from '@/lib/slots/buttonSets';
 import { spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 import { MaxFontScaleContext, SCROLLING_MAX_FONT_SCALE } from '@/theme/fontScale';
@@ -23,19 +20,11 @@ import { MaxFontScaleContext, SCROLLING_MAX_FONT_SCALE } from '@/theme/fontScale
 export default function PasteScriptScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const router = useRouter();
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   const script = useScriptStore((state) => state.script);
   const language = useScriptStore((state) => state.language);
-  const hasValidName = useScriptStore((state) => !getSetNameError(state.setName, []));
   const updateDraft = useScriptStore((state) => state.updateDraft);
-  const addButtons = useScriptStore((state) => state.addButtons);
-  const isAdding = useButtonSetStore((state) => state.isAdding);
   const conversion = useScriptConversion();
-
-  async function addButtonsAndLeave(): Promise<void> {
-    if (await addButtons()) router.dismissTo('/button-sets');
-  }
 
   return (
     <ConsoleScreen
@@ -62,6 +51,7 @@ export default function PasteScriptScreen(): ReactNode {
                       multiline
                       label={t('authoring.script.label')}
                       value={script}
+                      placeholder={t('authoring.script.placeholder')}
                       textSize="body"
                       onChangeText={(text) => updateDraft({ script: text })}
                       style={styles.fill}
@@ -74,18 +64,7 @@ export default function PasteScriptScreen(): ReactNode {
             </FormScrollView>
           </View>
         </MaxFontScaleContext>
-        {/* At the top, where the keyboard does not cover it. */}
-        <View>
-          <ButtonColumn>
-            <ConsoleButton
-              variant="primary"
-              label={t('authoring.script.add')}
-              disabled={conversion.sets.length === 0 || !hasValidName}
-              isPending={isAdding}
-              onPress={addButtonsAndLeave}
-            />
-          </ButtonColumn>
-        </View>
+        <ScriptCommands hasButtons={conversion.sets.length > 0} />
       </View>
     </ConsoleScreen>
   );

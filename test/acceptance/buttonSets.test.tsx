@@ -166,6 +166,16 @@ describe('Paste script', () => {
     expect(speechButtons[1]).toMatchObject({ text: 'Bonjour', language: 'fr', animated: true });
   });
 
+  test('Clear empties the script once it is confirmed', async () => {
+    await pasteScript('Hello');
+    await pressControl('Clear');
+    await screen.findByText('Clear the script?');
+
+    await pressControl('Clear');
+
+    expect(screen.getByLabelText('Script')).toHaveDisplayValue('');
+  });
+
   test('keeps the script after a failed save and Back', async () => {
     const { services } = await pasteScript('Hello');
     services.storage.setWriteFailing(true);

@@ -75,6 +75,7 @@ export function SetNameDialog({
         label={t('authoring.sets.nameLabel')}
         value={text}
         placeholder={getUniqueSetName(defaultName, usedNames)}
+        textSize="body"
         lengthLimit={MAX_SET_NAME_LENGTH}
         errorMessage={errorCode && t(`authoring.sets.${errorCode}`)}
         autoFocus={isRename}

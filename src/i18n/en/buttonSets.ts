@@ -83,6 +83,9 @@ export const buttonSetTexts = {
   script: {
     title: 'Paste script',
     label: 'Script',
+    placeholder: 'Touch and hold here, then choose Paste',
+    clear: 'Clear',
+    clearTitle: 'Clear the script?',
     add: 'Add buttons',
     added: 'Speech buttons added: {{buttonCount}}',
     preview: 'Preview',
@@ -106,25 +109,24 @@ export const buttonSetTexts = {
       export: 'The file could not be shared. Try again.',
       import: 'The file could not be opened. Nothing was imported.',
     },
+    refusalTitle: 'Nothing was imported',
     errors: {
       tooLarge: 'This is not a TiltPad file: it is larger than 10 MB.',
       unknownFormat: 'This is not a TiltPad file. Choose one that was made with Export.',
       invalidEncoding: 'The file is not UTF-8 text. Save it as UTF-8, or export it again.',
       invalidJson: 'The file is not valid JSON. Check its commas and quotes, or export it again.',
       newerVersion: 'The file comes from a newer TiltPad. Update the app to import it.',
-      noButtons: 'The file has no buttons. Nothing was imported.',
-      invalidSetName:
-        'Set {{entryNumber}} needs a “name” of 1 to {{maxLength}} characters. Nothing was imported.',
-      invalidList: '{{setPrefix}}The “{{field}}” list is missing. Nothing was imported.',
+      noButtons: 'The file has no buttons.',
+      invalidSetName: 'Set {{entryNumber}} needs a “name” of 1 to {{maxLength}} characters.',
+      invalidList: '{{setPrefix}}The “{{field}}” list is missing.',
       invalidSlotNumber:
-        '{{setPrefix}}Entry {{entryNumber}} of “{{field}}” needs a “slot” from 1 to 10. Nothing was imported.',
-      duplicateSlot: '{{setPrefix}}{{slotName}} is in the file twice. Nothing was imported.',
+        '{{setPrefix}}Entry {{entryNumber}} of “{{field}}” needs a “slot” from 1 to 10.',
+      duplicateSlot: '{{setPrefix}}{{slotName}} is in the file twice.',
       fieldTooLong:
-        '{{setPrefix}}{{slotName}}: “{{field}}” can have at most {{maxLength}} characters. Nothing was imported.',
-      invalidField:
-        '{{setPrefix}}{{slotName}}: “{{field}}” is missing or not valid. Nothing was imported.',
+        '{{setPrefix}}{{slotName}}: “{{field}}” can have at most {{maxLength}} characters.',
+      invalidField: '{{setPrefix}}{{slotName}}: “{{field}}” is missing or not valid.',
       invalidPoseField:
-        '{{setPrefix}}{{slotName}}, pose {{poseNumber}}: “{{field}}” is missing or not valid. Nothing was imported.',
+        '{{setPrefix}}{{slotName}}, pose {{poseNumber}}: “{{field}}” is missing or not valid.',
     },
   },
 };

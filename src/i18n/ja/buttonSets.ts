@@ -88,6 +88,9 @@ export const buttonSetTexts: typeof englishTexts = {
   script: {
     title: '台本を貼る',
     label: '台本',
+    placeholder: 'ここを長押しして貼り付け',
+    clear: '消去',
+    clearTitle: '台本を消去しますか？',
     add: 'ボタン追加',
     added: 'セリフを{{buttonCount}}個追加しました',
     preview: 'プレビュー',
@@ -111,6 +114,7 @@ export const buttonSetTexts: typeof englishTexts = {
       export: 'ファイルを共有できませんでした。もう一度お試しください。',
       import: 'ファイルを開けませんでした。何も変更していません。',
     },
+    refusalTitle: '読み込めませんでした',
     errors: {
       tooLarge: 'TiltPadのファイルではありません。10 MBを超えています。',
       unknownFormat:
@@ -118,19 +122,16 @@ export const buttonSetTexts: typeof englishTexts = {
       invalidEncoding: 'UTF-8のテキストではありません。UTF-8で保存するか、書き出し直してください。',
       invalidJson: '正しいJSONではありません。カンマと引用符を確認するか、書き出し直してください。',
       newerVersion: '新しいTiltPadで作られたファイルです。アプリを更新してください。',
-      noButtons: 'ファイルにボタンがありません。何も変更していません。',
-      invalidSetName:
-        '{{entryNumber}}件目のセットには1〜{{maxLength}}文字の「name」が必要です。何も変更していません。',
-      invalidList: '{{setPrefix}}「{{field}}」のリストがありません。何も変更していません。',
+      noButtons: 'ファイルにボタンがありません。',
+      invalidSetName: '{{entryNumber}}件目のセットには1〜{{maxLength}}文字の「name」が必要です。',
+      invalidList: '{{setPrefix}}「{{field}}」のリストがありません。',
       invalidSlotNumber:
-        '{{setPrefix}}「{{field}}」の{{entryNumber}}件目には1〜10の「slot」が必要です。何も変更していません。',
-      duplicateSlot: '{{setPrefix}}{{slotName}}がファイルに2つあります。何も変更していません。',
-      fieldTooLong:
-        '{{setPrefix}}{{slotName}}：「{{field}}」は{{maxLength}}文字までです。何も変更していません。',
-      invalidField:
-        '{{setPrefix}}{{slotName}}：「{{field}}」がないか、正しくありません。何も変更していません。',
+        '{{setPrefix}}「{{field}}」の{{entryNumber}}件目には1〜10の「slot」が必要です。',
+      duplicateSlot: '{{setPrefix}}{{slotName}}がファイルに2つあります。',
+      fieldTooLong: '{{setPrefix}}{{slotName}}：「{{field}}」は{{maxLength}}文字までです。',
+      invalidField: '{{setPrefix}}{{slotName}}：「{{field}}」がないか、正しくありません。',
       invalidPoseField:
-        '{{setPrefix}}{{slotName}}のポーズ{{poseNumber}}：「{{field}}」がないか、正しくありません。何も変更していません。',
+        '{{setPrefix}}{{slotName}}のポーズ{{poseNumber}}：「{{field}}」がないか、正しくありません。',
     },
   },
 };

@@ -86,6 +86,8 @@ test.each([
   ['a number column', '7\tPhoto\tSay "cheese" now'],
   ['a numbered name', '7. Photo \t Say "cheese" now'],
   ['a header row', 'No.\tName\tText\n1\tPhoto\tSay "cheese" now'],
+  ['a titled column of remarks', '名前\tセリフ\t備考\nPhoto\tSay "cheese" now\tSmile first'],
+  ['titled columns in another order', 'Text\tName\nSay "cheese" now\tPhoto'],
   ['a tab in the text', 'Photo\tSay "cheese"\tnow'],
 ])('takes the name from a row with %s', (_, script) => {
   expect(getNamesAndTexts(script)).toEqual([['Photo', 'Say "cheese" now']]);

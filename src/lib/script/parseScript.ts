@@ -2,6 +2,7 @@ import { composeText } from '@/lib/slots/buttons';
 
 import { isMarkerCell, removeListMarkers } from './listMarkers';
 import { splitLongText } from './splitLongText';
+import { splitRows } from './splitRows';
 
 /** The content of one speech button. */
 export interface ScriptLine {
@@ -16,13 +17,6 @@ export interface ScriptLine {
 const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 /** A byte order mark, zero-width spaces, direction marks, a soft hyphen and an image's placeholder. */
 const INVISIBLE_CHARACTER = /[\ufeff\u200b\u2060\u200e\u200f\u00ad\ufffc]/g;
-/**
- * A spreadsheet quotes a cell that contains a line break or a quote, and doubles the inner quotes.
- * Captures the content of a quoted cell or a plain cell, and then the separator.
- */
-const CELL = /(?:"((?:[^"\t]|"")*)"|([^\t\n]*))(\t|\n|$)/g;
-const COLUMN_TITLE =
-  /^(#|no\.?|slot|(button )?name|button|label|title|(spoken )?text|line|script|speech|番号|名前|ボタン名?|セリフ|台詞|テキスト|内容)$/i;
 /** Blank, a dash in place of a value, or a horizontal rule. */
 const EMPTY_CELL = /^[-=_*~.–—－＝─━・\s]*$/;
 
@@ -31,28 +25,12 @@ export function normalizeScript(script: string): string {
   return composeText(script.replace(LINE_BREAK, '\n').replace(INVISIBLE_CHARACTER, ''));
 }
 
-/** Returns the trimmed cells of each row that is not blank, from its first cell with content. */
-function splitRows(script: string): string[][] {
-  const rows: string[][] = [];
-  let cells: string[] = [];
-  for (const [, quotedText, plainText = '', separator] of script.matchAll(CELL)) {
-    const cell = (quotedText?.replaceAll('""', '"') ?? plainText).trim();
-    if (cell !== '' || cells.length > 0) cells.push(cell);
-    if (separator !== '\t' && cells.length > 0) {
-      rows.push(cells);
-      cells = [];
-    }
-  }
-  return rows;
-}
-
 function parseRow(firstCell: string, otherCells: string[]): ScriptLine[] {
   const hasMarkerCell = otherCells.length > 0 && isMarkerCell(firstCell);
   const cells = (hasMarkerCell ? otherCells : [firstCell, ...otherCells])
     .filter((cell) => !EMPTY_CELL.test(cell))
     .map((cell) => cell.replace(/\s+/g, ' '));
-  const isHeaderRow = otherCells.length > 0 && cells.every((cell) => COLUMN_TITLE.test(cell));
-  if (cells.length === 0 || isHeaderRow) return [];
+  if (cells.length === 0) return [];
 
   const name = cells.length > 1 ? cells.shift() : undefined;
   const texts = splitLongText(cells.join(' '));

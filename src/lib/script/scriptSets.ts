@@ -1,6 +1,7 @@
-import { getAutomaticName, putButton } from '@/lib/slots/automaticNames';
+import { getAutomaticName } from '@/lib/slots/automaticNames';
 import {
   countCodePoints,
+  indexBySlot,
   MAX_NAME_LENGTH,
   SLOT_NUMBERS,
   type ButtonSet,
@@ -34,27 +35,30 @@ export interface ScriptConversion {
   error?: ScriptError;
 }
 
+function getButtonName(buttonSet: ButtonSet, button: SpeechButton, line?: ScriptLine): string {
+  if (line?.name === undefined) return getAutomaticName(buttonSet, button);
+  if (!line.isContinuation && countCodePoints(line.name) <= MAX_NAME_LENGTH) return line.name;
+  // Shortens and numbers the given name as it would a text.
+  return getAutomaticName(buttonSet, { ...button, text: line.name });
+}
+
 function createScriptSet(lines: ScriptLine[], options: ScriptOptions): ScriptSet {
   const { animated, language, actionButtons } = options;
   const updatedAt = new Date().toISOString();
-  let buttonSet: ButtonSet = { speechButtons: {}, actionButtons };
-  for (const [index, { name, text, isContinuation }] of lines.entries()) {
-    const button: SpeechButton = {
-      slot: index + 1,
-      name: name ?? WORDLESS_NAME,
-      text,
-      animated,
-      language,
-      updatedAt,
-    };
-    if (name === undefined) {
-      button.hasAutomaticName = true;
-    } else if (isContinuation || countCodePoints(name) > MAX_NAME_LENGTH) {
-      // Shortens and numbers the given name as it would a text.
-      button.name = getAutomaticName(buttonSet, { ...button, text: name });
-    }
-    buttonSet = putButton(buttonSet, button);
-  }
+  const buttons = lines.map(({ name, text }, index): SpeechButton => ({
+    slot: index + 1,
+    name: WORDLESS_NAME,
+    hasAutomaticName: name === undefined ? true : undefined,
+    text,
+    animated,
+    language,
+    updatedAt,
+  }));
+  const buttonSet = { speechButtons: indexBySlot(buttons), actionButtons };
+  // Each name depends on all the texts and on the names before it.
+  buttons.forEach((button, index) => {
+    button.name = getButtonName(buttonSet, button, lines[index]);
+  });
   return { ...buttonSet, lines };
 }
 

@@ -1,7 +1,6 @@
 import { getSpokenText } from '@/lib/speech/speechMarkup';
 
 import {
-  composeText,
   countCodePoints,
   getButtonKind,
   getButtonText,
@@ -10,59 +9,11 @@ import {
   type ButtonSet,
   type SlotButton,
 } from './buttons';
+import { isSameWording, joinLeadingWords, joinWordsEndingAt, splitWords } from './nameWords';
 
 /** A shorter start, such as "A" or "本日は", does not identify a line. */
 const MIN_NAME_LENGTH = 4;
-
-/**
- * Japanese has no spaces, and Hermes has no `Intl.Segmenter`. A phrase ends after its punctuation,
- * or after a particle that another script or the prefix お or ご follows.
- */
-const WORD_BOUNDARY =
-  /(?<=[ 、。！？」』）])(?![ 、。！？」』）])|(?<=[はがをにでとものへやらてな])(?=[おご一-鿿ァ-ヺ0-9０-９A-Za-z「『（])/;
 const CLAUSE_END = /[,!?、。！？] ?$/;
-const OUTER_PUNCTUATION = /^[ "“‘(「『（]+|[ .,:;!?"”)…—–\-、。！？」』）]+$/g;
-
-/** Each word keeps the punctuation and the space that follow it. */
-function splitWords(text: string): string[] {
-  const spokenText = composeText(text).replace(/\s+/g, ' ').trim();
-  return spokenText.split(WORD_BOUNDARY).filter((word) => word !== '');
-}
-
-function joinWords(words: string[]): string {
-  const text = words.join('').trim();
-  return text.replace(OUTER_PUNCTUATION, '') || text;
-}
-
-/** Case and outer punctuation do not tell two buttons apart. */
-function isSameWording(first: string, second: string): boolean {
-  return joinWords([first]).toLowerCase() === joinWords([second]).toLowerCase();
-}
-
-function isWithinLength(words: string[], maxLength: number): boolean {
-  return countCodePoints(joinWords(words)) <= maxLength;
-}
-
-/** Only a first word that is longer than `maxLength` is cut. */
-function joinLeadingWords(words: string[], maxLength = MAX_NAME_LENGTH): string {
-  let wordCount = 0;
-  while (wordCount < words.length && isWithinLength(words.slice(0, wordCount + 1), maxLength)) {
-    wordCount += 1;
-  }
-  if (wordCount > 0) return joinWords(words.slice(0, wordCount));
-  return `${[...joinWords(words)].slice(0, maxLength - 1).join('')}…`;
-}
-
-function joinWordsEndingAt(words: string[], endIndex: number): string {
-  let startIndex = endIndex;
-  while (
-    startIndex > 0 &&
-    isWithinLength(words.slice(startIndex - 1, endIndex + 1), MAX_NAME_LENGTH)
-  ) {
-    startIndex -= 1;
-  }
-  return joinLeadingWords(words.slice(startIndex));
-}
 
 /** Returns the name of a line that no other line resembles. */
 function getLeadingName(words: string[]): string {
@@ -98,10 +49,11 @@ function listSimilarButtons(buttonSet: ButtonSet, button: SlotButton): SlotButto
   const words = getNameWords(button);
   const leadingName = getLeadingName(words);
   return listOtherButtons(buttonSet, button).filter((other) => {
-    const otherWords = getNameWords(other);
-    const otherName = other.hasAutomaticName ? getLeadingName(otherWords) : other.name;
-    const isSameLine = isSameWording(otherWords.join(''), words.join(''));
-    return !isSameLine && isSameWording(otherName, leadingName);
+    const otherName = other.hasAutomaticName ? getLeadingName(getNameWords(other)) : other.name;
+    return (
+      isSameWording(otherName, leadingName) &&
+      !isSameWording(getNameWords(other).join(''), words.join(''))
+    );
   });
 }
 

@@ -74,22 +74,20 @@ test('a name of 13 characters in the last set gives the limit and imports nothin
   const sets = createSets(2);
   sets[1].speechButtons[1].name = 'Thirteen long';
 
-  const { services, getMessageText } = await importFile(serializeBackup(sets));
+  const { services, getDialogText } = await importFile(serializeBackup(sets));
 
-  expect(getMessageText()).toBe(
-    'Set 2 / Speech 1: “name” can have at most 12 characters. Nothing was imported.',
-  );
+  expect(getDialogText()).toBe('Set 2 / Speech 1: “name” can have at most 12 characters.');
   expect(services.storage.values.size).toBe(0);
 });
 
 test('refuses a file over 10 MB without reading it', async () => {
-  const { backup, services, getMessageText } = await loadOfflineStores();
+  const { backup, services, getDialogText } = await loadOfflineStores();
   const file = { sizeBytes: 10_000_001, readText: jest.fn() };
   jest.spyOn(services.fileTransfer, 'pickFile').mockResolvedValue(file);
 
   await backup.getState().importButtons();
 
-  expect(getMessageText()).toBe('This is not a TiltPad file: it is larger than 10 MB.');
+  expect(getDialogText()).toBe('This is not a TiltPad file: it is larger than 10 MB.');
   expect(file.readText).not.toHaveBeenCalled();
 });
 

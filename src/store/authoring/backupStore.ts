@@ -102,17 +102,23 @@ export function createBackupStore(dependencies: Dependencies): BackupStore {
     const file = await services.fileTransfer.pickFile();
     if (!file) return;
     if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) {
-      return showErrorMessage({ key: 'authoring.backup.errors.tooLarge' });
+      return showRefusal({ key: 'authoring.backup.errors.tooLarge' });
     }
     const result = parseBackup(await file.readText(), i18n.t('authoring.sets.names.imported'));
-    if ('error' in result) return showErrorMessage(describeFailure(result));
+    if ('error' in result) return showRefusal(describeFailure(result));
 
     const buttonCount = result.sets.flatMap(listButtons).length;
-    if (buttonCount === 0) return showErrorMessage({ key: 'authoring.backup.errors.noButtons' });
+    if (buttonCount === 0) return showRefusal({ key: 'authoring.backup.errors.noButtons' });
     if (await buttonSets.getState().addSets(result.sets)) {
       const values = { setCount: result.sets.length, buttonCount };
       showInfoMessage({ key: 'authoring.backup.imported', values });
     }
+  }
+
+  /** A dialog, because the author needs the details for as long as it takes to repair the file. */
+  function showRefusal(message: LocalizedText): void {
+    const title = { key: 'authoring.backup.refusalTitle' } as const;
+    void dialogs.getState().showDialog({ title, message, choices: [] });
   }
 
   function describeFailure({ error: { code, ...details }, setName }: BackupFailure): LocalizedText {

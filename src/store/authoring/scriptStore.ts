@@ -5,6 +5,7 @@ import { convertScript, type ScriptSet } from '@/lib/script/scriptSets';
 import { getSetNameError, normalizeSetName } from '@/lib/slots/buttonSets';
 import type { SpeechLanguage } from '@/lib/speech/speechLanguages';
 
+import type { DialogStore } from '../dialogStore';
 import type { MessageStore } from '../messageStore';
 import { getFreeSetCount, type ButtonSetStore } from './buttonSetStore';
 import type { SlotStore } from './slotStore';
@@ -19,6 +20,8 @@ interface ScriptDraft {
 
 interface ScriptState extends ScriptDraft {
   updateDraft: (changes: Partial<ScriptDraft>) => void;
+  /** Asks for confirmation. */
+  clearScript: () => Promise<void>;
   /** Stores the script as new sets and empties the form. A failure keeps the form's content. */
   addButtons: () => Promise<boolean>;
 }
@@ -28,6 +31,7 @@ export type ScriptStore = StoreApi<ScriptState>;
 interface Dependencies {
   slots: SlotStore;
   buttonSets: ButtonSetStore;
+  dialogs: DialogStore;
   messages: MessageStore;
   i18n: I18n;
 }
@@ -48,12 +52,20 @@ export function nameScriptSets(
 export function createScriptStore({
   slots,
   buttonSets,
+  dialogs,
   messages,
   i18n,
 }: Dependencies): ScriptStore {
   return createStore<ScriptState>((set, get) => ({
     ...EMPTY_DRAFT,
     updateDraft: (changes) => set(changes),
+    async clearScript() {
+      const isConfirmed = await dialogs.getState().requestConfirmation({
+        title: { key: 'authoring.script.clearTitle' },
+        confirmLabel: { key: 'authoring.script.clear' },
+      });
+      if (isConfirmed) set({ script: '' });
+    },
     async addButtons() {
       const { script, setName, animated, language } = get();
       const { actionButtons } = slots.getState();

@@ -60,12 +60,12 @@ describe.each(['full', 'sparse'])('the %s data of version 1.0.0', (name) => {
 });
 
 test('an export without buttons adds no set', async () => {
-  const { backup, services, getMessageText } = await loadOfflineStores();
+  const { backup, services, getDialogText } = await loadOfflineStores();
   services.fileTransfer.setPickedFile(readFixture('empty-export'));
 
   await backup.getState().importButtons();
 
-  expect(getMessageText()).toBe('The file has no buttons. Nothing was imported.');
+  expect(getDialogText()).toBe('The file has no buttons.');
   expect(services.storage.values.size).toBe(0);
 });
 

@@ -59,8 +59,8 @@ export const BUTTON_SET_SCENE_GROUPS = [
         await app.pressButton('common.cancel');
       }
       await importFile(app, serializeBackup(OTHER_SETS).replace('LShoulderPitch', 'Unknown'));
-      await app.page.getByRole('alert').waitFor();
-      await captureScene('button-sets-import-error');
+      await app.waitForDialog();
+      await captureScene('button-sets-refusal-dialog');
     },
   },
   {
