@@ -47,7 +47,7 @@ function createScriptSet(lines: ScriptLine[], options: ScriptOptions): ScriptSet
   const updatedAt = new Date().toISOString();
   const buttons = lines.map(({ name, text }, index): SpeechButton => ({
     slot: index + 1,
-    name: WORDLESS_NAME,
+    name: name ?? WORDLESS_NAME,
     hasAutomaticName: name === undefined ? true : undefined,
     text,
     animated,
