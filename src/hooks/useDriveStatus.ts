@@ -4,6 +4,7 @@ import { isAnyPadHeld } from '@/lib/drive/pads';
 import { computeVelocity, getDriveDirections } from '@/lib/drive/velocity';
 
 import { useDriveStore } from './stores/coreStores';
+import { useAnnouncement } from './useAnnouncement';
 import { usePlaybackStatus } from './usePlaybackStatus';
 import { useRobotState } from './useRobotState';
 
@@ -26,8 +27,14 @@ function useHealthTitle(): string | undefined {
   return isInSafeguard ? t('health.safeguard') : undefined;
 }
 
-/** Returns the two lines of Remote's status strip. */
-export function useDriveStatus(): DriveStatus {
+/** Returns and announces the two lines of Remote's status. `idleHint` applies with no pad held. */
+export function useDriveStatus(idleHint: string): DriveStatus {
+  const status = useStatusTexts(idleHint);
+  useAnnouncement(`${status.title}. ${status.hint}`);
+  return status;
+}
+
+function useStatusTexts(idleHint: string): DriveStatus {
   const { t } = useTranslation();
   const { blockReason, pads, phase, tilt, velocity } = useDriveStore((state) => state);
   const playbackTitle = usePlaybackStatus();
@@ -61,7 +68,7 @@ export function useDriveStatus(): DriveStatus {
       };
     case 'idle': {
       const title = playbackTitle ?? healthTitle;
-      const hint = t(isAnyPadHeld(pads) ? 'drive.onePadHint' : 'drive.readyHint');
+      const hint = isAnyPadHeld(pads) ? t('drive.onePadHint') : idleHint;
       return { title: title ?? t('drive.ready'), hint, canDrive: true, hasReadout: !title };
     }
   }

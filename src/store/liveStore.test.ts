@@ -2,6 +2,7 @@ import { createCameraStores } from '../../test/fakes/cameraStores';
 
 /** With the fake camera's default link. */
 const FRAME_DURATION_MS = 120;
+const LEFT_EDGE = { x: 0, y: 0.5 };
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -132,4 +133,27 @@ test('ends the message of a failure with the next frame', async () => {
   await advanceTime(2000);
 
   expect(messages.getState().message).toBeUndefined();
+});
+
+test('ignores a tap on a picture that does not show the previous turn yet', async () => {
+  const { live, robotCamera, turnHead } = startLive();
+  robotCamera.stallMs = 5000;
+  await advanceTime(500);
+  await live.getState().lookAtPoint(LEFT_EDGE);
+
+  await advanceTime(2000);
+  await live.getState().lookAtPoint(LEFT_EDGE);
+
+  expect(turnHead).toHaveBeenCalledTimes(1);
+});
+
+test('accepts a tap once the picture shows the previous turn', async () => {
+  const { live, turnHead } = startLive();
+  await advanceTime(500);
+  await live.getState().lookAtPoint(LEFT_EDGE);
+
+  await advanceTime(1000);
+  await live.getState().lookAtPoint(LEFT_EDGE);
+
+  expect(turnHead).toHaveBeenCalledTimes(2);
 });

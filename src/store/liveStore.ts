@@ -1,11 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { hasCamera, runLiveStream } from '@/lib/camera/liveStream';
+import { getViewAngles, type PicturePoint } from '@/lib/camera/viewAngles';
+import { LOOK_DURATION_SEC } from '@/lib/motion/postureMoves';
 import type { CameraFrame } from '@/lib/robot/robotCamera';
 import { waitForDuration } from '@/lib/timers';
 
 import type { CameraStore } from './cameraStore';
 import type { MessageStore } from './messageStore';
+import type { PostureStore } from './postureStore';
 import type { SessionStore } from './sessionStore';
 
 /** Counted from the request, because the robot's clock cannot be compared with the phone's. */
@@ -20,9 +23,13 @@ interface LiveState {
   frame: CameraFrame | undefined;
   /** Whether the picture on the screen is over 1 s old. */
   isPictureOld: boolean;
+  /** The point that the operator tapped, until the picture shows that the head has turned. */
+  lookTarget: PicturePoint | undefined;
   startLive: () => void;
   stopLive: () => void;
   setRemoteFocused: (isFocused: boolean) => void;
+  /** Does nothing during the previous turn, because a second tap would turn twice as far. */
+  lookAtPoint: (point: PicturePoint) => Promise<void>;
   /** Called when the screen has decoded `frame` and shows it. */
   handleFrameDisplay: () => void;
   /** Called when the phone cannot decode `frame`. */
@@ -35,15 +42,23 @@ interface Dependencies {
   session: SessionStore;
   messages: MessageStore;
   camera: CameraStore;
+  posture: PostureStore;
   isPadHeld: () => boolean;
 }
 
-const NO_PICTURE = { status: 'streaming', frame: undefined, isPictureOld: false } as const;
+const NO_PICTURE = {
+  status: 'streaming',
+  frame: undefined,
+  isPictureOld: false,
+  lookTarget: undefined,
+} as const;
 
-export function createLiveStore({ session, messages, camera, isPadHeld }: Dependencies): LiveStore {
+export function createLiveStore(dependencies: Dependencies): LiveStore {
+  const { session, messages, camera, posture, isPadHeld } = dependencies;
   let isRemoteFocused = false;
   let streamController: AbortController | undefined;
   let frameRequestedAtMs = 0;
+  let turnEndsAtMs = 0;
   /** Defined until the screen shows `frame`. */
   let pendingDisplay: AbortController | undefined;
   let ageTimer: ReturnType<typeof setTimeout> | undefined;
@@ -63,6 +78,7 @@ export function createLiveStore({ session, messages, camera, isPadHeld }: Depend
       isRemoteFocused = isFocused;
       updateStream();
     },
+    lookAtPoint,
     handleFrameDisplay,
     rejectFrame: () => set({ status: 'failed' }),
   }));
@@ -84,7 +100,7 @@ export function createLiveStore({ session, messages, camera, isPadHeld }: Depend
         isPadHeld,
         isOtherFrameInFlight: () => camera.getState().status === 'loading',
         onFrame: (frame, requestedAtMs) => showFrame(frame, requestedAtMs, signal),
-        onHold: () => store.setState({ status: 'held' }),
+        onHold: handleHold,
         onError: handleStreamError,
       },
       signal,
@@ -124,11 +140,25 @@ export function createLiveStore({ session, messages, camera, isPadHeld }: Depend
     clearTimeout(ageTimer);
     ageTimer = setTimeout(() => store.setState({ isPictureOld: true }), Math.max(remainingMs, 0));
     store.setState({ isPictureOld: remainingMs <= 0 });
+    if (frameRequestedAtMs >= turnEndsAtMs) store.setState({ lookTarget: undefined });
+  }
+
+  async function lookAtPoint(point: PicturePoint): Promise<void> {
+    if (store.getState().lookTarget) return;
+    turnEndsAtMs = Infinity;
+    store.setState({ lookTarget: point });
+    const { yawDeg, pitchDeg } = getViewAngles(point);
+    await posture.getState().turnHead(yawDeg, pitchDeg);
+    turnEndsAtMs = Date.now() + LOOK_DURATION_SEC * 1000;
   }
 
   function endPendingDisplay(): void {
     pendingDisplay?.abort();
     pendingDisplay = undefined;
+  }
+
+  function handleHold(): void {
+    if (store.getState().status === 'streaming') store.setState({ status: 'held' });
   }
 
   function handleStreamError(error: unknown): void {

@@ -74,9 +74,10 @@ export function createRobotStores(dependencies: Dependencies): RobotStores {
   });
 
   const session = createSessionStore(sessionController);
+  const posture = createPostureStore(motion, services);
   const camera = createCameraStore({ session, messages });
   const isPadHeld = (): boolean => isAnyPadHeld(motion.getState().drive.pads);
-  const live = createLiveStore({ session, messages, camera, isPadHeld });
+  const live = createLiveStore({ session, messages, camera, posture, isPadHeld });
 
   dialogs.subscribe(({ dialog }) => motion.setDialogOpen(dialog !== undefined));
   camera.subscribe(({ status }) => motion.setImageLoading(status === 'loading'));
@@ -86,7 +87,7 @@ export function createRobotStores(dependencies: Dependencies): RobotStores {
     lifecycle: createLifecycle({ ...dependencies, motion, sessionController, live }),
     session,
     drive: createDriveStore(motion),
-    posture: createPostureStore(motion, services),
+    posture,
     playback: createPlaybackStore(motion),
     power: createPowerStore(motion),
     volume: createVolumeStore({ session, messages }),

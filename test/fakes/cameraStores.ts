@@ -10,7 +10,9 @@ export function createCameraStores(cameraOptions?: Parameters<typeof createFakeC
   const session = { getState: () => ({ getClient: () => robotCamera.client }) };
   const messages = createMessageStore({ reportError: jest.fn() });
   const camera = createCameraStore({ session, messages });
-  const live = createLiveStore({ session, messages, camera, isPadHeld: () => false });
+  const turnHead = jest.fn();
+  const posture = { getState: () => ({ turnHead }) };
+  const live = createLiveStore({ session, messages, camera, posture, isPadHeld: () => false });
   live.getState().setRemoteFocused(true);
-  return { robotCamera, messages, camera, live };
+  return { robotCamera, messages, camera, live, turnHead };
 }

@@ -22,7 +22,7 @@ export interface SocketIoServerOptions {
 
 type Acknowledge = (reply?: unknown) => void;
 
-function serveSocket(
+export function serveSocket(
   socket: Socket,
   robot: SimulatedRobot,
   faults: CommandFaults,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
@@ -9,7 +9,9 @@ import { useDriveStore } from '@/hooks/stores/coreStores';
 import type { PadSide } from '@/lib/drive/pads';
 import { type DriveDirection, getDriveDirections } from '@/lib/drive/velocity';
 import { colors, DISABLED_OPACITY } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
+const PAD_SIZE = 120;
 const CROSS_PATH = 'M42 8h36v32h32v36H78v32H42V76H10V40h32z';
 const PRESSED_TRANSFORM = 'translate(0 4)';
 const ARROWS: { direction: DriveDirection; path: string }[] = [
@@ -22,11 +24,11 @@ const ARROWS: { direction: DriveDirection; path: string }[] = [
 interface DrivePadProps {
   side: PadSide;
   gesture: PanGesture;
-  size: number;
 }
 
-export function DrivePad({ side, gesture, size }: DrivePadProps): ReactNode {
+export function DrivePad({ side, gesture }: DrivePadProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isBlocked = useDriveStore((state) => state.blockReason !== undefined);
   const isHeld = useDriveStore((state) => state.pads[side]) && !isBlocked;
   const directions = useDriveStore(useShallow((state) => getDriveDirections(state.velocity)));
@@ -43,7 +45,7 @@ export function DrivePad({ side, gesture, size }: DrivePadProps): ReactNode {
         needsOffscreenAlphaCompositing
         style={[styles.pad, isBlocked && styles.disabled]}
       >
-        <Svg width={size} height={size} viewBox="0 0 120 120">
+        <Svg width="100%" height="100%" viewBox="0 0 120 120">
           <Circle
             cx={60}
             cy={60}
@@ -70,7 +72,8 @@ export function DrivePad({ side, gesture, size }: DrivePadProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  pad: { alignSelf: 'center' },
+const useStyles = createScaledStyles({
+  // It shrinks where a navigation bar leaves a small phone too little height.
+  pad: { flexShrink: 1, width: PAD_SIZE, height: PAD_SIZE, alignSelf: 'center' },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { PixelText } from '@/components/ui/PixelText';
 import { useSessionStore } from '@/hooks/stores/coreStores';
 import { useRobotState } from '@/hooks/useRobotState';
 import { isBatteryLow, type LinkQuality } from '@/lib/robot/health';
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 const SIGNAL_BAR_COUNTS: Record<LinkQuality, number> = { good: 3, fair: 2, slow: 1 };
 const SIGNAL_BAR_PATHS = ['M0 6h4v4H0z', 'M6 3h4v7H6z', 'M12 0h4v10h-4z'];
 const BATTERY_OUTLINE_PATH = 'M0 0h14v3h2v4h-2v3H0zM1 1v8h12V1z';
 
 export function HealthIndicators(): ReactNode {
+  const styles = useStyles();
   const batteryPercent = useRobotState((state) => state.batteryPercent);
   const linkQuality = useSessionStore(({ session }) =>
     session.status === 'connected' ? session.linkQuality : undefined,
@@ -67,6 +69,7 @@ interface IndicatorProps {
 }
 
 function Indicator({ label, text, isWarning, children }: IndicatorProps): ReactNode {
+  const styles = useStyles();
   return (
     <View
       accessible
@@ -74,7 +77,7 @@ function Indicator({ label, text, isWarning, children }: IndicatorProps): ReactN
       aria-label={label}
       style={[styles.indicator, isWarning && styles.warning]}
     >
-      <Svg width={16} height={10} fill={colors.primaryText}>
+      <Svg viewBox="0 0 16 10" style={styles.icon} fill={colors.primaryText}>
         {children}
       </Svg>
       <PixelText size="small" color={colors.primaryText}>
@@ -84,8 +87,14 @@ function Indicator({ label, text, isWarning, children }: IndicatorProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   indicators: { minWidth: 50 },
-  indicator: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 3 },
+  indicator: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  icon: { width: 16, height: 10 },
   warning: { backgroundColor: colors.warning },
 });

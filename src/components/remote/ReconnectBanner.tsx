@@ -10,6 +10,8 @@ import { useVisibleMessage } from '@/hooks/useVisibleMessage';
 import { colors, spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
+import { STATUS_STRIP_HEIGHT } from './StatusStrip';
+
 export function ReconnectBanner(): ReactNode {
   const styles = useStyles();
   const message = useVisibleMessage();
@@ -39,7 +41,7 @@ export function ReconnectBanner(): ReactNode {
 
 const useStyles = createScaledStyles({
   banner: {
-    height: 48,
+    height: STATUS_STRIP_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,48 +1,52 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { LcdPanel } from '@/components/ui/LcdPanel';
-import { useIsConnected } from '@/hooks/useIsConnected';
+import { SetButton } from '@/components/buttonSets/SetButton';
+import { useHasCamera } from '@/hooks/useHasCamera';
 import { usePadGestures } from '@/hooks/usePadGestures';
-import { useScreenClass } from '@/hooks/useScreenClass';
-import { sizes } from '@/theme';
+import { sizes, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 import { DrivePad } from './DrivePad';
-import { FaceControls, WaistControls } from './PostureControls';
-import { ReconnectBanner } from './ReconnectBanner';
-import { SlotGrid } from './SlotGrid';
-import { StatusStrip } from './StatusStrip';
-
-const PHONE_LAYOUT = { buttonSize: sizes.touchTarget, padSize: 120, nameSize: 'small' } as const;
-const TABLET_LAYOUT = { buttonSize: 68, padSize: 196, nameSize: 'large' } as const;
+import { FaceControls } from './FaceControls';
+import { LiveButton } from './LiveButton';
+import { PostureButton } from './PostureButton';
+import { RemoteDisplay } from './RemoteDisplay';
+import { WaistControls } from './WaistControls';
 
 export function RemoteConsole(): ReactNode {
-  const isConnected = useIsConnected();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const gestures = usePadGestures();
-  const { buttonSize, padSize, nameSize } =
-    useScreenClass() === 'tablet' ? TABLET_LAYOUT : PHONE_LAYOUT;
-  const columnStyle = [styles.column, { width: buttonSize * 3 }];
+  const hasCamera = useHasCamera();
 
   return (
     <View style={styles.console}>
-      <View style={columnStyle}>
-        <FaceControls buttonSize={buttonSize} disabled={!isConnected} />
-        <DrivePad side="left" gesture={gestures.left} size={padSize} />
+      <View style={styles.column}>
+        <FaceControls />
+        <DrivePad side="left" gesture={gestures.left} />
       </View>
-      <LcdPanel>
-        {isConnected ? <StatusStrip /> : <ReconnectBanner />}
-        <SlotGrid kind="speech" nameSize={nameSize} disabled={!isConnected} />
-        <SlotGrid kind="action" nameSize={nameSize} disabled={!isConnected} />
-      </LcdPanel>
-      <View style={columnStyle}>
-        <WaistControls buttonSize={buttonSize} disabled={!isConnected} />
-        <DrivePad side="right" gesture={gestures.right} size={padSize} />
+      <RemoteDisplay />
+      <View style={styles.column}>
+        <View style={styles.buttons}>
+          <WaistControls />
+          <View style={styles.buttonRow}>
+            <PostureButton moveName="stand" label={t('remote.stand')} style={styles.rowButton} />
+            {hasCamera && <LiveButton style={styles.rowButton} />}
+          </View>
+          <SetButton />
+        </View>
+        <DrivePad side="right" gesture={gestures.right} />
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  console: { flex: 1, flexDirection: 'row', gap: sizes.gap },
-  column: { justifyContent: 'space-between' },
+const useStyles = createScaledStyles({
+  console: { flex: 1, flexDirection: 'row', gap: spacing.lg },
+  column: { width: 3 * sizes.touchTarget, justifyContent: 'space-between' },
+  buttons: { gap: spacing.sm },
+  buttonRow: { flexDirection: 'row', gap: spacing.sm },
+  rowButton: { flex: 1 },
 });

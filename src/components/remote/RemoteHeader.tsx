@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConnectionIndicator } from '@/components/shell/ConnectionIndicator';
 import { SettingsButton } from '@/components/shell/SettingsButton';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
+import { useHasCamera } from '@/hooks/useHasCamera';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useScreenClass } from '@/hooks/useScreenClass';
 
@@ -17,6 +18,7 @@ export function RemoteHeader(): ReactNode {
   // On a small phone the volume slider needs the space of the icons.
   const hasIcons = useScreenClass() !== 'smallPhone';
   const isConnected = useIsConnected();
+  const hasCamera = useHasCamera();
 
   return (
     <>
@@ -30,13 +32,15 @@ export function RemoteHeader(): ReactNode {
         disabled={!isConnected}
         onPress={() => router.navigate('/say')}
       />
-      <ConsoleButton
-        label={t('remote.image')}
-        icon={hasIcons ? 'camera' : undefined}
-        shape="square"
-        disabled={!isConnected}
-        onPress={() => router.navigate('/camera')}
-      />
+      {hasCamera && (
+        <ConsoleButton
+          label={t('remote.image')}
+          icon={hasIcons ? 'camera' : undefined}
+          shape="square"
+          disabled={!isConnected}
+          onPress={() => router.navigate('/camera')}
+        />
+      )}
       <SettingsButton />
     </>
   );

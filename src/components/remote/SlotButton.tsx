@@ -3,21 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LcdButton } from '@/components/ui/LcdButton';
-import { PixelText } from '@/components/ui/PixelText';
 import { useSlotStore } from '@/hooks/stores/buttonSetStores';
 import { useAppStores } from '@/hooks/useAppContext';
 import { useIsPlaying } from '@/hooks/useIsPlaying';
 import { getButtons, type SlotKind } from '@/lib/slots/buttons';
-import { colors, fontSizes } from '@/theme';
+import { colors } from '@/theme';
 
-export interface SlotButtonProps {
+import { SlotName } from './SlotName';
+
+interface SlotButtonProps {
   kind: SlotKind;
   slot: number;
-  nameSize: keyof typeof fontSizes;
   disabled: boolean;
 }
 
-export function SlotButton({ kind, slot, nameSize, disabled }: SlotButtonProps): ReactNode {
+export function SlotButton({ kind, slot, disabled }: SlotButtonProps): ReactNode {
   const { t } = useTranslation();
   const { playback } = useAppStores();
   const button = useSlotStore((state) => getButtons(state, kind)[slot]);
@@ -43,20 +43,14 @@ export function SlotButton({ kind, slot, nameSize, disabled }: SlotButtonProps):
       onPress={playButton}
       style={styles.button}
     >
-      {/* Twelve full-width characters need three unscaled lines on the smallest screen. */}
-      <PixelText
-        size={nameSize}
+      <SlotName
+        name={button?.name ?? '—'}
         color={isRunning ? colors.lcdBackground : colors.lcdText}
-        allowFontScaling={false}
-        style={[styles.name, { lineHeight: fontSizes[nameSize] + 1 }]}
-      >
-        {button?.name ?? '—'}
-      </PixelText>
+      />
     </LcdButton>
   );
 }
 
 const styles = StyleSheet.create({
   button: { flex: 1, paddingHorizontal: 0 },
-  name: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 });

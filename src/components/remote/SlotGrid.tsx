@@ -1,55 +1,65 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PixelText } from '@/components/ui/PixelText';
 import { useDriveStore } from '@/hooks/stores/coreStores';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import { useUsedSlotCount } from '@/hooks/useUsedSlotCount';
-import { SLOT_NUMBERS } from '@/lib/slots/buttons';
-import { colors } from '@/theme';
+import { SLOT_NUMBERS, type SlotKind } from '@/lib/slots/buttons';
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
-import { SlotButton, type SlotButtonProps } from './SlotButton';
+import { SlotButton } from './SlotButton';
 
 const SLOT_ROWS = [SLOT_NUMBERS.slice(0, 5), SLOT_NUMBERS.slice(5)];
 
-export function SlotGrid({ kind, nameSize, disabled }: Omit<SlotButtonProps, 'slot'>): ReactNode {
+export function SlotGridTitle({ kind }: { kind: SlotKind }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const usedSlotCount = useUsedSlotCount(kind);
-  const isBlockedByDriving = useDriveStore((state) => kind === 'action' && state.phase !== 'idle');
   return (
-    <View style={styles.grid}>
-      <View style={styles.titleRow}>
-        <PixelText role="heading" size="small">
-          {t(`remote.gridTitle.${kind}`)}
+    <View style={styles.titleRow}>
+      <PixelText role="heading" size="small">
+        {t(`remote.gridTitle.${kind}`)}
+      </PixelText>
+      {usedSlotCount === 0 && (
+        <PixelText size="small" color={colors.lcdMutedText}>
+          {t('remote.emptyGridHint')}
         </PixelText>
-        {usedSlotCount === 0 && (
-          <PixelText size="small" color={colors.lcdMutedText}>
-            {t('remote.emptyGridHint')}
-          </PixelText>
-        )}
-      </View>
-      <View style={styles.rows}>
-        {SLOT_ROWS.map((slots, rowIndex) => (
-          <View key={rowIndex} style={styles.row}>
-            {slots.map((slot) => (
-              <SlotButton
-                key={slot}
-                kind={kind}
-                slot={slot}
-                nameSize={nameSize}
-                disabled={disabled || isBlockedByDriving}
-              />
-            ))}
-          </View>
-        ))}
-      </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { flex: 1 },
-  titleRow: { flexDirection: 'row', justifyContent: 'space-between', paddingVertical: 1 },
-  rows: { flex: 1, gap: 3 },
-  row: { flex: 1, flexDirection: 'row', gap: 3 },
+export function SlotGrid({ kind }: { kind: SlotKind }): ReactNode {
+  const styles = useStyles();
+  const isConnected = useIsConnected();
+  const isBlockedByDriving = useDriveStore((state) => kind === 'action' && state.phase !== 'idle');
+  return (
+    <View style={styles.grid}>
+      {SLOT_ROWS.map((slots, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {slots.map((slot) => (
+            <SlotButton
+              key={slot}
+              kind={kind}
+              slot={slot}
+              disabled={!isConnected || isBlockedByDriving}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createScaledStyles({
+  titleRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingVertical: spacing.xxs / 2,
+  },
+  grid: { flexGrow: 1, gap: spacing.xs },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
 });

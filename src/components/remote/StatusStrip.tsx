@@ -5,29 +5,26 @@ import { View } from 'react-native';
 import { MessageBar } from '@/components/shell/MessageBar';
 import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
-import { useDriveStore, usePreferenceStore } from '@/hooks/stores/coreStores';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDriveStatus } from '@/hooks/useDriveStatus';
 import { useVisibleMessage } from '@/hooks/useVisibleMessage';
 import { spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
+import { SlowModeLabel, SpeedReadout } from './SpeedReadout';
 import { TiltIndicator } from './TiltIndicator';
+
+export const STATUS_STRIP_HEIGHT = 48;
 
 export function StatusStrip(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { title, hint, canDrive, hasReadout } = useDriveStatus();
+  const { title, hint, canDrive, hasReadout } = useDriveStatus(t('drive.readyHint'));
   const message = useVisibleMessage();
-  const tilt = useDriveStore((state) => state.tilt);
-  const { linear, turn } = useDriveStore((state) => state.velocity);
-  const speedMode = usePreferenceStore((state) => state.speedMode);
-  useAnnouncement(`${title}. ${hint}`);
 
   if (message) {
     return (
       <View style={styles.strip}>
-        {canDrive && <TiltIndicator tilt={tilt} />}
+        {canDrive && <TiltIndicator />}
         <MessageBar message={message} hint={hint} />
       </View>
     );
@@ -35,7 +32,7 @@ export function StatusStrip(): ReactNode {
 
   return (
     <View style={styles.strip}>
-      {canDrive ? <TiltIndicator tilt={tilt} /> : <PixelIcon name="alert" />}
+      {canDrive ? <TiltIndicator /> : <PixelIcon name="alert" />}
       <View accessible style={styles.status}>
         <PixelText size="large" numberOfLines={1} allowFontScaling={false}>
           {title}
@@ -46,9 +43,8 @@ export function StatusStrip(): ReactNode {
       </View>
       {hasReadout && (
         <View style={styles.readout}>
-          <PixelText size="small">{`${linear.toFixed(2)} m/s`}</PixelText>
-          <PixelText size="small">{`${turn.toFixed(2)} rad/s`}</PixelText>
-          {speedMode === 'slow' && <PixelText size="small">{t('drive.slowMode')}</PixelText>}
+          <SpeedReadout />
+          <SlowModeLabel />
         </View>
       )}
     </View>
@@ -56,7 +52,12 @@ export function StatusStrip(): ReactNode {
 }
 
 const useStyles = createScaledStyles({
-  strip: { height: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  strip: {
+    height: STATUS_STRIP_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+  },
   status: { flex: 1 },
   readout: { alignItems: 'flex-end' },
 });

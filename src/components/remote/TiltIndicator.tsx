@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useDriveStore } from '@/hooks/stores/coreStores';
 import { DEAD_ZONE_DEG, FULL_SPEED_TILT_DEG } from '@/lib/drive/velocity';
 import { clamp } from '@/lib/math';
-import type { Tilt } from '@/lib/services';
 import { colors, sizes } from '@/theme';
+import { createScaledStyles, useConsoleScale } from '@/theme/consoleScale';
 
 const FRAME_SIZE = 42;
 const MARKER_SIZE = 8;
@@ -16,10 +17,13 @@ function getOffset(angleDeg: number): number {
 }
 
 /** The marker leaves the dotted square at the dead zone and touches the frame at full speed. */
-export function TiltIndicator({ tilt }: { tilt: Tilt }): ReactNode {
+export function TiltIndicator(): ReactNode {
+  const styles = useStyles();
+  const scale = useConsoleScale();
+  const tilt = useDriveStore((state) => state.tilt);
   const transform = [
-    { translateX: getOffset(tilt.rollDeg) },
-    { translateY: -getOffset(tilt.pitchDeg) },
+    { translateX: getOffset(tilt.rollDeg) * scale },
+    { translateY: -getOffset(tilt.pitchDeg) * scale },
   ];
   return (
     <View style={styles.frame}>
@@ -29,7 +33,7 @@ export function TiltIndicator({ tilt }: { tilt: Tilt }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createScaledStyles({
   frame: {
     width: FRAME_SIZE,
     height: FRAME_SIZE,

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
@@ -8,10 +8,12 @@ import { Spinner } from '@/components/ui/Spinner';
 import { ValueSlider } from '@/components/ui/ValueSlider';
 import { useSessionStore, useVolumeStore } from '@/hooks/stores/coreStores';
 import { getOpenSession } from '@/lib/session/session';
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 export function VolumeControl({ disabled }: { disabled: boolean }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const confirmedVolume = useSessionStore(
     ({ session }) => getOpenSession(session)?.robotState.volume,
   );
@@ -55,8 +57,8 @@ export function VolumeControl({ disabled }: { disabled: boolean }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  control: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+const useStyles = createScaledStyles({
+  control: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   icon: { width: 24, alignItems: 'center' },
   slider: { flex: 1 },
   value: { width: 28, textAlign: 'center' },

@@ -7,4 +7,12 @@ export const cameraTexts = {
     retry: 'Retry',
     unavailable: 'Image unavailable',
   },
+  live: {
+    button: 'Live',
+    picture: 'Live picture',
+    lookHint: 'Tap the picture to look there',
+    old: 'Old picture',
+    oldWhileDriving: 'Old picture. Wi-Fi is too slow for Live while driving',
+    oldAfterFailure: 'Old picture. Trying again',
+  },
 };

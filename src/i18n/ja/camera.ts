@@ -9,4 +9,12 @@ export const cameraTexts: typeof englishTexts = {
     retry: '再試行',
     unavailable: '画像を取得できません',
   },
+  live: {
+    button: 'ライブ',
+    picture: 'ライブ映像',
+    lookHint: 'タップした方を向きます',
+    old: '古い映像',
+    oldWhileDriving: '古い映像。Wi-Fiが遅いため走行中は更新されません',
+    oldAfterFailure: '古い映像。再試行しています',
+  },
 };

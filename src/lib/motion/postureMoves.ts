@@ -9,7 +9,7 @@ const STEP_DURATION_SEC = 0.4;
 /** Centring can cover a joint's whole range, so it takes longer than one step. */
 const CENTER_DURATION_SEC = 1;
 const STAND_DURATION_SEC = 1.5;
-const LOOK_DURATION_SEC = 0.6;
+export const LOOK_DURATION_SEC = 0.6;
 /** The fastest tapping that a step's velocity follows. */
 const MAX_STEPS_PER_SEC = 10;
 
@@ -53,6 +53,10 @@ export const POSTURE_MOVES = {
 } satisfies Record<string, PostureMove>;
 
 export type PostureMoveName = keyof typeof POSTURE_MOVES;
+
+export function isStep(moveName: PostureMoveName): boolean {
+  return POSTURE_MOVES[moveName].origin === 'previousTarget';
+}
 
 /** Positive angles turn the head to the robot's left and down. */
 export function createHeadTurn(yawDeg: number, pitchDeg: number): PostureMove {

@@ -12,11 +12,11 @@ function collectRenderedNames(fiber, names: string[]) {
 }
 
 /** Returns the name of the topmost component of each subtree that re-renders during `runActions`. */
-export async function recordRenders(runActions: () => Promise<unknown>) {
+export function recordRenders(runActions: () => void) {
   const hook = globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__;
   const names: string[] = [];
   hook.onCommitFiberRoot = (_rendererId, root) => collectRenderedNames(root.current, names);
-  await runActions();
+  runActions();
   hook.onCommitFiberRoot = undefined;
   return names;
 }

@@ -32,11 +32,20 @@ export const OPERATION_SCENE_GROUPS = [
     async showScenes(app, captureScene) {
       await app.connectToRobot();
       await captureScene('remote-ready');
-      await app.setTilt({ pitchDeg: 20, rollDeg: 0 });
+      await app.setTilt({ pitchDeg: -40, rollDeg: 0 });
       await app.touchControl('remote.pad.left');
       await app.touchControl('remote.pad.right');
+      await app.waitForText('drive.levelingHint.backward');
+      await captureScene('remote-leveling');
+      await app.setTilt({ pitchDeg: 0, rollDeg: 0 });
+      await app.waitForText('drive.direction.none');
+      await app.setTilt({ pitchDeg: 20, rollDeg: 0 });
       await app.waitForText('drive.direction.forward');
       await captureScene('remote');
+      app.simulator.faults.setFault('drive', { type: 'delay', delayMs: 2800 });
+      await app.waitForText('drive.paused');
+      await captureScene('remote-paused');
+      app.simulator.faults.clearFault('drive');
       await app.touchControl('common.stop');
       await app.releaseControl('common.stop');
       await app.waitForText('drive.stopped');
@@ -50,9 +59,10 @@ export const OPERATION_SCENE_GROUPS = [
       await app.waitForText('errors.refusedWithReason', { reason: REFUSAL.refusalText });
       await captureScene('remote-error');
       app.simulator.robot.updateStatus({ awake: false, batteryPercent: 15, volume: 100 });
-      await app.waitForText('drive.blocked.asleep.title');
+      await app.waitForText('drive.blocked.asleep.hint');
       await captureScene('remote-asleep');
       app.simulator.faults.closeConnections();
+      app.simulator.faults.cutLink();
       await app.waitForText('remote.reconnect');
       await captureScene('remote-disconnected');
       await app.pressButton('settings.open');
@@ -71,22 +81,6 @@ export const OPERATION_SCENE_GROUPS = [
       await captureScene('connect-empty');
       await app.connectToRobot();
       await captureScene('remote-empty');
-    },
-  },
-  {
-    title: 'Camera',
-    async showScenes(app, captureScene) {
-      await app.connectToRobot();
-      await app.pressButton('remote.image');
-      await app.getControl('img', 'camera.frame').first().waitFor();
-      await captureScene('camera');
-      app.simulator.faults.setFault('getImage', REFUSAL);
-      await app.pressButton('camera.refresh');
-      await app.waitForText('camera.unavailable');
-      await captureScene('camera-error');
-      app.simulator.faults.setFault('getImage', { type: 'drop' });
-      await app.pressButton('camera.retry');
-      await captureScene('camera-pending');
     },
   },
   {

@@ -1,0 +1,45 @@
+const REFUSAL = { type: 'refuse', refusalText: 'The camera is in use.' };
+
+async function startLive(app) {
+  await app.connectToRobot();
+  await app.pressButton('live.button');
+  await app.page.locator('img[src^="data:image"]').first().waitFor();
+}
+
+export const CAMERA_SCENE_GROUPS = [
+  {
+    title: 'Camera',
+    async showScenes(app, captureScene) {
+      await app.connectToRobot();
+      await app.pressButton('remote.image');
+      await app.getControl('img', 'camera.frame').first().waitFor();
+      await captureScene('camera');
+      app.simulator.faults.setFault('getImage', REFUSAL);
+      await app.pressButton('camera.refresh');
+      await app.waitForText('camera.unavailable');
+      await captureScene('camera-error');
+      app.simulator.faults.setFault('getImage', { type: 'drop' });
+      await app.pressButton('camera.retry');
+      await captureScene('camera-pending');
+    },
+  },
+  {
+    title: 'Live',
+    async showScenes(app, captureScene) {
+      await startLive(app);
+      await captureScene('remote-live');
+      await app.setTilt({ pitchDeg: 20, rollDeg: 20 });
+      await app.touchControl('remote.pad.left');
+      await app.touchControl('remote.pad.right');
+      app.simulator.faults.setFault('getImage', { type: 'delay', delayMs: 600 });
+      await app.waitForText('live.oldWhileDriving');
+      await captureScene('live-held');
+      await app.releaseControl('remote.pad.right');
+      await app.releaseControl('remote.pad.left');
+      await app.getControl('tab', 'remote.gridTitle.action').click();
+      app.simulator.faults.setFault('getImage', REFUSAL);
+      await app.waitForText('live.oldAfterFailure');
+      await captureScene('live-error');
+    },
+  },
+];
