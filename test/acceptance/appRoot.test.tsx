@@ -51,7 +51,7 @@ describe('a render error above the routes', () => {
 
   test('offers a restart', async () => {
     const [title, , [restartButton]] = jest.mocked(Alert.alert).mock.lastCall;
-    app.services.tiltSensor.RotationObserver = () => null;
+    delete app.services.tiltSensor.RotationObserver;
 
     await act(async () => restartButton.onPress());
 
