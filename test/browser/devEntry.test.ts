@@ -73,6 +73,12 @@ describe('input', () => {
     expect(app.simulator.getCommands('setJoints')).toHaveLength(1);
   });
 
+  test('Enter presses the focused button', async () => {
+    await app.getControl('button', 'remote.faceLeft').press('Enter');
+
+    await waitUntil(() => expect(app.simulator.robot.joints.getAngles().HeadYaw).toBe(10));
+  });
+
   test('Space and an arrow key drive until Space is released', async () => {
     await app.page.keyboard.down('Space');
     await app.page.keyboard.down('ArrowRight');

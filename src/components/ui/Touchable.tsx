@@ -60,7 +60,7 @@ export function Touchable({
 
   function handlePress(event: GestureResponderEvent): void {
     // A press by TalkBack or a keyboard has no position.
-    if (event.nativeEvent.pageX === undefined) onPress();
+    if (event.nativeEvent?.pageX === undefined) onPress();
     else handleTap(getTouchPoint(event));
   }
 
