@@ -56,7 +56,8 @@ export function createButtonCopier({ slots, dialogs, messages, i18n }: Dependenc
 
       const slotName = formatSlotName(i18n, kind, targetSlot);
       // An action without a name or text is named after its slot.
-      const name = button.name === formatSlotName(i18n, kind, sourceSlot) ? slotName : button.name;
+      const hasSlotName = button.name === formatSlotName(i18n, kind, sourceSlot);
+      const name = button.hasAutomaticName && hasSlotName ? slotName : button.name;
       const changes: SlotChange[] = [
         { setId: targetSet.id, kind, slot: targetSlot, button: { ...button, name } },
       ];
