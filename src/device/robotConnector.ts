@@ -5,9 +5,6 @@ import type { Reporter } from '@/lib/services';
 import { secureStorage } from './secureStorage';
 import { connectTls } from './tlsSocket';
 
-export function createDeviceRobotConnector(
-  ports: RobotPorts,
-  reporter: Reporter = { reportError: () => undefined },
-): ConnectRobot {
+export function createDeviceRobotConnector(ports: RobotPorts, reporter: Reporter): ConnectRobot {
   return createRobotConnector(ports, { connectTls, secureStorage, reporter });
 }

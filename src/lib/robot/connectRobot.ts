@@ -11,7 +11,7 @@ import { connectSocketIoRobot, SOCKET_IO_PORT } from './socketio/connectSocketIo
 export interface RobotPorts {
   socketIoPort: number;
   gatewayPort: number;
-  qiPort?: number;
+  qiPort: number;
 }
 
 export const DEFAULT_ROBOT_PORTS: RobotPorts = {
@@ -24,11 +24,8 @@ export const DEFAULT_ROBOT_PORTS: RobotPorts = {
  * The connector tries all protocols at once, because a robot's firewall may drop the attempts on
  * its unused ports. A password answers a request from the qi port, so it is tried there alone.
  */
-export function createRobotConnector(ports: RobotPorts, services?: QiServices): ConnectRobot {
-  const createQiOpener =
-    services && ports.qiPort
-      ? createQiLogin(ports.qiPort, services)
-      : () => () => Promise.reject(new RobotError('unreachable', 'No TLS service'));
+export function createRobotConnector(ports: RobotPorts, services: QiServices): ConnectRobot {
+  const createQiOpener = createQiLogin(ports.qiPort, services);
 
   function raceProtocols(ip: string, controller: AbortController): Promise<RobotConnection> {
     const { signal } = controller;

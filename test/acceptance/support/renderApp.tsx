@@ -4,11 +4,11 @@ import { AppState } from 'react-native';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import { createApp } from '@/createApp';
-import { createRobotConnector } from '@/lib/robot/connectRobot';
 import type { ActionButton, SpeechButton } from '@/lib/slots/buttons';
 
 import { routeContext } from './routeContext';
 import { connectToAddress, holdBothPads } from './userActions';
+import { createSimulatorConnector } from '../../../dev/simulator/simulatorConnector';
 import { type SimulatorOptions, startSimulator } from '../../../dev/simulator/startSimulator';
 import { createFakeServices, type FakeServices } from '../../fakes/fakeServices';
 import { storeButtonSets } from '../../fixtures/storedSets';
@@ -35,14 +35,12 @@ afterEach(async () => {
 /** Mounts the real routes and stores. Every typed address reaches a simulator on loopback. */
 export async function renderApp(options: AppOptions = {}) {
   const simulator = await startSimulator(options.simulator);
-  const connectToPort = createRobotConnector({
-    socketIoPort: simulator.port,
-    gatewayPort: simulator.port,
-  });
   const connectRobot = jest.fn((_ip, signal, password) =>
-    connectToPort('127.0.0.1', signal, password),
+    connectToSimulator('127.0.0.1', signal, password),
   );
   const services = { ...createFakeServices(connectRobot), ...options.services };
+  const { secureStorage } = services;
+  const connectToSimulator = await createSimulatorConnector(simulator, { secureStorage });
   await storeButtonSets(services.storage, options.sets ?? [options]);
 
   // emitAppStateEvent must not reach the listeners of an earlier app.
