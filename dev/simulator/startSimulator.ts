@@ -52,6 +52,8 @@ export interface Simulator {
   getLastCommand: (name?: CommandName) => Command | undefined;
   /** Like `getCommands`, with arrival times. */
   getCommandRecords: (name?: CommandName) => CommandRecord[];
+  /** Lists a Pepper's camera subscriptions. */
+  getCameraHandles: () => string[];
   /** Counts open TCP connections. */
   getConnectionCount: () => number;
   close: () => Promise<void>;
@@ -98,6 +100,7 @@ export async function startSimulator(options: SimulatorOptions = {}): Promise<Si
     getCommands,
     getLastCommand: (name) => getCommands(name).at(-1),
     getCommandRecords: robot.commandLog.getRecords,
+    getCameraHandles: () => server.getCameraHandles?.() ?? [],
     getConnectionCount: proxy.getConnectionCount,
     async close() {
       await Promise.all([proxy.close(), tlsBridge?.close(), unusedPortServer.close()]);

@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ConnectButton } from '@/components/connect/ConnectButton';
 import { ConnectForm } from '@/components/connect/ConnectForm';
@@ -13,7 +13,8 @@ import { LcdPanel } from '@/components/ui/LcdPanel';
 import { useRobotIp } from '@/hooks/useRobotIp';
 import type { JointAngles } from '@/lib/joints/jointLimits';
 import { STAND_POSTURE } from '@/lib/joints/postures';
-import { sizes } from '@/theme';
+import { spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 const WAVE_POSTURE: JointAngles = {
   ...STAND_POSTURE,
@@ -25,6 +26,7 @@ const WAVE_POSTURE: JointAngles = {
 };
 
 export default function ConnectScreen(): ReactNode {
+  const styles = useStyles();
   const hasSession = useRobotIp() !== undefined;
   if (hasSession) return <Redirect href="/remote" />;
 
@@ -47,14 +49,14 @@ export default function ConnectScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  console: { flexDirection: 'row', gap: sizes.gap },
+const useStyles = createScaledStyles({
+  console: { flexDirection: 'row', gap: spacing.lg },
   display: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 12,
-    paddingHorizontal: 16,
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xxl,
   },
   robot: { width: '25%', aspectRatio: 0.62 },
   controls: { alignItems: 'flex-end', justifyContent: 'space-between' },

@@ -2,8 +2,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
+import { writeCredential } from '@/lib/robot/naoqi/qi/credentialStorage';
 import { RobotError } from '@/lib/robot/robotError';
 
+import { SIMULATOR_PASSWORD } from '../../dev/simulator/qi/simulatorCredential';
+import { LOOPBACK_HOST } from '../../dev/simulator/tcpServer';
 import { createFakeServices } from '../fakes/fakeServices';
 import { getAnnouncements } from './support/announcements';
 import { renderApp, renderConnectedApp, ROBOT_IP } from './support/renderApp';
@@ -164,6 +167,86 @@ test.each([
   await connectToAddress(ROBOT_IP);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("shows a Pepper's name and NAOqi version in Settings", async () => {
+  await renderConnectedApp({ simulator: { protocolType: 'naoqi' } });
+
+  await pressControl('Settings');
+
+  expect(await screen.findByText(/\w \(NAOqi 2\.5[\d.]*\)/)).toBeOnTheScreen();
+});
+
+describe('a robot with a password', () => {
+  const PEPPER_2_9 = { protocolType: 'naoqi', naoqiVersion: '2.9' };
+
+  async function submitPassword(password: string) {
+    await screen.findByLabelText('Robot password');
+    await enterText('Robot password', password);
+    await pressControl('Connect');
+  }
+
+  async function renderPasswordPrompt() {
+    const app = await renderApp({ simulator: PEPPER_2_9 });
+    await connectToAddress(LOOPBACK_HOST);
+    await screen.findByLabelText('Robot password');
+    return app;
+  }
+
+  async function renderLoggedInApp() {
+    const app = await renderPasswordPrompt();
+    await submitPassword(SIMULATOR_PASSWORD);
+    await screen.findByLabelText('Left drive pad');
+    return app;
+  }
+
+  async function forgetPasswords() {
+    await pressControl('Settings');
+    await pressControl('Forget');
+    await pressControl('Forget');
+  }
+
+  test('connects with the correct password after a wrong one', async () => {
+    await renderPasswordPrompt();
+    await submitPassword('wrong');
+    await screen.findByText('Password refused');
+
+    await submitPassword(SIMULATOR_PASSWORD);
+
+    expect(await screen.findByText('Connected')).toBeOnTheScreen();
+  });
+
+  test('hides the password until the operator shows it', async () => {
+    await renderPasswordPrompt();
+    expect(screen.getByLabelText('Robot password')).toHaveProp('secureTextEntry', true);
+
+    await pressControl('Show password');
+
+    expect(screen.getByLabelText('Robot password')).toHaveProp('secureTextEntry', false);
+  });
+
+  test('asks again on Reconnect after the password was forgotten in Settings', async () => {
+    const { simulator } = await renderLoggedInApp();
+    await forgetPasswords();
+    await pressControl('Back');
+    simulator.faults.closeConnections();
+
+    await pressControl('Reconnect');
+    await submitPassword(SIMULATOR_PASSWORD);
+
+    expect(await screen.findByText('Connected')).toBeOnTheScreen();
+  });
+
+  test('warns of a changed certificate before it shows the field', async () => {
+    const { services } = await renderApp({ simulator: PEPPER_2_9 });
+    const credential = { publicKey: 'previous', password: SIMULATOR_PASSWORD };
+    await writeCredential(services.secureStorage, LOOPBACK_HOST, credential);
+
+    await connectToAddress(LOOPBACK_HOST);
+
+    expect(await screen.findByText(/has a different certificate/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Robot password')).not.toBeOnTheScreen();
+  });
 });
 
 test.each(['/remote', '/unknown'])(

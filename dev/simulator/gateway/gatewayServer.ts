@@ -52,5 +52,5 @@ export async function startGatewayServer(
     serveSocket(gateway, socket, request.url ?? ''),
   );
   httpServer.on('close', gateway.clearTimers);
-  return startTcpServer(httpServer);
+  return { ...(await startTcpServer(httpServer)), getCameraHandles: gateway.getCameraHandles };
 }

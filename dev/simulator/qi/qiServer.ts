@@ -22,5 +22,6 @@ export async function startQiServer(
     socket.on('data', startQiSession(runtime, SIMULATOR_PASSWORD, socket));
   });
   tlsServer.on('close', runtime.clearTimers);
-  return startTcpServer(tlsServer);
+  const { getCameraHandles } = runtime.directory;
+  return { ...(await startTcpServer(tlsServer)), getCameraHandles };
 }

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { useConnectFormStore } from '@/hooks/stores/coreStores';
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 /** Stays enabled during an attempt, so a mistyped address can be replaced without waiting. */
 export function ConnectButton(): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const submitAddress = useConnectFormStore((state) => state.submitAddress);
 
@@ -29,7 +31,7 @@ export function ConnectButton(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  recess: { padding: 7, backgroundColor: colors.screenShadow, borderRadius: 62 },
+const useStyles = createScaledStyles({
+  recess: { padding: spacing.md, backgroundColor: colors.screenShadow, borderRadius: 61 },
   button: { width: 110, height: 110 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { MessageBar } from '@/components/shell/MessageBar';
 import { LcdButton } from '@/components/ui/LcdButton';
@@ -9,7 +9,8 @@ import { PixelText } from '@/components/ui/PixelText';
 import { useConnectFormStore } from '@/hooks/stores/coreStores';
 import { useScreenClass } from '@/hooks/useScreenClass';
 import { useVisibleMessage } from '@/hooks/useVisibleMessage';
-import { fonts, sizes } from '@/theme';
+import { fonts, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 import { ConnectStatus } from './ConnectStatus';
 
@@ -17,6 +18,7 @@ import { ConnectStatus } from './ConnectStatus';
 const ADDRESS_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function ConnectForm(): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const address = useConnectFormStore((state) => state.address);
   const isAddressInvalid = useConnectFormStore((state) => state.isAddressInvalid);
@@ -70,11 +72,11 @@ export function ConnectForm(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  form: { flex: 1, maxWidth: 480, gap: sizes.gap },
+const useStyles = createScaledStyles({
+  form: { flex: 1, maxWidth: 480, gap: spacing.lg },
   wordmark: { fontFamily: fonts.display },
   message: { flexDirection: 'row' },
-  recent: { gap: 2 },
-  chips: { flexDirection: 'row', gap: 3 },
+  recent: { gap: spacing.xxs },
+  chips: { flexDirection: 'row', gap: spacing.xs },
   chip: { width: '33.3%', flexShrink: 1, paddingHorizontal: 0 },
 });

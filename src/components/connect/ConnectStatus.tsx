@@ -1,31 +1,35 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
 import { Spinner } from '@/components/ui/Spinner';
-import { useMessageStore, useSessionStore } from '@/hooks/stores/coreStores';
+import { useConnectFormStore, useMessageStore, useSessionStore } from '@/hooks/stores/coreStores';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppServices } from '@/hooks/useAppContext';
 import { useConnectionError } from '@/hooks/useConnectionError';
 import { useNetworkHint } from '@/hooks/useNetworkHint';
+import { isPasswordErrorCode } from '@/lib/robot/connectionErrorCodes';
 import { getDisplayStatus } from '@/lib/session/session';
-import { colors, sizes } from '@/theme';
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 /** The status line, followed by the reason for a failure and what to do about it. */
 export function ConnectStatus(): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const status = useSessionStore(({ session }) => getDisplayStatus(session));
   const error = useConnectionError();
   const networkHint = useNetworkHint();
+  const requestPassword = useConnectFormStore((state) => state.requestPassword);
   useAnnouncement(error?.text);
 
   return (
     <View style={styles.status}>
       <View style={styles.row}>
-        {status === 'disconnected' && <View style={styles.idleMarker} />}
+        {status === 'disconnected' && <View style={styles.statusDot} />}
         {status === 'connecting' && <Spinner />}
         {status === 'error' && <PixelIcon name="alert" size={18} />}
         <PixelText size="large">{t(`status.${status}`)}</PixelText>
@@ -43,12 +47,20 @@ export function ConnectStatus(): ReactNode {
         </>
       )}
       {error?.code === 'unreachable' && <LocalNetworkHint />}
+      {isPasswordErrorCode(error?.code) && (
+        <LcdButton
+          label={t('connect.password.enter')}
+          labelSize="small"
+          onPress={requestPassword}
+        />
+      )}
     </View>
   );
 }
 
 /** iOS has no API for the permission's status, so it is offered as a possible cause. */
 function LocalNetworkHint(): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { networkStatus } = useAppServices();
   const handleError = useMessageStore((state) => state.handleError);
@@ -68,14 +80,9 @@ function LocalNetworkHint(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  status: { gap: 4 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: sizes.gap },
-  idleMarker: {
-    width: 16,
-    height: 16,
-    borderColor: colors.lcdText,
-    borderWidth: sizes.lcdLineWidth,
-  },
+const useStyles = createScaledStyles({
+  status: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  statusDot: { width: 10, height: 10, backgroundColor: colors.lcdMutedText, borderRadius: 5 },
   flexibleText: { flex: 1 },
 });

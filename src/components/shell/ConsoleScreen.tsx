@@ -2,7 +2,8 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useDialogStore } from '@/hooks/stores/coreStores';
+import { PasswordDialog } from '@/components/connect/PasswordDialog';
+import { useConnectFormStore, useDialogStore } from '@/hooks/stores/coreStores';
 import { useRobotIp } from '@/hooks/useRobotIp';
 import { useScreenPadding } from '@/hooks/useScreenPadding';
 import { colors, sizes, spacing } from '@/theme';
@@ -26,7 +27,10 @@ export function ConsoleScreen({ header, dialog, children }: ConsoleScreenProps):
   const isFocused = useIsFocused();
   const hasSession = useRobotIp() !== undefined;
   const hasChoiceDialog = useDialogStore((state) => state.dialog !== undefined);
-  const visibleDialog = hasChoiceDialog && isFocused ? <ChoiceDialog /> : dialog;
+  const passwordPrompt = useConnectFormStore((state) => state.passwordPrompt);
+  const passwordDialog = passwordPrompt && <PasswordDialog prompt={passwordPrompt} />;
+  const appDialog = hasChoiceDialog ? <ChoiceDialog /> : passwordDialog;
+  const visibleDialog = appDialog && isFocused ? appDialog : dialog;
 
   return (
     <View style={styles.screen}>

@@ -10,5 +10,24 @@ export const connectTexts = {
     mobileData: 'The phone is using mobile data instead of Wi-Fi. Try turning mobile data off.',
     localNetwork: 'TiltPad may need Local Network permission to reach the robot.',
     openSystemSettings: 'Open system settings',
+    identity: '{{name}} (NAOqi {{naoqiVersion}})',
+    password: {
+      title: 'Log in to {{ip}}',
+      hint: 'Enter the password of the robot\'s user "nao". This phone remembers it.',
+      label: 'Robot password',
+      refused: 'Password refused',
+      show: 'Show password',
+      hide: 'Hide password',
+      enter: 'Enter password',
+      certificateTitle: 'Is this your robot?',
+      certificateWarning:
+        'The device at {{ip}} has a different certificate than before. Continue only if the robot was reset or another of your robots now has this address.',
+    },
+    savedPasswords: {
+      title: 'Saved passwords',
+      forget: 'Forget',
+      forgetPrompt: 'Forget all robot passwords?',
+      forgetHint: 'TiltPad will ask for them again when you connect.',
+    },
   },
 };

@@ -12,5 +12,24 @@ export const connectTexts: typeof englishTexts = {
     mobileData: 'モバイルデータ通信が使われています。オフにしてお試しください。',
     localNetwork: '接続には「ローカルネットワーク」の許可が必要な場合があります。',
     openSystemSettings: '端末の設定を開く',
+    identity: '{{name}}（NAOqi {{naoqiVersion}}）',
+    password: {
+      title: '{{ip}} にログイン',
+      hint: 'ロボットのユーザー「nao」のパスワードを入力してください。この端末に保存されます。',
+      label: 'ロボットのパスワード',
+      refused: 'パスワードが違います',
+      show: 'パスワードを表示',
+      hide: 'パスワードを隠す',
+      enter: 'パスワードを入力',
+      certificateTitle: 'お使いのロボットですか？',
+      certificateWarning:
+        '{{ip}} の機器の証明書が以前と異なります。ロボットを初期化した場合や、お使いの別のロボットがこのアドレスになった場合にのみ続けてください。',
+    },
+    savedPasswords: {
+      title: '保存済みパスワード',
+      forget: '削除',
+      forgetPrompt: 'パスワードをすべて削除しますか？',
+      forgetHint: '次に接続するときに再入力が必要になります。',
+    },
   },
 };
