@@ -4,7 +4,7 @@ export const settingsTexts = {
     title: 'Settings',
     notConnected: 'No robot connected',
     recent: 'Recent: {{addresses}}',
-    protocol: { socketio: 'Protocol: Socket.IO', naoqi: 'Protocol: Pepper gateway' },
+    protocol: { socketio: 'Protocol: Socket.IO', naoqi: 'Protocol: NAOqi' },
     disconnect: 'Disconnect',
     autonomousLife: 'Autonomous Life',
     autonomousLifeHint: 'The robot reacts to people by itself',

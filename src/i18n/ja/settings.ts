@@ -6,7 +6,7 @@ export const settingsTexts: typeof englishTexts = {
     title: '設定',
     notConnected: 'ロボット未接続',
     recent: '最近：{{addresses}}',
-    protocol: { socketio: '方式：Socket.IO', naoqi: '方式：Pepperゲートウェイ' },
+    protocol: { socketio: '方式：Socket.IO', naoqi: '方式：NAOqi' },
     disconnect: '切断',
     autonomousLife: '自律モード',
     autonomousLifeHint: 'ロボットが自分で人に反応します',
