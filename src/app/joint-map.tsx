@@ -1,41 +1,48 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CaptureDialog } from '@/components/joints/CaptureDialog';
+import { EditedPoseLabel } from '@/components/joints/EditedPoseLabel';
 import { JointMapButtons } from '@/components/joints/JointMapButtons';
 import { JointPanel } from '@/components/joints/JointPanel';
 import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
 import { TitleHeader } from '@/components/shell/TitleHeader';
-import { useActionEditorStore, usePoseEditorStore } from '@/hooks/stores/editorStores';
+import { ButtonColumn } from '@/components/ui/ButtonColumn';
+import {
+  useActionEditorStore,
+  useJointMapStore,
+  usePoseEditorStore,
+} from '@/hooks/stores/editorStores';
 import { useActionDraft } from '@/hooks/useDrafts';
-import { getNextOrder } from '@/lib/slots/poseList';
+import { useUnsavedEditGuard } from '@/hooks/useUnsavedEditGuard';
+import { hasUncapturedPose } from '@/store/authoring/jointMapStore';
 import type { PosePosition } from '@/store/authoring/poseEditorStore';
-import { sizes } from '@/theme';
+import { spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 export default function JointMapScreen(): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const router = useRouter();
-  const { recaptureOrder } = useLocalSearchParams<{ recaptureOrder?: string }>();
-  const currentSlot = useActionEditorStore((state) => state.slot);
+  const { poseNumber } = useLocalSearchParams<{ poseNumber?: string }>();
+  const slot = useActionEditorStore((state) => state.slot);
   const capturePose = usePoseEditorStore((state) => state.capturePose);
-  const { poses } = useActionDraft(currentSlot);
-  const recapturedPose = poses.find((pose) => pose.order === Number(recaptureOrder));
-  // Defined while the capture dialog is open.
-  const [target, setTarget] = useState<PosePosition>();
+  const confirmLeave = useJointMapStore((state) => state.confirmLeave);
+  const editedPose = useActionDraft(slot).poses.find((pose) => pose.order === Number(poseNumber));
+  const editedPosition = editedPose && { slot, poseNumber: editedPose.order };
+  const [isCaptureDialogOpen, setIsCaptureDialogOpen] = useState(false);
 
-  function isRecapture({ slot, order }: PosePosition): boolean {
-    return slot === currentSlot && order === recapturedPose?.order;
-  }
+  useUnsavedEditGuard(useJointMapStore(hasUncapturedPose), async () => {
+    const decision = await confirmLeave();
+    setIsCaptureDialogOpen(decision === 'capture');
+    return decision === 'leave';
+  });
 
-  function openCaptureDialog(): void {
-    setTarget({ slot: currentSlot, order: recapturedPose?.order ?? getNextOrder(poses) });
-  }
-
-  async function confirmCapture(position: PosePosition): Promise<void> {
-    setTarget(undefined);
-    if (!(await capturePose(position, isRecapture(position)))) return;
+  async function confirmCapture(target: PosePosition, isRecapture: boolean): Promise<void> {
+    setIsCaptureDialogOpen(false);
+    if (!(await capturePose(target, isRecapture))) return;
     // Returns to Action Setup if it is in the stack, and otherwise replaces this screen with it.
     router.dismissTo('/action-setup');
   }
@@ -44,25 +51,27 @@ export default function JointMapScreen(): ReactNode {
     <ConsoleScreen
       header={<TitleHeader title={t('settings.jointMap')} />}
       dialog={
-        target && (
+        isCaptureDialogOpen && (
           <CaptureDialog
-            target={target}
-            isRecapture={isRecapture(target)}
-            onChangeTarget={setTarget}
-            onConfirm={() => confirmCapture(target)}
-            onCancel={() => setTarget(undefined)}
+            initialSlot={slot}
+            editedPosition={editedPosition}
+            onConfirm={confirmCapture}
+            onCancel={() => setIsCaptureDialogOpen(false)}
           />
         )
       }
     >
       <View style={styles.body}>
         <JointPanel />
-        <JointMapButtons onCapture={openCaptureDialog} />
+        <ButtonColumn>
+          <EditedPoseLabel position={editedPosition} />
+          <JointMapButtons onCapture={() => setIsCaptureDialogOpen(true)} />
+        </ButtonColumn>
       </View>
     </ConsoleScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  body: { flex: 1, flexDirection: 'row', gap: sizes.gap },
+const useStyles = createScaledStyles({
+  body: { flex: 1, flexDirection: 'row', gap: spacing.lg },
 });

@@ -2,37 +2,43 @@ import { useEffect, useState } from 'react';
 
 import { useMessageStore } from './stores/coreStores';
 
-type QueryResult<Value> =
-  | { status: 'unavailable' | 'pending' | 'failed'; value?: undefined }
-  | { status: 'succeeded'; value: Value };
+interface QueryOutcome<Value> {
+  /** Undefined until the query has succeeded. */
+  value?: Value;
+  hasFailed?: boolean;
+}
 
 /**
  * Calls `query`, an optional member of the connected robot's client, on mount and for each new
- * connection. A failure is shown as a message.
+ * connection. A failure is also shown as a message.
  */
 export function useRobotQuery<Value>(
   query: (() => Promise<Value>) | undefined,
-): QueryResult<Value> {
+): QueryOutcome<Value> & { retryQuery: () => void } {
   const handleError = useMessageStore((state) => state.handleError);
-  const [settled, setSettled] = useState<{ query: typeof query; result: QueryResult<Value> }>();
+  const [lastResult, setLastResult] = useState<{
+    query: typeof query;
+    outcome: QueryOutcome<Value>;
+  }>();
+  const outcome = lastResult?.query === query ? lastResult?.outcome : undefined;
 
   useEffect(() => {
+    if (!query || outcome) return;
     let isCurrent = true;
-    query?.().then(
+    query().then(
       (value) => {
-        if (isCurrent) setSettled({ query, result: { status: 'succeeded', value } });
+        if (isCurrent) setLastResult({ query, outcome: { value } });
       },
       (error: unknown) => {
         if (!isCurrent) return;
-        setSettled({ query, result: { status: 'failed' } });
+        setLastResult({ query, outcome: { hasFailed: true } });
         handleError(error);
       },
     );
     return () => {
       isCurrent = false;
     };
-  }, [query, handleError]);
+  }, [query, outcome, handleError]);
 
-  if (!query) return { status: 'unavailable' };
-  return settled?.query === query ? settled.result : { status: 'pending' };
+  return { ...outcome, retryQuery: () => setLastResult(undefined) };
 }

@@ -1,6 +1,5 @@
-import { getSlotKey } from '@/lib/slots/slotStorage';
-
 import { createConnectedStores } from '../../test/fakes/connectedStores';
+import { getFirstSetSlotKey } from '../../test/fixtures/storedSets';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -49,10 +48,24 @@ test('saves concurrent utterances to different slots', async () => {
 
 test('does not save over an unreadable slot', async () => {
   const { services, say, slots } = await createConnectedStores();
-  services.storage.values.set(getSlotKey('speech', 1), '{');
+  services.storage.values.set(getFirstSetSlotKey('speech', 1), '{');
   await slots.getState().loadSlots();
 
   await say.getState().saveUtterance({ text: 'a', animated: false });
 
   expect(Object.keys(slots.getState().speechButtons)).toEqual(['2']);
+});
+
+test.each([
+  ['the same utterance twice makes one button', {}, 1],
+  ['the same text with gestures makes a second button', { animated: true }, 2],
+  ['the same text in another language makes a second button', { language: 'fr' }, 2],
+])('saving %s', async (_, changes, expectedCount) => {
+  const { say, slots } = await createConnectedStores();
+  const { saveUtterance } = say.getState();
+  const utterance = { text: 'どうぞ'.normalize('NFD'), animated: false };
+
+  await Promise.all([saveUtterance(utterance), saveUtterance({ ...utterance, ...changes })]);
+
+  expect(Object.values(slots.getState().speechButtons)).toHaveLength(expectedCount);
 });

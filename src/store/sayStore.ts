@@ -1,7 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Utterance } from '@/lib/robot/robotClient';
-import { SLOT_NUMBERS } from '@/lib/slots/buttons';
+import {
+  composeText,
+  SLOT_NUMBERS,
+  type ButtonsBySlot,
+  type SpeechButton,
+} from '@/lib/slots/buttons';
 import { type DraftErrorCode, validateSpeechDraft } from '@/lib/slots/drafts';
 import { getStoredSlotStatus } from '@/lib/slots/slotStorage';
 
@@ -20,7 +25,7 @@ interface SayState {
   /** Speaks the draft and moves it to the history. */
   speakDraft: () => Promise<void>;
   repeatUtterance: (utterance: Utterance) => Promise<void>;
-  /** Saves `utterance` to the first empty speech slot. */
+  /** Saves `utterance` to the first empty speech slot, unless a button already holds it. */
   saveUtterance: (utterance: Utterance) => Promise<void>;
 }
 
@@ -37,11 +42,25 @@ export function getUtteranceError(utterance: Utterance): DraftErrorCode | undefi
   return validateSpeechDraft(1, { ...utterance, name: '' }).errors.text;
 }
 
+/** Returns the slot of a button that speaks exactly like `utterance`. */
+export function findUtteranceSlot(
+  speechButtons: ButtonsBySlot<SpeechButton>,
+  { text, animated, language }: Utterance,
+): number | undefined {
+  return Object.values(speechButtons).find(
+    (button) =>
+      button?.text === composeText(text) &&
+      button.animated === animated &&
+      button.language === language,
+  )?.slot;
+}
+
 export function createSayStore({ playback, slots, messages }: Dependencies): SayStore {
   let lastSave = Promise.resolve();
 
   async function saveToEmptySlot(utterance: Utterance): Promise<void> {
     const slotState = slots.getState();
+    if (findUtteranceSlot(slotState.speechButtons, utterance) !== undefined) return;
     const emptySlot = SLOT_NUMBERS.find(
       (slot) => getStoredSlotStatus(slotState, 'speech', slot) === 'empty',
     );

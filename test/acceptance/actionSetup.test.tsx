@@ -2,16 +2,22 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { BodyDiagram } from '@/components/joints/BodyDiagram';
 import { PreviewDialog } from '@/components/setup/PreviewDialog';
+import { createTemplatePoses } from '@/lib/slots/actionTemplates';
 import type { ActionButton } from '@/lib/slots/buttons';
 
 import { createActionButton, createPoses } from '../fixtures/buttons';
+import { readCurrentSlots } from '../fixtures/storedSets';
 import { renderApp, renderConnectedApp } from './support/renderApp';
 import { getPoseLabels, layOutPager, openSetup, waitForOpenPage } from './support/setupActions';
 import { dragSlider, enterText, pressControl } from './support/userActions';
 
 async function renderActionSetup(overrides: Partial<ActionButton> = {}) {
-  await renderApp({ location: '/action-setup', actionButtons: [createActionButton(overrides)] });
+  const app = await renderApp({
+    location: '/action-setup',
+    actionButtons: [createActionButton(overrides)],
+  });
   await layOutPager();
+  return app;
 }
 
 async function capturePose() {
@@ -49,11 +55,138 @@ test('Move while speaking starts the poses before the speech ends', async () => 
   });
   await openSetup('Action Setup');
 
+  await pressControl('Options');
   await pressControl('Move while speaking');
+  await pressControl('Close');
   await pressControl('Play');
 
   await waitFor(() => expect(simulator.getCommands('setJoints')).not.toEqual([]));
   expect(simulator.robot.getState().speaking).toBe(true);
+});
+
+test('a wave and a bow take nine taps from a fresh install', async () => {
+  const { services } = await renderApp();
+
+  for (const name of [
+    'Settings',
+    'Action Setup',
+    'Templates',
+    'Wave',
+    'Save',
+    'Slot 2',
+    'Templates',
+    'Bow',
+    'Save',
+  ]) {
+    await pressControl(name);
+  }
+
+  expect((await readCurrentSlots(services.storage)).actionButtons).toMatchObject({
+    1: { name: 'Wave', poses: createTemplatePoses('wave') },
+    2: { name: 'Bow', poses: createTemplatePoses('bow') },
+  });
+});
+
+test('saves the options of an action', async () => {
+  const { services } = await renderActionSetup();
+
+  for (const name of [
+    'Options',
+    'Speech language',
+    'German',
+    'Leave the head alone',
+    'Close',
+    'Save',
+  ]) {
+    await pressControl(name);
+  }
+
+  const { actionButtons } = await readCurrentSlots(services.storage);
+  expect(actionButtons[1]).toMatchObject({ language: 'de', excludesHead: true });
+});
+
+test('a pose card does not name the head in an action that leaves it alone', async () => {
+  await renderActionSetup({ excludesHead: true });
+
+  expect(getPoseLabels()).toEqual(['Pose 1: 1.0 s, Stand', 'Pose 2: 1.0 s, Hold still']);
+});
+
+describe('Pepper animations', () => {
+  test('an installed one can be saved as an action', async () => {
+    const { services } = await renderConnectedApp({ simulator: { protocolType: 'naoqi' } });
+    await openSetup('Action Setup');
+
+    for (const name of ['Templates', 'Pepper animations', 'Short bow', 'Save'])
+      await pressControl(name);
+
+    const { actionButtons } = await readCurrentSlots(services.storage);
+    expect(actionButtons[1]).toMatchObject({ name: 'Short bow', animationId: 'BowShort_1' });
+  });
+
+  test('another robot is offered none', async () => {
+    await renderConnectedApp();
+    await openSetup('Action Setup');
+
+    await pressControl('Templates');
+
+    expect(screen.queryByLabelText('Pepper animations')).toBeNull();
+  });
+
+  test('a saved one is shown without a robot', async () => {
+    await renderActionSetup({ animationId: 'Hey_1' });
+
+    expect(screen.getByText('Greeting 1')).toBeOnTheScreen();
+  });
+
+  test('removing one without a robot restores the poses', async () => {
+    await renderActionSetup({ animationId: 'Hey_1' });
+
+    await pressControl('Use poses instead');
+
+    expect(getPoseLabels()).toHaveLength(2);
+  });
+});
+
+describe('a re-capture of pose 2', () => {
+  async function editSecondPose() {
+    await renderActionSetup({ poses: createPoses(3) });
+    await pressControl(/^Pose 2:/);
+    await pressControl('Re-capture pose');
+    await dragSlider('Head yaw', 1);
+  }
+
+  test('is named on Joint Map', async () => {
+    await editSecondPose();
+
+    expect(screen.getByText('Pose 2')).toBeOnTheScreen();
+  });
+
+  test('still replaces pose 2 after a look at another slot', async () => {
+    await editSecondPose();
+
+    for (const name of ['CAP', 'Slot 5', 'Slot 1']) await pressControl(name);
+
+    expect(screen.getByText('Position: replaces pose 2')).toBeOnTheScreen();
+  });
+
+  test('can be completed from the prompt on Back', async () => {
+    await editSecondPose();
+
+    await pressControl('Back');
+    await pressControl('Capture');
+    await pressControl('Capture');
+
+    expect(getPoseLabels()[1]).toBe('Pose 2: 1.0 s, Head yaw 119.5°');
+  });
+
+  test('can be discarded from the prompt on Back', async () => {
+    await editSecondPose();
+
+    await pressControl('Back');
+    await pressControl('Discard');
+
+    expect(getPoseLabels()[1]).toBe('Pose 2: 1.0 s, Head yaw 20°');
+  });
 });
 
 describe('the Joint Map round trip', () => {
@@ -127,13 +260,30 @@ describe('with fake timers', () => {
     await renderActionSetup({ delaySec: 1, poses: createPoses(2, 2) });
     jest.useFakeTimers();
 
-    fireEvent.press(screen.getByLabelText('Preview'));
+    fireEvent.press(screen.getByLabelText('Preview'), { nativeEvent: {} });
     advanceTime(4000);
 
     const [diagram] = screen.UNSAFE_getByType(PreviewDialog).findAllByType(BodyDiagram);
     expect(diagram.props.angles.HeadYaw).toBeCloseTo(15, 0);
     expect(screen.getByText('Pose 2 of 2')).toBeOnTheScreen();
   });
+
+  test.each([
+    [false, 'Waiting to move'],
+    [true, 'Pose 1 of 2'],
+  ])(
+    'with Move while speaking %s, Preview shows the speech beside "%s"',
+    async (moveWhileSpeaking, expectedStep) => {
+      await renderActionSetup({ speechText: 'Hello, and welcome!', moveWhileSpeaking });
+      jest.useFakeTimers();
+
+      fireEvent.press(screen.getByLabelText('Preview'), { nativeEvent: {} });
+      advanceTime(500);
+
+      expect(screen.getByText('“Hello, and welcome!”')).toBeOnTheScreen();
+      expect(screen.getByText(expectedStep)).toBeOnTheScreen();
+    },
+  );
 
   test('holding a delay button repeats it until the release', async () => {
     await renderActionSetup();

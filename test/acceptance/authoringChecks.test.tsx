@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { readAllSlots } from '@/lib/slots/slotStorage';
-
 import { createActionButton, createPoses } from '../fixtures/buttons';
+import { readCurrentSlots } from '../fixtures/storedSets';
 import { renderApp, renderConnectedApp } from './support/renderApp';
 import { layOutPager, openSetup, openSlot } from './support/setupActions';
 import { dragSlider, enterText, pressControl } from './support/userActions';
@@ -24,13 +23,14 @@ test.each(['socketio', 'naoqi'] as const)('6. Action sequence (%s)', async (prot
 
   await pressControl('Play');
 
-  await waitFor(() => expect(simulator.getCommands()).toHaveLength(3));
-  expect(simulator.getCommands()).toMatchObject([
+  await waitFor(() => expect(simulator.getCommands('setJoints')).toHaveLength(2));
+  const commands = simulator.getCommandRecords().filter(({ name }) => name !== 'getJoints');
+  expect(commands).toMatchObject([
     { name: 'say', payload: { text: 'Hello' } },
     { name: 'setJoints', payload: { angles: { HeadYaw: expect.closeTo(10) } } },
     { name: 'setJoints', payload: { angles: { HeadYaw: expect.closeTo(20) } } },
   ]);
-  const [speech, firstPose, secondPose] = simulator.getCommandRecords();
+  const [speech, firstPose, secondPose] = commands;
   expect(firstPose.receivedAtMs - speech.receivedAtMs).toBeGreaterThan(1500 - TIMER_TOLERANCE_MS);
   expect(secondPose.receivedAtMs - firstPose.receivedAtMs).toBeGreaterThan(
     300 - TIMER_TOLERANCE_MS,
@@ -51,7 +51,7 @@ test('7. Capture into a full action', async () => {
   await pressControl('Replace');
   await pressControl('Save');
 
-  const { actionButtons } = await readAllSlots(services.storage);
+  const { actionButtons } = await readCurrentSlots(services.storage);
   const headYaws = actionButtons[2]?.poses.map((pose) => pose.angles.HeadYaw);
   expect(headYaws).toEqual([10, 20, 0, 40, 50, 60]);
 });

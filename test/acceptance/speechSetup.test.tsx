@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { getSlotKey, readAllSlots } from '@/lib/slots/slotStorage';
-
 import { createFakeStorage } from '../fakes/fakeStorage';
 import { createSpeechButton } from '../fixtures/buttons';
+import { getFirstSetSlotKey, readCurrentSlots } from '../fixtures/storedSets';
 import { renderApp, renderConnectedApp } from './support/renderApp';
 import {
   layOutPager,
@@ -52,6 +51,47 @@ test('Test speaks the unsaved draft', async () => {
   );
 });
 
+test('a speech language can be chosen and saved without a robot', async () => {
+  const { services } = await renderEditedPage();
+
+  await pressControl('Speech language');
+  await pressControl('French');
+  await pressControl('Save');
+
+  expect((await readCurrentSlots(services.storage)).speechButtons[1].language).toBe('fr');
+});
+
+test('names the markup that a Pepper will skip', async () => {
+  await renderSpeechSetup();
+
+  await enterText('Spoken text', 'Good \\pau=400\\ morning ^start(Hey_1)');
+
+  expect(screen.getByText('A Pepper will skip: ^start(Hey_1)')).toBeOnTheScreen();
+});
+
+test('a blank Name shows the automatic name', async () => {
+  await renderSpeechSetup();
+
+  await enterText('Spoken text', 'The show starts at three.');
+
+  expect(screen.getByPlaceholderText('The show')).toBeOnTheScreen();
+});
+
+test('a slot tab shows the name of its button', async () => {
+  await renderSpeechSetup({ speechButtons: [createSpeechButton({ slot: 4 })] });
+
+  expect(screen.getByLabelText('Slot 4')).toHaveTextContent(/Hello/);
+});
+
+test('Copy first asks about unsaved edits', async () => {
+  await renderSpeechSetup({ speechButtons: [createSpeechButton()] });
+  await enterText('Spoken text', 'Draft');
+
+  await pressControl('Copy');
+
+  expect(screen.getByText('Save your changes to Speech 1?')).toBeOnTheScreen();
+});
+
 test('Save rejects a name of 13 characters', async () => {
   const { services } = await renderEditedPage();
   await enterText('Name', 'Good morning!');
@@ -74,7 +114,7 @@ test('a failed write shows a message and keeps the draft', async () => {
 
 test('a corrupt slot is marked, and the other slots load', async () => {
   const storage = createFakeStorage();
-  storage.values.set(getSlotKey('speech', 2), '{"version":1,"val');
+  storage.values.set(getFirstSetSlotKey('speech', 2), '{"version":1,"val');
 
   await renderSpeechSetup({ services: { storage }, speechButtons: [createSpeechButton()] });
 
@@ -85,7 +125,7 @@ test('a corrupt slot is marked, and the other slots load', async () => {
 
 test('a corrupt slot is named at startup', async () => {
   const storage = createFakeStorage();
-  storage.values.set(getSlotKey('speech', 2), '{');
+  storage.values.set(getFirstSetSlotKey('speech', 2), '{');
 
   await renderApp({ services: { storage } });
 
@@ -103,10 +143,14 @@ describe('paging', () => {
     expect(screen.getByLabelText('Spoken text')).toHaveDisplayValue('Welcome!');
   });
 
-  test('a swipe opens the next slot', async () => {
+  test.each([
+    ['a short swipe that stops before the release', { translationX: -200, velocityX: 0 }],
+    ['a long swipe that stops before the release', { translationX: -400, velocityX: 0 }],
+    ['a hard flick', { translationX: -300, velocityX: -5000 }],
+  ])('%s opens the next slot', async (_, swipe) => {
     await renderSpeechSetup({ speechButtons: [createSpeechButton({ slot: 2 })] });
 
-    await swipeToNextPage();
+    await swipeToNextPage(swipe);
 
     await waitFor(() => expect(screen.getByLabelText('Slot 2')).toBeSelected());
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hello');
@@ -150,6 +194,6 @@ describe('unsaved edits', () => {
     await pressControl(choice);
 
     expect(await screen.findByLabelText('Action Setup')).toBeOnTheScreen();
-    expect((await readAllSlots(services.storage)).speechButtons[1]?.text).toBe(expectedText);
+    expect((await readCurrentSlots(services.storage)).speechButtons[1]?.text).toBe(expectedText);
   });
 });

@@ -72,13 +72,13 @@ function ShapePath({
   const bodyColor = isHighlighted ? colors.lcdText : colors.lcdInput;
   const markingColor = isHighlighted ? colors.lcdInput : colors.lcdText;
   switch (shape.type) {
-    case 'shell':
+    case 'outlinedPolygon':
       return <Path d={`${path}Z`} fill={bodyColor} />;
-    case 'marking':
+    case 'solidPolygon':
       return <Path d={`${path}Z`} fill={markingColor} stroke="none" />;
-    case 'line':
+    case 'polyline':
       return <Path d={path} fill="none" />;
-    case 'limb':
+    case 'outlinedPolyline':
       return (
         <>
           <Path d={path} fill="none" strokeWidth={LIMB_WIDTH_MM} />

@@ -1,68 +1,91 @@
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { STATUS_SUFFIXES } from '@/components/setup/SlotTabs';
 import { ConsoleDialog } from '@/components/ui/ConsoleDialog';
 import { LcdButton, type LcdButtonProps } from '@/components/ui/LcdButton';
+import { LcdNotice } from '@/components/ui/LcdNotice';
 import { PixelText } from '@/components/ui/PixelText';
+import { useSlotStore } from '@/hooks/stores/buttonSetStores';
 import { useActionDraft } from '@/hooks/useDrafts';
 import { useSlotStatus } from '@/hooks/useSlotStatus';
 import { MAX_POSE_COUNT, SLOT_NUMBERS } from '@/lib/slots/buttons';
-import { getNextOrder, POSE_ORDERS } from '@/lib/slots/poseList';
+import { getNextPoseNumber, POSE_NUMBERS } from '@/lib/slots/poseList';
 import type { PosePosition } from '@/store/authoring/poseEditorStore';
-import { colors } from '@/theme';
+import { formatSlotName } from '@/store/authoring/slotNames';
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 interface CaptureDialogProps {
-  target: PosePosition;
-  isRecapture: boolean;
-  onChangeTarget: (target: PosePosition) => void;
-  onConfirm: () => void;
+  initialSlot: number;
+  /** The pose that is being re-captured, if any. */
+  editedPosition: PosePosition | undefined;
+  onConfirm: (target: PosePosition, isRecapture: boolean) => void;
   onCancel: () => void;
 }
 
 /** Asks for the action slot and the position that receive the slider pose. */
 export function CaptureDialog({
-  target,
-  isRecapture,
-  onChangeTarget,
+  initialSlot,
+  editedPosition,
   onConfirm,
   onCancel,
 }: CaptureDialogProps): ReactNode {
-  const { t } = useTranslation();
-  const { name, poses } = useActionDraft(target.slot);
-  const slotName = t('authoring.slots.action', { slots: target.slot });
+  const styles = useStyles();
+  const { t, i18n } = useTranslation();
+  const [targetSlot, setTargetSlot] = useState(initialSlot);
+  // Each slot keeps its own position, so that looking at another slot changes nothing.
+  const [poseNumbersBySlot, setPoseNumbersBySlot] = useState<Partial<Record<number, number>>>(
+    editedPosition ? { [editedPosition.slot]: editedPosition.poseNumber } : {},
+  );
+  const { name, poses, animationId } = useActionDraft(targetSlot);
+  const storedName = useSlotStore((state) => state.actionButtons[targetSlot]?.name);
+  const target = {
+    slot: targetSlot,
+    poseNumber: poseNumbersBySlot[targetSlot] ?? getNextPoseNumber(poses),
+  };
+  const isRecapture = isEqual(target, editedPosition);
+  const slotText = [formatSlotName(i18n, 'action', targetSlot), name || storedName]
+    .filter(Boolean)
+    .join(' · ');
   const resultText =
     isRecapture || poses.length === MAX_POSE_COUNT
-      ? t('authoring.capture.replaceHint', { order: target.order })
-      : t('authoring.capture.insertHint', { order: Math.min(target.order, getNextOrder(poses)) });
+      ? t('authoring.capture.replaceHint', { poseNumber: target.poseNumber })
+      : t('authoring.capture.insertHint', {
+          poseNumber: Math.min(target.poseNumber, getNextPoseNumber(poses)),
+        });
   return (
     <ConsoleDialog
       title={t('authoring.capture.title')}
-      actions={[{ label: t('authoring.capture.confirm'), onPress: onConfirm }]}
+      actions={[
+        { label: t('authoring.capture.confirm'), onPress: () => onConfirm(target, isRecapture) },
+      ]}
       onCancel={onCancel}
     >
-      <PixelText numberOfLines={1}>{name ? `${slotName} · ${name}` : slotName}</PixelText>
+      <PixelText numberOfLines={1}>{slotText}</PixelText>
+      {animationId && <LcdNotice text={t('authoring.capture.animationHint')} />}
       <View role="radiogroup" style={styles.options}>
         {SLOT_NUMBERS.map((slot) => (
           <SlotOption
             key={slot}
             slot={slot}
             isChecked={slot === target.slot}
-            onSelect={onChangeTarget}
+            onPress={() => setTargetSlot(slot)}
           />
         ))}
       </View>
       <PixelText>{resultText}</PixelText>
       <View role="radiogroup" style={styles.options}>
-        {POSE_ORDERS.map((order) => (
+        {POSE_NUMBERS.map((poseNumber) => (
           <TargetOption
-            key={order}
-            aria-label={t('authoring.capture.position', { order })}
-            label={String(order)}
-            isChecked={order === target.order}
-            isOccupied={order <= poses.length}
-            onPress={() => onChangeTarget({ ...target, order })}
+            key={poseNumber}
+            aria-label={t('authoring.capture.position', { poseNumber })}
+            label={String(poseNumber)}
+            isChecked={poseNumber === target.poseNumber}
+            isOccupied={poseNumber <= poses.length}
+            onPress={() => setPoseNumbersBySlot({ ...poseNumbersBySlot, [targetSlot]: poseNumber })}
             style={styles.position}
           />
         ))}
@@ -74,10 +97,11 @@ export function CaptureDialog({
 interface SlotOptionProps {
   slot: number;
   isChecked: boolean;
-  onSelect: (target: PosePosition) => void;
+  onPress: () => void;
 }
 
-function SlotOption({ slot, isChecked, onSelect }: SlotOptionProps): ReactNode {
+function SlotOption({ slot, isChecked, onPress }: SlotOptionProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { poses } = useActionDraft(slot);
   const status = useSlotStatus('action', slot);
@@ -88,9 +112,7 @@ function SlotOption({ slot, isChecked, onSelect }: SlotOptionProps): ReactNode {
       label={`${slot}${STATUS_SUFFIXES[status]}`}
       isChecked={isChecked}
       isOccupied={status !== 'empty'}
-      onPress={() => {
-        if (!isChecked) onSelect({ slot, order: getNextOrder(poses) });
-      }}
+      onPress={onPress}
       style={styles.slot}
     >
       {poses.length > 0 && (
@@ -119,8 +141,8 @@ function TargetOption({ isChecked, isOccupied, ...buttonProps }: TargetOptionPro
   );
 }
 
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 3, marginTop: -4 },
+const useStyles = createScaledStyles({
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: -spacing.sm },
   // Five per row.
   slot: { flexBasis: '18%', flexGrow: 1 },
   position: { flex: 1 },

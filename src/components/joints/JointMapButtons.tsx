@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ButtonColumn } from '@/components/ui/ButtonColumn';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { useJointMapStore } from '@/hooks/stores/editorStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
@@ -18,7 +17,7 @@ export function JointMapButtons({ onCapture }: { onCapture: () => void }): React
   const isSending = useIsPlaying(useJointMapStore((state) => state.sentAngles));
   const isConnected = useIsConnected();
   return (
-    <ButtonColumn>
+    <>
       <ConsoleButton
         label={t('authoring.jointMap.stand')}
         onPress={() => setAngles(STAND_POSTURE)}
@@ -42,6 +41,6 @@ export function JointMapButtons({ onCapture }: { onCapture: () => void }): React
         variant="primary"
         onPress={onCapture}
       />
-    </ButtonColumn>
+    </>
   );
 }

@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { LcdButton } from '@/components/ui/LcdButton';
 import { LcdPanel } from '@/components/ui/LcdPanel';
 import { useJointMapStore } from '@/hooks/stores/editorStores';
 import { JOINT_GROUP_NAMES, JOINT_GROUPS } from '@/lib/joints/jointGroups';
-import { sizes } from '@/theme';
+import { spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 import { BodyViews } from './BodyViews';
 import { JointSliderRow } from './JointSliderRow';
 
 /** The display of Joint Map: group tabs, the body diagram and the selected group's sliders. */
 export function JointPanel(): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const selectedGroup = useJointMapStore((state) => state.selectedGroup);
   const selectGroup = useJointMapStore((state) => state.selectGroup);
@@ -26,6 +28,7 @@ export function JointPanel(): ReactNode {
             aria-selected={group === selectedGroup}
             label={t(`authoring.jointMap.groups.${group}`)}
             appearance={group === selectedGroup ? 'inverted' : 'raised'}
+            isRepeatable
             onPress={() => selectGroup(group)}
             style={styles.tab}
           />
@@ -45,10 +48,10 @@ export function JointPanel(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', gap: 3 },
+const useStyles = createScaledStyles({
+  tabs: { flexDirection: 'row', gap: spacing.xs },
   tab: { flex: 1, paddingHorizontal: 0 },
-  content: { flex: 1, flexDirection: 'row', gap: sizes.gap, paddingTop: 12, marginBottom: -4 },
-  diagrams: { flex: 2, justifyContent: 'center' },
-  sliders: { flex: 3, justifyContent: 'space-evenly', paddingRight: 4 },
+  content: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm },
+  diagrams: { width: '32%', justifyContent: 'center' },
+  sliders: { flex: 1, justifyContent: 'space-evenly' },
 });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { DroppedMarkupNotice } from '@/components/speech/DroppedMarkupNotice';
+import { SpeechLanguageButton } from '@/components/speech/SpeechLanguagePicker';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { LcdSwitch } from '@/components/ui/LcdSwitch';
 import { LcdTextField } from '@/components/ui/LcdTextField';
@@ -10,11 +12,13 @@ import { useSayStore } from '@/hooks/stores/editorStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { MAX_TEXT_LENGTH } from '@/lib/slots/buttons';
 import { getUtteranceError } from '@/store/sayStore';
-import { sizes } from '@/theme';
+import { spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
-/** One row, so that the field, the switch and Speak all stay visible above the keyboard. */
-export function SayForm(): ReactNode {
+/** One row, so that the field, its options and Speak all stay visible above the keyboard. */
+export function SayForm({ onChooseLanguage }: { onChooseLanguage: () => void }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const isConnected = useIsConnected();
   const draft = useSayStore((state) => state.draft);
   const updateDraft = useSayStore((state) => state.updateDraft);
@@ -22,43 +26,49 @@ export function SayForm(): ReactNode {
   const errorCode = getUtteranceError(draft);
 
   return (
-    <View style={styles.form}>
-      <LcdTextField
-        label={t('authoring.setup.spokenText')}
-        value={draft.text}
-        lengthLimit={MAX_TEXT_LENGTH}
-        errorMessage={errorCode === 'textTooLong' ? t('authoring.errors.textTooLong') : undefined}
-        returnKeyType="send"
-        submitBehavior="submit"
-        onChangeText={(text) => updateDraft({ text })}
-        onSubmitEditing={isConnected ? speakDraft : undefined}
-        style={styles.field}
-      />
-      <View style={styles.controls}>
-        <PixelText size="small">{t('authoring.setup.animated')}</PixelText>
-        <View style={styles.form}>
+    <>
+      <View style={styles.row}>
+        <LcdTextField
+          label={t('authoring.setup.spokenText')}
+          value={draft.text}
+          lengthLimit={MAX_TEXT_LENGTH}
+          errorMessage={errorCode === 'textTooLong' ? t('authoring.errors.textTooLong') : undefined}
+          errorPosition="label"
+          returnKeyType="send"
+          submitBehavior="submit"
+          onChangeText={(text) => updateDraft({ text })}
+          onSubmitEditing={isConnected ? speakDraft : undefined}
+          style={styles.field}
+        />
+        <View style={styles.option}>
+          <PixelText size="small">{t('authoring.language.label')}</PixelText>
+          <SpeechLanguageButton language={draft.language} onPress={onChooseLanguage} />
+        </View>
+        <View style={styles.option}>
+          <PixelText size="small">{t('authoring.setup.animated')}</PixelText>
           <LcdSwitch
             label={t('authoring.setup.animated')}
             value={draft.animated}
             onChange={(animated) => updateDraft({ animated })}
           />
-          <ConsoleButton
-            variant="primary"
-            shape="square"
-            label={t('say.speak')}
-            disabled={!isConnected || errorCode !== undefined}
-            onPress={speakDraft}
-            style={styles.speakButton}
-          />
         </View>
+        <ConsoleButton
+          variant="primary"
+          shape="square"
+          label={t('say.speak')}
+          disabled={!isConnected || errorCode !== undefined}
+          onPress={speakDraft}
+          style={styles.speakButton}
+        />
       </View>
-    </View>
+      <DroppedMarkupNotice text={draft.text} />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  form: { flexDirection: 'row', gap: sizes.gap },
+const useStyles = createScaledStyles({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.lg },
   field: { flex: 1 },
-  controls: { gap: 2 },
-  speakButton: { width: 88 },
+  option: { gap: spacing.xxs },
+  speakButton: { width: 76 },
 });

@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { LcdSwitch } from '@/components/ui/LcdSwitch';
-import { PixelText } from '@/components/ui/PixelText';
 import { useActionEditorStore, usePoseEditorStore } from '@/hooks/stores/editorStores';
 import { useActionDraft } from '@/hooks/useDrafts';
 import { DELAY_RANGE_SEC } from '@/lib/slots/buttons';
+import { validateActionDraft } from '@/lib/slots/drafts';
+import { findSelectedPose } from '@/store/authoring/poseEditorStore';
+import { formatSlotName } from '@/store/authoring/slotNames';
+import { spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
+import { ActionOptionsButton } from './ActionOptions';
+import { AnimationCard } from './AnimationCard';
+import { DraftNotices } from './DraftNotices';
 import { DraftTextFields } from './DraftTextFields';
 import { PoseGrid } from './PoseGrid';
 import { PoseToolbar } from './PoseToolbar';
@@ -17,11 +23,17 @@ import type { SlotPageProps } from './SlotPager';
 /** The toolbar's six buttons and its duration. */
 const MIN_POSE_COLUMN_WIDTH = 308;
 
-export function ActionPage({ slot, isOpen }: SlotPageProps): ReactNode {
-  const { t } = useTranslation();
+interface ActionPageProps extends SlotPageProps {
+  onOpenOptions: () => void;
+}
+
+export function ActionPage({ slot, isOpen, onOpenOptions }: ActionPageProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const styles = useStyles();
   const draft = useActionDraft(slot);
   const updateDraft = useActionEditorStore((state) => state.updateDraft);
-  const selectedOrder = usePoseEditorStore((state) => (isOpen ? state.selectedOrder : 1));
+  const lastSelection = usePoseEditorStore((state) => state.lastSelection);
+  const selectedPose = findSelectedPose(lastSelection, slot, draft.poses);
   return (
     <View style={styles.page}>
       <View style={styles.fields}>
@@ -30,6 +42,9 @@ export function ActionPage({ slot, isOpen }: SlotPageProps): ReactNode {
           isOpen={isOpen}
           name={draft.name}
           text={draft.speechText}
+          draftButton={
+            validateActionDraft(slot, draft, formatSlotName(i18n, 'action', slot)).button
+          }
           onChangeName={(name) => updateDraft({ name })}
           onChangeText={(speechText) => updateDraft({ speechText })}
         />
@@ -41,30 +56,29 @@ export function ActionPage({ slot, isOpen }: SlotPageProps): ReactNode {
           rangeSec={DELAY_RANGE_SEC}
           onChange={(delaySec) => updateDraft({ delaySec })}
         />
-        <View style={styles.switchRow}>
-          <PixelText size="small" style={styles.switchLabel}>
-            {t('authoring.setup.moveWhileSpeaking')}
-          </PixelText>
-          <LcdSwitch
-            label={t('authoring.setup.moveWhileSpeaking')}
-            value={draft.moveWhileSpeaking}
-            onChange={(moveWhileSpeaking) => updateDraft({ moveWhileSpeaking })}
-          />
-        </View>
+        <ActionOptionsButton draft={draft} onPress={onOpenOptions} />
       </View>
-      <View style={styles.poses}>
-        <PoseGrid poses={draft.poses} selectedOrder={selectedOrder} />
-        <PoseToolbar poses={draft.poses} selectedOrder={selectedOrder} />
+      <View style={styles.motion}>
+        <DraftNotices kind="action" slot={slot} text={draft.speechText} />
+        {draft.animationId ? (
+          <AnimationCard
+            animationId={draft.animationId}
+            onRemove={() => updateDraft({ animationId: undefined })}
+          />
+        ) : (
+          <>
+            <PoseGrid draft={draft} selectedPoseId={selectedPose?.id} />
+            <PoseToolbar selectedPose={selectedPose} poseCount={draft.poses.length} />
+          </>
+        )}
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  page: { flex: 1, flexDirection: 'row', gap: 6 },
-  fields: { flex: 1, gap: 3 },
-  switchRow: { flexDirection: 'row', alignItems: 'center' },
-  switchLabel: { flex: 1 },
+const useStyles = createScaledStyles({
+  page: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  fields: { flex: 1, gap: spacing.xs },
   // Not a flex ratio: Yoga would add the flex share to minWidth and leave the fields no room.
-  poses: { width: '62%', minWidth: MIN_POSE_COLUMN_WIDTH, gap: 3 },
+  motion: { width: '60%', minWidth: MIN_POSE_COLUMN_WIDTH, gap: spacing.xs },
 });

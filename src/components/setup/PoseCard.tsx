@@ -1,66 +1,94 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { BodyDiagram } from '@/components/joints/BodyDiagram';
+import { PoseThumbnail } from '@/components/joints/PoseThumbnail';
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
 import { usePoseEditorStore } from '@/hooks/stores/editorStores';
 import { useScreenClass } from '@/hooks/useScreenClass';
-import { findMovedJoints, formatJointAngle } from '@/lib/joints/poseSummary';
+import { JOINT_GROUPS } from '@/lib/joints/jointGroups';
+import { findBasePosture, findMovedJoints, formatJointPosition } from '@/lib/joints/poseSummary';
 import { STAND_POSTURE } from '@/lib/joints/postures';
 import type { Pose } from '@/lib/slots/buttons';
-
-const TABLET_SUMMARY_JOINT_COUNT = 4;
-
-/** From the front, a bow looks like standing. */
-const BOW_HIP_PITCH_DEG = -10;
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
+import { useFontScale, useHasLargeText } from '@/theme/fontScale';
 
 interface PoseCardProps {
   pose: Pose;
   previousPose: Pose | undefined;
+  excludesHead: boolean | undefined;
   isSelected: boolean;
 }
 
 /** Shows a pose's thumbnail, its duration and the joints that move most to reach it. */
-export function PoseCard({ pose, previousPose, isSelected }: PoseCardProps): ReactNode {
+export function PoseCard({
+  pose,
+  previousPose,
+  excludesHead,
+  isSelected,
+}: PoseCardProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const fontScale = useFontScale();
+  const hasLargeText = useHasLargeText();
+  const isTall = useScreenClass() === 'tablet' || hasLargeText;
   const selectPose = usePoseEditorStore((state) => state.selectPose);
-  const isTablet = useScreenClass() === 'tablet';
+  const { order: poseNumber, angles } = pose;
 
-  const { order, angles } = pose;
+  function getSummary(): string {
+    const startAngles = previousPose?.angles ?? findBasePosture(angles);
+    const jointName = findMovedJoints(startAngles, angles).find(
+      (name) => !(excludesHead && JOINT_GROUPS.head.includes(name)),
+    );
+    if (jointName) {
+      return `${t(`authoring.joints.${jointName}`)} ${formatJointPosition(jointName, angles[jointName])}`;
+    }
+    if (previousPose) return t('authoring.poses.hold');
+    return t(startAngles === STAND_POSTURE ? 'authoring.jointMap.stand' : 'authoring.poses.zero');
+  }
+
+  const summary = getSummary();
   const duration = t('authoring.setup.seconds', { seconds: pose.durationSec.toFixed(1) });
-  const jointLines = findMovedJoints(previousPose?.angles ?? STAND_POSTURE, angles)
-    .slice(0, isTablet ? TABLET_SUMMARY_JOINT_COUNT : 1)
-    .map((name) => `${t(`authoring.joints.${name}`)} ${formatJointAngle(name, angles[name])}`);
-  const unchangedText = t(previousPose ? 'authoring.poses.hold' : 'authoring.jointMap.stand');
-  const summary = jointLines.length > 0 ? jointLines.join('\n') : unchangedText;
-
   return (
     <LcdButton
-      aria-label={t('authoring.poses.label', { order, duration, summary })}
+      aria-label={t('authoring.poses.label', { poseNumber, duration, summary })}
       aria-selected={isSelected}
       appearance={isSelected ? 'outlined' : 'raised'}
-      onPress={() => selectPose(order)}
-      style={styles.card}
+      isRepeatable
+      onPress={() => selectPose(poseNumber)}
+      style={[styles.card, !isSelected && styles.unselected, isTall && styles.tallCard]}
     >
-      <View style={isTablet ? styles.tabletThumbnail : styles.thumbnail}>
-        <BodyDiagram
-          angles={angles}
-          view={angles.HipPitch <= BOW_HIP_PITCH_DEG ? 'side' : 'front'}
-        />
+      <View style={styles.thumbnail}>
+        <PoseThumbnail angles={angles} />
       </View>
-      <View style={styles.text}>
-        <PixelText size={isTablet ? 'title' : 'small'}>{`${order} · ${duration}`}</PixelText>
-        <PixelText size={isTablet ? 'body' : 'small'}>{summary}</PixelText>
+      <View
+        style={
+          isTall
+            ? { minHeight: styles.text.minHeight * fontScale }
+            : { width: styles.text.width * fontScale }
+        }
+      >
+        <PixelText
+          style={isTall && styles.centered}
+          size="small"
+        >{`${poseNumber} · ${duration}`}</PixelText>
+        <PixelText style={isTall && styles.centered} size="small" color={colors.lcdMutedText}>
+          {summary}
+        </PixelText>
       </View>
     </LcdButton>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flex: 1 },
-  thumbnail: { flex: 1, alignSelf: 'stretch' },
-  tabletThumbnail: { flex: 2, alignSelf: 'stretch', marginVertical: 12 },
-  text: { flex: 3.5 },
+const useStyles = createScaledStyles({
+  card: { flex: 1, gap: spacing.xxs, paddingHorizontal: 0 },
+  // Selecting a card widens its border, which must not move its content.
+  unselected: { paddingTop: spacing.xxs, paddingHorizontal: spacing.xxs },
+  tallCard: { flexDirection: 'column' },
+  centered: { textAlign: 'center' },
+  thumbnail: { flex: 1, alignSelf: 'stretch', marginVertical: spacing.sm },
+  // Three lines of ten letters, so that every card has a thumbnail of the same size.
+  text: { width: 62, minHeight: 44 },
 });

@@ -1,48 +1,55 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
-import { MAX_POSE_COUNT, type Pose } from '@/lib/slots/buttons';
-import { POSE_ORDERS } from '@/lib/slots/poseList';
-import { colors, sizes } from '@/theme';
+import { getEffectivePoses } from '@/lib/slots/actionTimeline';
+import { MAX_POSE_COUNT } from '@/lib/slots/buttons';
+import type { ActionDraft } from '@/lib/slots/drafts';
+import { POSE_NUMBERS } from '@/lib/slots/poseList';
+import { colors, sizes, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 import { PoseCard } from './PoseCard';
 
-const ROW_COUNT = MAX_POSE_COUNT / 2;
-const COLUMNS = [POSE_ORDERS.slice(0, ROW_COUNT), POSE_ORDERS.slice(ROW_COUNT)];
+const COLUMN_COUNT = MAX_POSE_COUNT / 2;
+const ROWS = [POSE_NUMBERS.slice(0, COLUMN_COUNT), POSE_NUMBERS.slice(COLUMN_COUNT)];
 
 interface PoseGridProps {
-  poses: Pose[];
-  selectedOrder: number;
+  draft: ActionDraft;
+  selectedPoseId: string | undefined;
 }
 
-export function PoseGrid({ poses, selectedOrder }: PoseGridProps): ReactNode {
+/** Lists the poses from left to right, the direction of the toolbar's arrows. */
+export function PoseGrid({ draft, selectedPoseId }: PoseGridProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const router = useRouter();
+  const poses = getEffectivePoses(draft);
 
-  function renderCell(order: number): ReactNode {
-    const pose = poses[order - 1];
+  function renderCell(poseNumber: number): ReactNode {
+    const pose = poses[poseNumber - 1];
     if (pose) {
       return (
         <PoseCard
           pose={pose}
-          previousPose={poses[order - 2]}
-          isSelected={order === selectedOrder}
+          previousPose={poses[poseNumber - 2]}
+          excludesHead={draft.excludesHead}
+          isSelected={pose.id === selectedPoseId}
         />
       );
     }
-    if (order === poses.length + 1) {
+    if (poseNumber === poses.length + 1) {
       return (
         <LcdButton
           label={t('authoring.poses.add')}
-          labelSize="body"
+          labelSize="small"
           icon="plus"
           appearance="dotted"
           onPress={() => router.navigate('/joint-map')}
-          style={styles.cell}
+          style={styles.addButton}
         />
       );
     }
@@ -55,12 +62,12 @@ export function PoseGrid({ poses, selectedOrder }: PoseGridProps): ReactNode {
         <PixelText size="small">{t('authoring.poses.heading')}</PixelText>
         <PixelText size="small">{`${poses.length}/${MAX_POSE_COUNT}`}</PixelText>
       </View>
-      <View style={styles.columns}>
-        {COLUMNS.map((orders, columnIndex) => (
-          <View key={columnIndex} style={styles.column}>
-            {orders.map((order) => (
-              <View key={order} style={styles.cell}>
-                {renderCell(order)}
+      <View style={styles.rows}>
+        {ROWS.map((poseNumbers, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {poseNumbers.map((poseNumber) => (
+              <View key={poseNumber} style={styles.cell}>
+                {renderCell(poseNumber)}
               </View>
             ))}
           </View>
@@ -70,12 +77,13 @@ export function PoseGrid({ poses, selectedOrder }: PoseGridProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { flex: 1, gap: 2 },
-  heading: { flexDirection: 'row', justifyContent: 'space-between', paddingLeft: sizes.gap },
-  columns: { flex: 1, flexDirection: 'row', gap: 3 },
-  column: { flex: 1, gap: 3 },
+const useStyles = createScaledStyles({
+  grid: { flex: 1, gap: spacing.xxs },
+  heading: { flexDirection: 'row', justifyContent: 'space-between', paddingLeft: spacing.lg },
+  rows: { flex: 1, gap: spacing.xs },
+  row: { flex: 1, flexDirection: 'row', gap: spacing.xs },
   cell: { flex: 1 },
+  addButton: { flex: 1, flexDirection: 'column', paddingHorizontal: 0 },
   emptyCell: {
     borderColor: colors.lcdMutedText,
     borderStyle: 'dotted',

@@ -1,34 +1,36 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
 import { useJointMapStore, usePoseEditorStore } from '@/hooks/stores/editorStores';
 import { POSE_DURATION_RANGE_SEC, type Pose } from '@/lib/slots/buttons';
-import { colors, sizes } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 import { SecondsStepper } from './SecondsStepper';
 
 interface PoseToolbarProps {
-  poses: Pose[];
-  selectedOrder: number;
+  /** Undefined for an action without poses. */
+  selectedPose: Pose | undefined;
+  poseCount: number;
 }
 
 /** Retimes, reorders, re-captures and deletes the selected pose. */
-export function PoseToolbar({ poses, selectedOrder }: PoseToolbarProps): ReactNode {
+export function PoseToolbar({ selectedPose, poseCount }: PoseToolbarProps): ReactNode {
+  const styles = useStyles();
   const { t } = useTranslation();
   const router = useRouter();
-  const setSelectedDuration = usePoseEditorStore((state) => state.setSelectedDuration);
-  const moveSelectedPose = usePoseEditorStore((state) => state.moveSelectedPose);
-  const deleteSelectedPose = usePoseEditorStore((state) => state.deleteSelectedPose);
-  const setSliderAngles = useJointMapStore((state) => state.setAngles);
-  const selectedPose = poses[selectedOrder - 1];
+  const setPoseDuration = usePoseEditorStore((state) => state.setPoseDuration);
+  const movePose = usePoseEditorStore((state) => state.movePose);
+  const deletePose = usePoseEditorStore((state) => state.deletePose);
+  const loadPose = useJointMapStore((state) => state.loadPose);
 
   function recapturePose({ angles, order }: Pose): void {
-    setSliderAngles(angles);
-    router.navigate({ pathname: '/joint-map', params: { recaptureOrder: order } });
+    loadPose(angles);
+    router.navigate({ pathname: '/joint-map', params: { poseNumber: order } });
   }
 
   if (!selectedPose) {
@@ -41,6 +43,7 @@ export function PoseToolbar({ poses, selectedOrder }: PoseToolbarProps): ReactNo
     );
   }
 
+  const poseNumber = selectedPose.order;
   return (
     <View style={styles.toolbar}>
       <SecondsStepper
@@ -48,21 +51,23 @@ export function PoseToolbar({ poses, selectedOrder }: PoseToolbarProps): ReactNo
         increaseLabel={t('authoring.poses.increaseDuration')}
         valueSec={selectedPose.durationSec}
         rangeSec={POSE_DURATION_RANGE_SEC}
-        onChange={setSelectedDuration}
+        onChange={(durationSec) => setPoseDuration(poseNumber, durationSec)}
         style={styles.stepper}
       />
       <LcdButton
         aria-label={t('authoring.poses.moveEarlier')}
         icon="arrowLeft"
-        disabled={selectedOrder === 1}
-        onPress={() => moveSelectedPose(selectedOrder - 1)}
+        disabled={poseNumber === 1}
+        isRepeatable
+        onPress={() => movePose(poseNumber, poseNumber - 1)}
         style={styles.button}
       />
       <LcdButton
         aria-label={t('authoring.poses.moveLater')}
         icon="arrowRight"
-        disabled={selectedOrder === poses.length}
-        onPress={() => moveSelectedPose(selectedOrder + 1)}
+        disabled={poseNumber === poseCount}
+        isRepeatable
+        onPress={() => movePose(poseNumber, poseNumber + 1)}
         style={styles.button}
       />
       <LcdButton
@@ -74,16 +79,16 @@ export function PoseToolbar({ poses, selectedOrder }: PoseToolbarProps): ReactNo
       <LcdButton
         aria-label={t('authoring.poses.delete')}
         icon="trash"
-        onPress={deleteSelectedPose}
+        onPress={() => deletePose(poseNumber)}
         style={styles.button}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  hint: { height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  toolbar: { flexDirection: 'row', gap: 2 },
+const useStyles = createScaledStyles({
+  hint: { minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  toolbar: { flexDirection: 'row', gap: spacing.xxs },
   stepper: { flexGrow: 3 },
   button: { flexGrow: 1 },
 });

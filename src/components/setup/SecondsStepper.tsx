@@ -61,7 +61,7 @@ export function SecondsStepper({
 
 function RepeatingButton(props: LcdButtonProps & { disabled: boolean }): ReactNode {
   const holdHandlers = useRepeatingPress(props.onPress, props.disabled);
-  return <LcdButton {...props} {...holdHandlers} />;
+  return <LcdButton isRepeatable {...props} {...holdHandlers} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,77 +1,70 @@
-import type { ComponentType, ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { CopyButtonDialog } from '@/components/buttonSets/CopyButtonDialog';
 import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
 import { TitleHeader } from '@/components/shell/TitleHeader';
-import { ButtonColumn } from '@/components/ui/ButtonColumn';
-import { ConsoleButton } from '@/components/ui/ConsoleButton';
-import { FormScrollView } from '@/components/ui/FormScrollView';
-import { LcdPanel } from '@/components/ui/LcdPanel';
 import { useEditorStore } from '@/hooks/stores/editorStores';
-import { useIsConnected } from '@/hooks/useIsConnected';
-import { useIsPlaying } from '@/hooks/useIsPlaying';
-import { useSlotStatus } from '@/hooks/useSlotStatus';
 import { useUnsavedEditGuard } from '@/hooks/useUnsavedEditGuard';
 import type { SlotKind } from '@/lib/slots/buttons';
-import { sizes } from '@/theme';
+import { MaxFontScaleContext, SCROLLING_MAX_FONT_SCALE } from '@/theme/fontScale';
 
+import { SetupButtons } from './SetupButtons';
+import { SetupLayout } from './SetupLayout';
 import { SlotPager, type SlotPageProps } from './SlotPager';
-import { SlotStatusLabel } from './SlotStatusLabel';
 import { SlotTabs } from './SlotTabs';
-
-/** What an action page needs with 44-point targets. A shorter screen scrolls. */
-const MIN_SETUP_HEIGHT = 300;
 
 interface SetupScreenProps {
   kind: SlotKind;
-  Page: ComponentType<SlotPageProps>;
-  extraButton?: ReactNode;
+  renderPage: (props: SlotPageProps) => ReactNode;
+  extraButtons?: ReactNode;
   dialog?: ReactNode;
 }
 
 /** Everything that Speech Setup and Action Setup share: tabs, pager, buttons and the guard. */
-export function SetupScreen({ kind, Page, extraButton, dialog }: SetupScreenProps): ReactNode {
+export function SetupScreen({
+  kind,
+  renderPage,
+  extraButtons,
+  dialog,
+}: SetupScreenProps): ReactNode {
   const { t } = useTranslation();
   const slot = useEditorStore(kind, (state) => state.slot);
-  const clearSlot = useEditorStore(kind, (state) => state.clearSlot);
-  const playDraft = useEditorStore(kind, (state) => state.playDraft);
-  const saveDraft = useEditorStore(kind, (state) => state.saveDraft);
-  const isConnected = useIsConnected();
-  const playedButton = useEditorStore(kind, (state) => state.playedButton);
-  const isPlaying = useIsPlaying(playedButton) && playedButton?.slot === slot;
-  const status = useSlotStatus(kind, slot);
-  useUnsavedEditGuard(kind);
+  const hasUnsavedEdits = useEditorStore(kind, (state) => state.unsavedDraft !== undefined);
+  const confirmLeave = useEditorStore(kind, (state) => state.confirmLeave);
+  const [isCopyDialogOpen, setIsCopyDialogOpen] = useState(false);
+  useUnsavedEditGuard(hasUnsavedEdits, confirmLeave);
+
+  /** The dialog copies the stored button, so unsaved edits are saved or discarded first. */
+  async function openCopyDialog(): Promise<void> {
+    setIsCopyDialogOpen(await confirmLeave());
+  }
+
+  const visibleDialog = isCopyDialogOpen ? (
+    <CopyButtonDialog kind={kind} slot={slot} onClose={() => setIsCopyDialogOpen(false)} />
+  ) : (
+    dialog
+  );
 
   return (
-    <ConsoleScreen header={<TitleHeader title={t(`settings.${kind}Setup`)} />} dialog={dialog}>
-      <FormScrollView style={styles.form}>
-        <LcdPanel contentStyle={styles.display}>
+    <ConsoleScreen
+      header={<TitleHeader title={t(`settings.${kind}Setup`)} />}
+      dialog={
+        visibleDialog && (
+          <MaxFontScaleContext value={SCROLLING_MAX_FONT_SCALE}>
+            {visibleDialog}
+          </MaxFontScaleContext>
+        )
+      }
+    >
+      <MaxFontScaleContext value={SCROLLING_MAX_FONT_SCALE}>
+        <SetupLayout
+          buttons={<SetupButtons kind={kind} extraButtons={extraButtons} onCopy={openCopyDialog} />}
+        >
           <SlotTabs kind={kind} />
-          <SlotPager kind={kind} Page={Page} />
-        </LcdPanel>
-        <ButtonColumn>
-          <SlotStatusLabel kind={kind} slot={slot} status={status} />
-          <ConsoleButton
-            label={t('authoring.setup.clear')}
-            disabled={status === 'empty'}
-            onPress={clearSlot}
-          />
-          {extraButton}
-          <ConsoleButton
-            label={t(kind === 'speech' ? 'authoring.setup.test' : 'authoring.setup.play')}
-            disabled={!isConnected}
-            isPending={isPlaying}
-            onPress={playDraft}
-          />
-          <ConsoleButton label={t('authoring.setup.save')} variant="primary" onPress={saveDraft} />
-        </ButtonColumn>
-      </FormScrollView>
+          <SlotPager kind={kind} renderPage={renderPage} />
+        </SetupLayout>
+      </MaxFontScaleContext>
     </ConsoleScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  form: { minHeight: MIN_SETUP_HEIGHT, flexDirection: 'row', gap: sizes.gap },
-  display: { gap: 4 },
-});

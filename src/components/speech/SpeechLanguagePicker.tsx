@@ -1,16 +1,16 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ConsoleDialog } from '@/components/ui/ConsoleDialog';
 import { LcdButton } from '@/components/ui/LcdButton';
+import { LcdOptionGrid } from '@/components/ui/LcdOptionGrid';
 import { PixelIcon } from '@/components/ui/PixelIcon';
 import { PixelText } from '@/components/ui/PixelText';
 import { useRobotClient } from '@/hooks/useRobotClient';
 import { useRobotQuery } from '@/hooks/useRobotQuery';
 import { SPEECH_LANGUAGES, type SpeechLanguage } from '@/lib/speech/speechLanguages';
-import { spacing } from '@/theme';
 
 function getLanguageName(t: TFunction, language: SpeechLanguage | undefined): string {
   return t(language ? `speechLanguages.${language}` : 'authoring.language.robotDefault');
@@ -63,26 +63,11 @@ export function SpeechLanguageDialog({
   const { t } = useTranslation();
   const installedLanguages = useRobotQuery(useRobotClient()?.getSpeechLanguages).value;
 
-  function renderOption(option: SpeechLanguage | undefined): ReactNode {
-    const isMissing = option !== undefined && installedLanguages?.includes(option) === false;
-    const uncheckedAppearance = isMissing ? 'dotted' : 'raised';
-    return (
-      <LcdButton
-        key={option ?? 'robotDefault'}
-        role="radio"
-        aria-checked={option === language}
-        accessibilityHint={isMissing ? t('authoring.language.missing') : undefined}
-        label={getLanguageName(t, option)}
-        labelSize="small"
-        appearance={option === language ? 'inverted' : uncheckedAppearance}
-        onPress={() => {
-          onChange(option);
-          onClose();
-        }}
-        style={styles.option}
-      />
-    );
-  }
+  const options = [undefined, ...SPEECH_LANGUAGES].map((value) => {
+    const isMissing = value !== undefined && installedLanguages?.includes(value) === false;
+    const warning = isMissing ? t('authoring.language.missing') : undefined;
+    return { value, label: getLanguageName(t, value), warning };
+  });
 
   return (
     <ConsoleDialog
@@ -91,9 +76,14 @@ export function SpeechLanguageDialog({
       actions={[]}
       onCancel={onClose}
     >
-      <View role="radiogroup" style={styles.options}>
-        {[undefined, ...SPEECH_LANGUAGES].map(renderOption)}
-      </View>
+      <LcdOptionGrid
+        options={options}
+        value={language}
+        onSelect={(value) => {
+          onChange(value);
+          onClose();
+        }}
+      />
     </ConsoleDialog>
   );
 }
@@ -101,7 +91,4 @@ export function SpeechLanguageDialog({
 const styles = StyleSheet.create({
   button: { justifyContent: 'space-between', gap: 0, paddingRight: 0 },
   languageName: { flexShrink: 1 },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  // Four per row.
-  option: { flexBasis: '23%', flexGrow: 1, paddingHorizontal: 0 },
 });

@@ -8,6 +8,7 @@ export const sayTexts: typeof englishTexts = {
     history: '履歴',
     historyHint: '話した内容がここに並びます。タップするともう一度話します。',
     saveToSlot: 'ボタンに保存：{{text}}',
+    savedAs: '{{slotName}}に保存済み',
     noEmptySlot: 'セリフボタンに空きがありません。セリフ設定で1つ消去してください。',
   },
 };

@@ -1,11 +1,13 @@
-import { getOrigin, type Frame } from './frames';
-import { computeBodyFrames } from './kinematics';
+import { computeBodyTransforms } from './kinematics';
 import { ZERO_POSTURE } from './postures';
+import { getOrigin, type Transform } from './transforms';
 
 const TOLERANCE_MM = 0.5;
 
-function getDistanceMm(frame: Frame, expectedPoint: number[]) {
-  return Math.hypot(...getOrigin(frame).map((value, axis) => value - Number(expectedPoint[axis])));
+function getDistanceMm(transform: Transform, expectedPoint: number[]) {
+  return Math.hypot(
+    ...getOrigin(transform).map((value, axis) => value - Number(expectedPoint[axis])),
+  );
 }
 
 test.each([
@@ -38,9 +40,9 @@ test.each([
     wrist: [272.4, 240.1, 859],
   },
 ])('locates the head, left elbow and left wrist for $title', ({ angles, head, elbow, wrist }) => {
-  const frames = computeBodyFrames({ ...ZERO_POSTURE, ...angles });
+  const transforms = computeBodyTransforms({ ...ZERO_POSTURE, ...angles });
 
-  expect(getDistanceMm(frames.head, head)).toBeLessThan(TOLERANCE_MM);
-  expect(getDistanceMm(frames.arms.L.elbow, elbow)).toBeLessThan(TOLERANCE_MM);
-  expect(getDistanceMm(frames.arms.L.wrist, wrist)).toBeLessThan(TOLERANCE_MM);
+  expect(getDistanceMm(transforms.head, head)).toBeLessThan(TOLERANCE_MM);
+  expect(getDistanceMm(transforms.arms.L.elbow, elbow)).toBeLessThan(TOLERANCE_MM);
+  expect(getDistanceMm(transforms.arms.L.wrist, wrist)).toBeLessThan(TOLERANCE_MM);
 });

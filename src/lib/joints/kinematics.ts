@@ -1,20 +1,26 @@
-import { FLOOR_FRAME, rotateFrame, translateFrame, type Frame, type Vector3 } from './frames';
 import type { JointAngles } from './jointLimits';
+import {
+  IDENTITY_TRANSFORM,
+  appendRotation,
+  appendTranslation,
+  type Transform,
+  type Vector3,
+} from './transforms';
 
 /** The prefix of an arm's joint names. */
 export type ArmSide = 'L' | 'R';
 
-export interface ArmFrames {
-  shoulder: Frame;
-  elbow: Frame;
-  wrist: Frame;
+export interface ArmTransforms {
+  shoulder: Transform;
+  elbow: Transform;
+  wrist: Transform;
 }
 
-export interface BodyFrames {
-  hip: Frame;
-  torso: Frame;
-  head: Frame;
-  arms: Record<ArmSide, ArmFrames>;
+export interface BodyTransforms {
+  hip: Transform;
+  torso: Transform;
+  head: Transform;
+  arms: Record<ArmSide, ArmTransforms>;
 }
 
 type Rotation = [axis: 'x' | 'y' | 'z', angleDeg: number];
@@ -24,43 +30,50 @@ export const SIDE_SIGNS: Record<ArmSide, number> = { L: 1, R: -1 };
 
 const ELBOW_MOUNT_PITCH_DEG = -9;
 
-function createLinkFrame(parent: Frame, offsetMm: Vector3, ...rotations: Rotation[]): Frame {
+function createLinkTransform(
+  parent: Transform,
+  offsetMm: Vector3,
+  ...rotations: Rotation[]
+): Transform {
   return rotations.reduce(
-    (frame, [axis, angleDeg]) => rotateFrame(frame, axis, angleDeg),
-    translateFrame(parent, offsetMm),
+    (transform, [axis, angleDeg]) => appendRotation(transform, axis, angleDeg),
+    appendTranslation(parent, offsetMm),
   );
 }
 
-function computeArmFrames(torso: Frame, side: ArmSide, angles: JointAngles): ArmFrames {
+function computeArmTransforms(torso: Transform, side: ArmSide, angles: JointAngles): ArmTransforms {
   const sign = SIDE_SIGNS[side];
-  const shoulder = createLinkFrame(
+  const shoulder = createLinkTransform(
     torso,
     [-57, sign * 149.74, 86.82],
     ['y', angles[`${side}ShoulderPitch`]],
     ['z', angles[`${side}ShoulderRoll`]],
   );
-  const elbow = createLinkFrame(
+  const elbow = createLinkTransform(
     shoulder,
     [181.2, sign * 15, 0.13],
     ['y', ELBOW_MOUNT_PITCH_DEG],
     ['x', angles[`${side}ElbowYaw`]],
     ['z', angles[`${side}ElbowRoll`]],
   );
-  const wrist = createLinkFrame(elbow, [150, 0, 0], ['x', angles[`${side}WristYaw`]]);
+  const wrist = createLinkTransform(elbow, [150, 0, 0], ['x', angles[`${side}WristYaw`]]);
   return { shoulder, elbow, wrist };
 }
 
 /** Forward kinematics with the link offsets of Pepper's URDF (ros-naoqi/pepper_robot). */
-export function computeBodyFrames(angles: JointAngles): BodyFrames {
-  const hip = createLinkFrame(FLOOR_FRAME, [0, 0, 602], ['y', -angles.HipPitch]);
-  const waist = createLinkFrame(hip, [0, 0, 79], ['x', -angles.HipRoll]);
-  const torso = createLinkFrame(waist, [0, 0, 139]);
-  const head = createLinkFrame(
+export function computeBodyTransforms(angles: JointAngles): BodyTransforms {
+  const hip = createLinkTransform(IDENTITY_TRANSFORM, [0, 0, 602], ['y', -angles.HipPitch]);
+  const waist = createLinkTransform(hip, [0, 0, 79], ['x', -angles.HipRoll]);
+  const torso = createLinkTransform(waist, [0, 0, 139]);
+  const head = createLinkTransform(
     torso,
     [-38, 0, 169.9],
     ['z', angles.HeadYaw],
     ['y', angles.HeadPitch],
   );
-  const arms = { L: computeArmFrames(torso, 'L', angles), R: computeArmFrames(torso, 'R', angles) };
+  const arms = {
+    L: computeArmTransforms(torso, 'L', angles),
+    R: computeArmTransforms(torso, 'R', angles),
+  };
   return { hip, torso, head, arms };
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { clampJointAngles } from './jointLimits';
-import { computeBodyFrames } from './kinematics';
+import { computeBodyTransforms } from './kinematics';
 import { mirrorArm } from './mirrorArm';
 import { ZERO_POSTURE } from './postures';
 import { anglesArbitrary, PROPERTY_SEED } from '../../../test/fixtures/buttonArbitraries';
@@ -20,7 +20,7 @@ test('changes only the other arm and hand', () => {
 test('puts the hands at mirrored positions for any arm pose', () => {
   fc.assert(
     fc.property(anglesArbitrary, sideArbitrary, (angles, side) => {
-      const { arms } = computeBodyFrames(mirrorArm({ ...angles, HipRoll: 0 }, side));
+      const { arms } = computeBodyTransforms(mirrorArm({ ...angles, HipRoll: 0 }, side));
       const [x, y, z] = arms.L.wrist(GRASP_POINT);
 
       expect(arms.R.wrist(GRASP_POINT)).toEqual([x, -y, z].map((value) => expect.closeTo(value)));

@@ -54,12 +54,12 @@ function poseBothArms(arm: Arm): JointAngles {
 }
 
 const WAVE_INWARD = poseRightArm({
-  shoulder: [-10, -60],
-  elbow: [75, 85],
+  shoulder: [-15, -55],
+  elbow: [70, 77],
   wristYaw: -15,
   hand: 100,
 });
-const WAVE_OUTWARD = { ...WAVE_INWARD, RShoulderRoll: -70, RElbowRoll: 45 };
+const WAVE_OUTWARD = { ...WAVE_INWARD, RShoulderRoll: -68, RElbowRoll: 42 };
 
 const BOW = {
   ...poseBothArms({ shoulder: [78, -7], elbow: [55, 25], wristYaw: 0, hand: 70 }),

@@ -1,10 +1,13 @@
 import type { z } from 'zod';
 
-import { isBlank, MAX_NAME_LENGTH, type ActionButton, type SpeechButton } from './buttons';
+import { isBlank, type ActionButton, type SlotButton, type SpeechButton } from './buttons';
 import { actionButtonSchema, speechButtonSchema } from './buttonSchemas';
 
-export type SpeechDraft = Omit<SpeechButton, 'slot' | 'updatedAt'>;
-export type ActionDraft = Omit<ActionButton, 'slot' | 'updatedAt'>;
+/** What the author can edit. A blank `name` stands for an automatic one. */
+type Draft<Button> = Omit<Button, 'slot' | 'hasAutomaticName' | 'updatedAt'>;
+
+export type SpeechDraft = Draft<SpeechButton>;
+export type ActionDraft = Draft<ActionButton>;
 
 export type DraftErrorCode = 'nameTooLong' | 'textTooLong' | 'textRequired' | 'contentRequired';
 
@@ -20,31 +23,42 @@ export interface DraftValidation<Button> {
   errors: DraftErrors;
 }
 
-const EMPTY_SPEECH_DRAFT: SpeechDraft = { name: '', text: '', animated: false };
+function getTypedName(button: SlotButton | undefined): string {
+  return !button || button.hasAutomaticName ? '' : button.name;
+}
 
-const EMPTY_ACTION_DRAFT: ActionDraft = {
-  name: '',
-  speechText: '',
-  delaySec: 0,
-  moveWhileSpeaking: false,
-  poses: [],
-};
-
+/** The result has every optional key, so that drafts with the same content are deeply equal. */
 export function getSpeechDraft(button: SpeechButton | undefined): SpeechDraft {
-  return button ?? EMPTY_SPEECH_DRAFT;
+  return {
+    name: getTypedName(button),
+    text: button?.text ?? '',
+    animated: button?.animated ?? false,
+    language: button?.language,
+  };
 }
 
+/** The result has every optional key, as that of `getSpeechDraft` does. */
 export function getActionDraft(button: ActionButton | undefined): ActionDraft {
-  return button ?? EMPTY_ACTION_DRAFT;
+  return {
+    name: getTypedName(button),
+    speechText: button?.speechText ?? '',
+    language: button?.language,
+    delaySec: button?.delaySec ?? 0,
+    moveWhileSpeaking: button?.moveWhileSpeaking ?? false,
+    excludesHead: button?.excludesHead ?? false,
+    poses: button?.poses ?? [],
+    animationId: button?.animationId,
+  };
 }
 
-/** Returns `name`, or the start of `fallbackText` on one line if `name` is blank. */
-function resolveName(name: string, fallbackText: string): string {
-  if (!isBlank(name)) {
-    return name.trim();
-  }
-  const codePoints = [...fallbackText.trim().replace(/\s+/g, ' ')];
-  return codePoints.slice(0, MAX_NAME_LENGTH).join('').trimEnd();
+/** The slot store replaces `defaultName` with words of the button's text, if it has any. */
+function getNameFields(
+  typedName: string,
+  defaultName: string,
+): Pick<SlotButton, 'name' | 'hasAutomaticName'> {
+  return isBlank(typedName)
+    ? { name: defaultName, hasAutomaticName: true }
+    : { name: typedName.trim() };
 }
 
 function validateButton<Button>(
@@ -68,8 +82,8 @@ export function validateSpeechDraft(
   slot: number,
   draft: SpeechDraft,
 ): DraftValidation<SpeechButton> {
-  const name = resolveName(draft.name, draft.text);
-  return validateButton(speechButtonSchema, { ...draft, slot, name }, 'textRequired');
+  const nameFields = getNameFields(draft.name, `#${slot}`);
+  return validateButton(speechButtonSchema, { ...draft, ...nameFields, slot }, 'textRequired');
 }
 
 /** `defaultName` names an action that has neither a name nor text. */
@@ -79,19 +93,10 @@ export function validateActionDraft(
   defaultName: string,
 ): DraftValidation<ActionButton> {
   const speechText = isBlank(draft.speechText) ? '' : draft.speechText;
-  const name = resolveName(draft.name, speechText || defaultName);
+  const nameFields = getNameFields(draft.name, defaultName);
   return validateButton(
     actionButtonSchema,
-    { ...draft, slot, name, speechText },
+    { ...draft, ...nameFields, slot, speechText },
     'contentRequired',
   );
-}
-
-/**
- * Compares what the author can edit, so not `updatedAt`. The schemas give every button the same key
- * order, and edits preserve it.
- */
-export function hasSameContent(first: object, second: object): boolean {
-  const serializeContent = (value: object) => JSON.stringify({ ...value, updatedAt: undefined });
-  return serializeContent(first) === serializeContent(second);
 }

@@ -1,7 +1,6 @@
-import { readAllSlots } from '@/lib/slots/slotStorage';
-
 import { loadOfflineStores } from '../../../test/fixtures/authoringStores';
 import { createSpeechButton } from '../../../test/fixtures/buttons';
+import { readCurrentSlots } from '../../../test/fixtures/storedSets';
 
 jest.useFakeTimers();
 
@@ -65,6 +64,80 @@ test.each([
 
   await answerDialog(speechEditor.getState().clearSlot(), choiceId);
 
-  expect((await readAllSlots(services.storage)).speechButtons[1]).toEqual(expectedButton);
+  expect((await readCurrentSlots(services.storage)).speechButtons[1]).toEqual(expectedButton);
   expect(speechEditor.getState().getDraft().text).toBe(expectedText);
+});
+
+test('choosing a language and then the robot’s own leaves nothing unsaved', async () => {
+  const { speechEditor } = await loadOfflineStores({ speechButtons: [createSpeechButton()] });
+
+  speechEditor.getState().updateDraft({ language: 'fr' });
+  speechEditor.getState().updateDraft({ language: undefined });
+
+  expect(speechEditor.getState().unsavedDraft).toBeUndefined();
+});
+
+describe('with slow storage', () => {
+  const WRITE_DELAY_MS = 1000;
+
+  async function loadSlowStores() {
+    const stores = await loadOfflineStores({ speechButtons: [createSpeechButton()] });
+    const { saveSlot } = stores.slots.getState();
+    stores.slots.setState({
+      async saveSlot(...parameters) {
+        await new Promise((resolve) => setTimeout(resolve, WRITE_DELAY_MS));
+        return saveSlot(...parameters);
+      },
+    });
+    return stores;
+  }
+
+  test('text typed in another slot during Clear is kept', async () => {
+    const { speechEditor, dialogs } = await loadSlowStores();
+    speechEditor.getState().clearSlot();
+    dialogs.getState().closeDialog('confirm');
+    await jest.advanceTimersByTimeAsync(WRITE_DELAY_MS / 2);
+
+    await speechEditor.getState().openSlot(2);
+    speechEditor.getState().updateDraft({ text: 'Draft' });
+    await jest.advanceTimersByTimeAsync(WRITE_DELAY_MS);
+
+    expect(speechEditor.getState().getDraft().text).toBe('Draft');
+  });
+
+  test('another slot opens without a prompt during Save', async () => {
+    const { speechEditor } = await loadSlowStores();
+    speechEditor.getState().updateDraft({ text: 'Draft' });
+    speechEditor.getState().saveDraft();
+
+    speechEditor.getState().openSlot(2);
+    await jest.advanceTimersByTimeAsync(WRITE_DELAY_MS);
+
+    expect(speechEditor.getState().slot).toBe(2);
+  });
+});
+
+describe('automatic names', () => {
+  async function saveTexts(...slotTexts) {
+    const { speechEditor, slots } = await loadOfflineStores();
+    for (const [slot, text] of slotTexts) {
+      await speechEditor.getState().openSlot(slot);
+      speechEditor.getState().updateDraft({ text });
+      await speechEditor.getState().saveDraft();
+    }
+    return Object.values(slots.getState().speechButtons).map((button) => button.name);
+  }
+
+  test('tell similar lines apart', async () => {
+    const names = await saveTexts(
+      [1, 'The show starts at three.'],
+      [2, 'The show starts at five.'],
+    );
+
+    expect(names).toEqual(['at three', 'at five']);
+  });
+
+  test('follow an edited text', async () => {
+    expect(await saveTexts([1, 'Good morning'], [1, 'Good evening'])).toEqual(['Good evening']);
+  });
 });

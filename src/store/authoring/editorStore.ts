@@ -1,8 +1,9 @@
+import isEqual from 'fast-deep-equal';
 import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ActionButton, SlotKind, SpeechButton } from '@/lib/slots/buttons';
-import { hasSameContent, type DraftErrors, type DraftValidation } from '@/lib/slots/drafts';
+import type { SlotButton, SlotKind } from '@/lib/slots/buttons';
+import type { DraftErrors, DraftValidation } from '@/lib/slots/drafts';
 
 import type { DialogStore } from '../dialogStore';
 import type { MessageStore } from '../messageStore';
@@ -17,7 +18,7 @@ interface EditorState<Draft> {
   /** Set by Save, Test and Play, and then updated by each edit until the draft is valid. */
   errors: DraftErrors;
   /** What Test or Play last passed to the player. */
-  playedButton: SpeechButton | ActionButton | undefined;
+  playedButton: SlotButton | undefined;
   getDraft: () => Draft;
   updateDraft: (changes: Partial<Draft>) => void;
   playDraft: () => Promise<void>;
@@ -48,10 +49,12 @@ interface EditorOptions<Draft, Button> {
 
 const UNEDITED_STATE = { unsavedDraft: undefined, errors: {} };
 
-export function createEditorStore<Draft extends object, Button extends SpeechButton | ActionButton>(
+export function createEditorStore<Draft extends object, Button extends SlotButton>(
   { slots, dialogs, messages, i18n }: EditorDependencies,
   { kind, getStoredDraft, validateDraft, playButton }: EditorOptions<Draft, Button>,
 ): EditorStore<Draft> {
+  let lastWrite = Promise.resolve(true);
+
   return createStore<EditorState<Draft>>((set, get) => {
     function getDraft(): Draft {
       return get().unsavedDraft ?? getStoredDraft(get().slot);
@@ -61,6 +64,19 @@ export function createEditorStore<Draft extends object, Button extends SpeechBut
       const { button, errors } = validateDraft(get().slot, getDraft());
       set({ errors });
       return button;
+    }
+
+    /** Edits made during the write, on this page or another, remain unsaved. */
+    function writeOpenSlot(button: Button | undefined): Promise<boolean> {
+      const { slot, unsavedDraft } = get();
+      lastWrite = slots
+        .getState()
+        .saveSlot(kind, slot, button)
+        .then((isWritten) => {
+          if (isWritten && get().unsavedDraft === unsavedDraft) set(UNEDITED_STATE);
+          return isWritten;
+        });
+      return lastWrite;
     }
 
     /** Joint Map can also ask to save, and the invalid field is not visible from there. */
@@ -78,7 +94,7 @@ export function createEditorStore<Draft extends object, Button extends SpeechBut
       updateDraft(changes) {
         const { slot, errors } = get();
         const draft = { ...getDraft(), ...changes };
-        set({ unsavedDraft: hasSameContent(draft, getStoredDraft(slot)) ? undefined : draft });
+        set({ unsavedDraft: isEqual(draft, getStoredDraft(slot)) ? undefined : draft });
         if (!get().unsavedDraft) set(UNEDITED_STATE);
         else if (errors.name || errors.text) validateOpenDraft();
       },
@@ -91,12 +107,8 @@ export function createEditorStore<Draft extends object, Button extends SpeechBut
       },
 
       async saveDraft() {
-        const { slot, unsavedDraft } = get();
         const button = validateOpenDraft();
-        if (!button || !(await slots.getState().saveSlot(kind, slot, button))) return false;
-        // Edits made during the write remain unsaved.
-        if (get().unsavedDraft === unsavedDraft) set(UNEDITED_STATE);
-        return true;
+        return button ? writeOpenSlot(button) : false;
       },
 
       async clearSlot() {
@@ -107,11 +119,12 @@ export function createEditorStore<Draft extends object, Button extends SpeechBut
           message: { key: 'authoring.setup.clearMessage' },
           confirmLabel: { key: 'authoring.setup.clear' },
         });
-        if (!isConfirmed) return;
-        if (await slots.getState().saveSlot(kind, slot, undefined)) set(UNEDITED_STATE);
+        if (isConfirmed) await writeOpenSlot(undefined);
       },
 
       async confirmLeave() {
+        // Edits that are being saved or cleared need no prompt.
+        if (get().unsavedDraft) await lastWrite;
         if (!get().unsavedDraft) return true;
         const values = { slotName: formatSlotName(i18n, kind, get().slot) };
         const choiceId = await dialogs.getState().showDialog({

@@ -1,3 +1,4 @@
+import { findSelectedPose } from './poseEditorStore';
 import { loadOfflineStores } from '../../../test/fixtures/authoringStores';
 import { createActionButton, createPoses } from '../../../test/fixtures/buttons';
 
@@ -10,7 +11,10 @@ function loadFullAction() {
 test('a cancelled replace prompt leaves the full action unchanged', async () => {
   const { poseEditor, actionEditor, answerDialog } = await loadFullAction();
 
-  await answerDialog(poseEditor.getState().capturePose({ slot: 1, order: 3 }, false), undefined);
+  await answerDialog(
+    poseEditor.getState().capturePose({ slot: 1, poseNumber: 3 }, false),
+    undefined,
+  );
 
   expect(actionEditor.getState().getDraft().poses).toEqual(createPoses(6));
 });
@@ -19,7 +23,7 @@ test('capturing into another slot first offers to save the open one', async () =
   const { poseEditor, actionEditor, slots, answerDialog } = await loadFullAction();
   actionEditor.getState().updateDraft({ name: 'Draft' });
 
-  await answerDialog(poseEditor.getState().capturePose({ slot: 2, order: 1 }, false), 'save');
+  await answerDialog(poseEditor.getState().capturePose({ slot: 2, poseNumber: 1 }, false), 'save');
 
   expect(slots.getState().actionButtons[1]?.name).toBe('Draft');
   expect(actionEditor.getState()).toMatchObject({
@@ -28,30 +32,28 @@ test('capturing into another slot first offers to save the open one', async () =
   });
 });
 
-test('deleting the last pose selects the one before it', async () => {
-  const { poseEditor } = await loadFullAction();
-  poseEditor.getState().selectPose(6);
+test('a captured pose replaces an animation', async () => {
+  const { poseEditor, actionEditor } = await loadOfflineStores();
+  poseEditor.getState().applyAnimation('Hey_1');
 
-  poseEditor.getState().deleteSelectedPose();
+  await poseEditor.getState().capturePose({ slot: 1, poseNumber: 1 }, false);
 
-  expect(poseEditor.getState().selectedOrder).toBe(5);
+  expect(actionEditor.getState().getDraft().animationId).toBeUndefined();
 });
 
-test('an import that shortens the open action keeps a pose selected', async () => {
-  const { poseEditor, slots } = await loadFullAction();
-  poseEditor.getState().selectPose(6);
+test('the last pose is selected when the selected one no longer exists', () => {
+  expect(findSelectedPose({ slot: 1, poseNumber: 6 }, 1, createPoses(2)).order).toBe(2);
+});
 
-  const actionButtons = { 1: createActionButton({ poses: createPoses(2) }) };
-  await slots.getState().replaceAllSlots({ speechButtons: {}, actionButtons });
-
-  expect(poseEditor.getState().selectedOrder).toBe(2);
+test('the first pose is selected in another slot', () => {
+  expect(findSelectedPose({ slot: 1, poseNumber: 2 }, 2, createPoses(2)).order).toBe(1);
 });
 
 test('moving a pose and moving it back leaves nothing unsaved', async () => {
   const { poseEditor, actionEditor } = await loadFullAction();
 
-  poseEditor.getState().moveSelectedPose(2);
-  poseEditor.getState().moveSelectedPose(1);
+  poseEditor.getState().movePose(1, 2);
+  poseEditor.getState().movePose(2, 1);
 
   expect(actionEditor.getState().unsavedDraft).toBeUndefined();
 });

@@ -1,3 +1,4 @@
+import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MAX_POSE_COUNT, type Pose } from '@/lib/slots/buttons';
@@ -13,19 +14,21 @@ import type { DialogStore } from '../dialogStore';
 import type { JointMapStore } from './jointMapStore';
 import type { ActionEditorStore } from './slotEditorStores';
 import type { SlotStore } from './slotStore';
+import { createTemplateCommands, type TemplateCommands } from './templateCommands';
 
 export interface PosePosition {
   slot: number;
-  order: number;
+  /** 1-based. */
+  poseNumber: number;
 }
 
-interface PoseEditorState {
-  /** The `order` of the selected pose in the open action; 1 if it has none. */
-  selectedOrder: number;
-  selectPose: (order: number) => void;
-  setSelectedDuration: (durationSec: number) => void;
-  moveSelectedPose: (targetOrder: number) => void;
-  deleteSelectedPose: () => void;
+interface PoseEditorState extends TemplateCommands {
+  /** The position that was selected last, which may no longer hold a pose. */
+  lastSelection: PosePosition;
+  selectPose: (poseNumber: number) => void;
+  setPoseDuration: (poseNumber: number, durationSec: number) => void;
+  movePose: (sourceNumber: number, targetNumber: number) => void;
+  deletePose: (poseNumber: number) => void;
   /**
    * Opens the target action with the slider pose in its draft, or resolves with false if the author
    * cancels. `isRecapture` replaces the target pose without a prompt.
@@ -40,6 +43,17 @@ interface Dependencies {
   jointMap: JointMapStore;
   slots: SlotStore;
   dialogs: DialogStore;
+  i18n: I18n;
+}
+
+/** Returns the pose of `slot` that is nearest to `lastSelection`, or the first in another slot. */
+export function findSelectedPose(
+  lastSelection: PosePosition,
+  slot: number,
+  poses: Pose[],
+): Pose | undefined {
+  const poseNumber = lastSelection.slot === slot ? lastSelection.poseNumber : 1;
+  return poses[poseNumber - 1] ?? poses.at(-1);
 }
 
 /** Edits the poses in the draft of the open action. */
@@ -48,6 +62,7 @@ export function createPoseEditorStore({
   jointMap,
   slots,
   dialogs,
+  i18n,
 }: Dependencies): PoseEditorStore {
   function getPoses(slot = actionEditor.getState().slot): Pose[] {
     const editor = actionEditor.getState();
@@ -59,47 +74,42 @@ export function createPoseEditorStore({
     actionEditor.getState().updateDraft({ poses });
   }
 
-  function selectPose(order: number): void {
-    store.setState({ selectedOrder: Math.max(1, Math.min(order, getPoses().length)) });
-  }
-
-  function confirmReplacement(slot: number, order: number): Promise<boolean> {
+  function confirmReplacement({ slot, poseNumber }: PosePosition): Promise<boolean> {
     return dialogs.getState().requestConfirmation({
-      title: { key: 'authoring.capture.replaceTitle', values: { order } },
+      title: { key: 'authoring.capture.replaceTitle', values: { poseNumber } },
       message: { key: 'authoring.capture.replaceMessage', values: { slot } },
       confirmLabel: { key: 'authoring.capture.replace' },
     });
   }
 
-  const store = createStore<PoseEditorState>((_, get) => ({
-    selectedOrder: 1,
-    selectPose,
-    setSelectedDuration(durationSec) {
-      setPoses(setPoseDuration(getPoses(), get().selectedOrder, durationSec));
+  return createStore<PoseEditorState>((set, get) => ({
+    ...createTemplateCommands({ actionEditor, dialogs, i18n }),
+    lastSelection: { slot: 1, poseNumber: 1 },
+    selectPose(poseNumber) {
+      set({ lastSelection: { slot: actionEditor.getState().slot, poseNumber } });
     },
-    moveSelectedPose(targetOrder) {
-      setPoses(movePose(getPoses(), get().selectedOrder, targetOrder));
-      selectPose(targetOrder);
+    setPoseDuration(poseNumber, durationSec) {
+      setPoses(setPoseDuration(getPoses(), poseNumber, durationSec));
     },
-    deleteSelectedPose() {
-      setPoses(deletePose(getPoses(), get().selectedOrder));
+    movePose(sourceNumber, targetNumber) {
+      setPoses(movePose(getPoses(), sourceNumber, targetNumber));
+      get().selectPose(targetNumber);
     },
-    async capturePose({ slot, order }, isRecapture) {
-      const isFull = getPoses(slot).length === MAX_POSE_COUNT;
-      if (isFull && !isRecapture && !(await confirmReplacement(slot, order))) return false;
-      if (!(await actionEditor.getState().openSlot(slot))) return false;
+    deletePose(poseNumber) {
+      setPoses(deletePose(getPoses(), poseNumber));
+    },
+    async capturePose(target, isRecapture) {
+      const isFull = getPoses(target.slot).length === MAX_POSE_COUNT;
+      if (isFull && !isRecapture && !(await confirmReplacement(target))) return false;
+      if (!(await actionEditor.getState().openSlot(target.slot))) return false;
+      const { angles, loadPose } = jointMap.getState();
       const applyCapture = isFull || isRecapture ? replacePose : insertPose;
-      setPoses(applyCapture(getPoses(), order, jointMap.getState().angles));
-      selectPose(order);
+      const poses = applyCapture(getPoses(), target.poseNumber, angles);
+      // An animation would hide the captured pose and play in its place.
+      actionEditor.getState().updateDraft({ poses, animationId: undefined });
+      get().selectPose(target.poseNumber);
+      loadPose(angles);
       return true;
     },
   }));
-
-  // Deleting, discarding, clearing and importing can each remove the selected pose.
-  actionEditor.subscribe((state, previousState) => {
-    selectPose(state.slot === previousState.slot ? store.getState().selectedOrder : 1);
-  });
-  slots.subscribe(() => selectPose(store.getState().selectedOrder));
-
-  return store;
 }

@@ -35,8 +35,7 @@ export async function openSlot(slot: number) {
   await waitForOpenPage();
 }
 
-export async function swipeToNextPage() {
-  const swipe = { translationX: -0.6 * PAGE_WIDTH, velocityX: 0 };
+export async function swipeToNextPage(swipe = { translationX: -200, velocityX: 0 }) {
   await act(async () => {
     fireGestureHandler(getByGestureTestId('rnrc-gesture-handler'), [
       { state: State.BEGAN, translationX: 0 },

@@ -1,7 +1,7 @@
-import { serializeBackup } from '@/lib/slots/backupFile';
-import { getSlotKey } from '@/lib/slots/slotStorage';
+import { SLOT_NUMBERS } from '@/lib/slots/buttons';
 
-import { FULL_BUTTONS, LONGEST_TEXT, SAMPLE_BUTTONS } from './buttonSets';
+import { FULL_BUTTONS, LONGEST_TEXT } from './buttonSets';
+import { getFirstSetSlotKey } from '../../fixtures/storedSets';
 
 async function openSetupScreen(app, rowKey) {
   await app.connectToRobot();
@@ -11,20 +11,14 @@ async function openSetupScreen(app, rowKey) {
 
 async function saveInvalidDraft(app) {
   await app.getControl('textbox', 'authoring.setup.name').fill('Thirteen long');
-  await app.getControl('textbox', 'authoring.setup.spokenText').fill(`${LONGEST_TEXT}!`);
+  await enterSpokenText(app, `${LONGEST_TEXT}!`);
   await app.pressButton('authoring.setup.save');
 }
 
-async function importFile(app, text) {
-  const [fileChooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.pressButtonContaining('authoring.backup.import'),
-  ]);
-  await fileChooser.setFiles({
-    name: 'buttons.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(text),
-  });
+const TAGGED_TEXT = 'Good \\pau=400\\ morning ^start(animations/Stand/Gestures/Hey_1)';
+
+function enterSpokenText(app, text) {
+  return app.getControl('textbox', 'authoring.setup.spokenText').fill(text);
 }
 
 export const AUTHORING_SCENE_GROUPS = [
@@ -37,6 +31,9 @@ export const AUTHORING_SCENE_GROUPS = [
       await app.waitForDialog();
       await captureScene('speech-setup-clear-dialog');
       await app.pressButton('common.cancel');
+      await app.getControl('textbox', 'authoring.setup.name').fill('');
+      await enterSpokenText(app, TAGGED_TEXT);
+      await captureScene('speech-setup-markup');
       await saveInvalidDraft(app);
       await captureScene('speech-setup-error');
       await app.pressButton('common.back');
@@ -90,18 +87,49 @@ export const AUTHORING_SCENE_GROUPS = [
     },
   },
   {
-    title: 'Import',
-    options: { buttons: FULL_BUTTONS },
+    title: 'Action Setup templates on a Pepper',
+    options: { buttons: undefined, robot: { protocolType: 'naoqi' } },
     async showScenes(app, captureScene) {
-      const backupText = serializeBackup(SAMPLE_BUTTONS.ja);
+      await openSetupScreen(app, 'settings.actionSetup');
+      await app.pressButton('authoring.templates.title');
+      await captureScene('action-setup-templates-dialog');
+      await app.pressButton('authoring.templates.names.wave');
+      await captureScene('action-setup-template');
+      await enterSpokenText(app, TAGGED_TEXT);
+      await captureScene('action-setup-markup');
+      await app.pressButton('authoring.options.title');
+      await captureScene('action-setup-options-dialog');
+      await app.pressButton('authoring.language.label');
+      await app.waitForText('authoring.language.missingHint');
+      await captureScene('action-setup-language-dialog');
+      await app.pressButton('common.cancel');
+      await app.pressButton('common.close');
+      await app.pressButton('authoring.templates.title');
+      await app.pressButton('authoring.animations.title');
+      await app.waitForText('authoring.animations.listHint');
+      await captureScene('action-setup-animations-dialog');
+      await app.getControl('radio', 'authoring.animations.names.BowShort_1').click();
+      await captureScene('action-setup-animation');
+    },
+  },
+  {
+    title: 'Say with a full history',
+    options: { buttons: undefined },
+    async showScenes(app, captureScene) {
       await app.connectToRobot();
-      await app.pressButton('settings.open');
-      await importFile(app, backupText.replace('LShoulderPitch', 'Unknown'));
-      await app.page.getByRole('alert').waitFor();
-      await captureScene('import-error');
-      await importFile(app, backupText);
-      await app.waitForDialog();
-      await captureScene('import-dialog');
+      await app.pressButton('say.open');
+      for (const slot of SLOT_NUMBERS) {
+        await enterSpokenText(app, `The next tour starts in ${5 * slot} minutes.`);
+        await app.pressButton('say.speak');
+      }
+      await app.getControl('switch', 'authoring.setup.animated').click();
+      await app.pressButton('authoring.language.label');
+      await app.getControl('radio', 'speechLanguages.ja').click();
+      await enterSpokenText(app, 'ようこそ');
+      await app.pressButton('say.speak');
+      await app.pressButton('say.saveToSlot', { text: 'ようこそ' });
+      await enterSpokenText(app, '^run(x) Hi');
+      await captureScene('say-history');
     },
   },
   {
@@ -109,7 +137,7 @@ export const AUTHORING_SCENE_GROUPS = [
     options: {
       buttons: undefined,
       recentAddresses: [],
-      rawStorage: { [getSlotKey('speech', 1)]: '{' },
+      rawStorage: { [getFirstSetSlotKey('speech', 1)]: '{' },
     },
     async showScenes(app, captureScene) {
       await app.pressButton('settings.open');

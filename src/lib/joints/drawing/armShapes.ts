@@ -1,8 +1,8 @@
 import { toRadians } from '@/lib/math';
 
-import { getOrigin } from '../frames';
 import { ARM_GROUPS } from '../jointGroups';
-import { SIDE_SIGNS, type ArmFrames, type ArmSide } from '../kinematics';
+import { SIDE_SIGNS, type ArmTransforms, type ArmSide } from '../kinematics';
+import { getOrigin } from '../transforms';
 import {
   createSuperellipse,
   projectPoint,
@@ -18,7 +18,7 @@ const OPEN_FINGER_LENGTH_MM = 52;
 const FINGER_ANGLES_DEG = [-32, 0, 32];
 
 export function createArmShapes(
-  { shoulder, elbow, wrist }: ArmFrames,
+  { shoulder, elbow, wrist }: ArmTransforms,
   side: ArmSide,
   openPercent: number,
   view: BodyView,
@@ -41,14 +41,14 @@ export function createArmShapes(
 
   return [
     {
-      type: 'limb',
+      type: 'outlinedPolyline',
       points: [shoulderPoint, elbowPoint, palmPoint],
       group: ARM_GROUPS[side],
     },
     ...[thumbTip, ...fingerTips].map((tip): BodyShape => ({
-      type: 'line',
+      type: 'polyline',
       points: [palmPoint, tip],
     })),
-    { type: 'shell', points: transformOutline(PALM_OUTLINE, palmPoint), group: 'hands' },
+    { type: 'outlinedPolygon', points: transformOutline(PALM_OUTLINE, palmPoint), group: 'hands' },
   ];
 }

@@ -1,7 +1,7 @@
-import { getOrigin, type Frame } from '../frames';
 import { ARM_GROUPS, type JointGroupName } from '../jointGroups';
 import type { JointAngles } from '../jointLimits';
-import { computeBodyFrames, type ArmSide } from '../kinematics';
+import { computeBodyTransforms, type ArmSide } from '../kinematics';
+import { getOrigin, type Transform } from '../transforms';
 import { createArmShapes } from './armShapes';
 import { createHeadShapes } from './headShapes';
 import { getDepth, type BodyShape, type BodyView } from './projection';
@@ -33,14 +33,14 @@ export function createBodyShapes(
   view: BodyView,
   highlightedGroup?: JointGroupName,
 ): BodyShape[] {
-  const frames = computeBodyFrames(angles);
+  const transforms = computeBodyTransforms(angles);
 
-  function getMeanDepth(first: Frame, second: Frame): number {
+  function getMeanDepth(first: Transform, second: Transform): number {
     return (getDepth(getOrigin(first), view) + getDepth(getOrigin(second), view)) / 2;
   }
 
   function createArmLayer(side: ArmSide) {
-    const arm = frames.arms[side];
+    const arm = transforms.arms[side];
     return {
       depth:
         ARM_GROUPS[side] === highlightedGroup ? Infinity : getMeanDepth(arm.shoulder, arm.wrist),
@@ -49,8 +49,8 @@ export function createBodyShapes(
   }
 
   const trunkLayer = {
-    depth: getMeanDepth(frames.arms.L.shoulder, frames.arms.R.shoulder),
-    shapes: [...createTrunkShapes(frames, view), ...createHeadShapes(frames, view)],
+    depth: getMeanDepth(transforms.arms.L.shoulder, transforms.arms.R.shoulder),
+    shapes: [...createTrunkShapes(transforms, view), ...createHeadShapes(transforms, view)],
   };
   return [trunkLayer, createArmLayer('L'), createArmLayer('R')]
     .sort((first, second) => first.depth - second.depth)

@@ -1,5 +1,5 @@
-import { getOrigin, rotateFrame, translateFrame } from '../frames';
-import type { BodyFrames } from '../kinematics';
+import type { BodyTransforms } from '../kinematics';
+import { getOrigin, appendRotation, appendTranslation } from '../transforms';
 import {
   createSuperellipse,
   getDepth,
@@ -21,31 +21,33 @@ const FEATURE_RADIUS_MM = 112;
 const MIN_FEATURE_DEPTH_MM = 24;
 
 const FEATURES = [
-  { type: 'marking', outline: EYE_OUTLINE, yawDeg: 30, pitchDeg: -3 },
-  { type: 'marking', outline: EYE_OUTLINE, yawDeg: -30, pitchDeg: -3 },
-  { type: 'marking', outline: MOUTH_OUTLINE, yawDeg: 0, pitchDeg: 38 },
-  { type: 'shell', outline: EAR_OUTLINE, yawDeg: 102, pitchDeg: 0 },
-  { type: 'shell', outline: EAR_OUTLINE, yawDeg: -102, pitchDeg: 0 },
+  { type: 'solidPolygon', outline: EYE_OUTLINE, yawDeg: 30, pitchDeg: -3 },
+  { type: 'solidPolygon', outline: EYE_OUTLINE, yawDeg: -30, pitchDeg: -3 },
+  { type: 'solidPolygon', outline: MOUTH_OUTLINE, yawDeg: 0, pitchDeg: 38 },
+  { type: 'outlinedPolygon', outline: EAR_OUTLINE, yawDeg: 102, pitchDeg: 0 },
+  { type: 'outlinedPolygon', outline: EAR_OUTLINE, yawDeg: -102, pitchDeg: 0 },
 ] as const;
 
-export function createHeadShapes({ head }: BodyFrames, view: BodyView): BodyShape[] {
-  const centerFrame = translateFrame(head, [14, 0, 122]);
-  const center = getOrigin(centerFrame);
+export function createHeadShapes({ head }: BodyTransforms, view: BodyView): BodyShape[] {
+  const centerTransform = appendTranslation(head, [14, 0, 122]);
+  const center = getOrigin(centerTransform);
   const projectedCenter = projectPoint(center, view);
-  const [topX, topY] = projectPoint(centerFrame([0, 0, 1]), view);
+  const [topX, topY] = projectPoint(centerTransform([0, 0, 1]), view);
   const rotationRad = Math.atan2(topX - projectedCenter[0], projectedCenter[1] - topY);
 
   const featureShapes = FEATURES.flatMap(({ type, outline, yawDeg, pitchDeg }): BodyShape[] => {
-    const frame = rotateFrame(rotateFrame(centerFrame, 'z', yawDeg), 'y', pitchDeg);
-    const depthMm = getDepth(frame([FEATURE_RADIUS_MM, 0, 0]), view) - getDepth(center, view);
+    const transform = appendRotation(appendRotation(centerTransform, 'z', yawDeg), 'y', pitchDeg);
+    const depthMm = getDepth(transform([FEATURE_RADIUS_MM, 0, 0]), view) - getDepth(center, view);
     if (depthMm < MIN_FEATURE_DEPTH_MM) {
       return [];
     }
-    const points = outline.map(([y, z]) => projectPoint(frame([FEATURE_RADIUS_MM, y, z]), view));
+    const points = outline.map(([y, z]) =>
+      projectPoint(transform([FEATURE_RADIUS_MM, y, z]), view),
+    );
     // An ear keeps its light fill on a highlighted head.
-    return [{ type, points, group: type === 'marking' ? 'head' : undefined }];
+    return [{ type, points, group: type === 'solidPolygon' ? 'head' : undefined }];
   });
 
   const points = transformOutline(HEAD_OUTLINE, projectedCenter, rotationRad);
-  return [{ type: 'shell', points, group: 'head' }, ...featureShapes];
+  return [{ type: 'outlinedPolygon', points, group: 'head' }, ...featureShapes];
 }

@@ -1,5 +1,5 @@
-import type { Vector3 } from '../frames';
 import type { JointGroupName } from '../jointGroups';
+import type { Vector3 } from '../transforms';
 
 export const BODY_VIEWS = ['front', 'side'] as const;
 
@@ -10,11 +10,7 @@ export type BodyView = (typeof BODY_VIEWS)[number];
 export type Point = readonly [x: number, y: number];
 
 export interface BodyShape {
-  /**
-   * `shell` is an outlined polygon and `marking` a solid polygon on a shell. `limb` is a thick
-   * outlined polyline and `line` a thin one.
-   */
-  type: 'shell' | 'marking' | 'limb' | 'line';
+  type: 'outlinedPolygon' | 'solidPolygon' | 'outlinedPolyline' | 'polyline';
   points: Point[];
   /** The joint group whose selection highlights the shape. */
   group?: JointGroupName;

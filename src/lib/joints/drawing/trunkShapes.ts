@@ -1,8 +1,8 @@
-import { FLOOR_FRAME, type Frame } from '../frames';
-import type { BodyFrames } from '../kinematics';
+import type { BodyTransforms } from '../kinematics';
+import { IDENTITY_TRANSFORM, type Transform } from '../transforms';
 import { projectPoint, type BodyShape, type BodyView, type Point } from './projection';
 
-/** A horizontal rectangle in a link's frame, in millimetres. */
+/** A horizontal rectangle in a link's coordinates, in millimetres. */
 interface CrossSection {
   z: number;
   halfWidth: number;
@@ -19,28 +19,44 @@ const TABLET_BOTTOM: CrossSection = { z: -80, halfWidth: 84, backX: 76, frontX: 
 const TABLET_TOP: CrossSection = { z: 58, halfWidth: 84, backX: 76, frontX: 112 };
 
 /** Returns the base, leg, neck, torso and chest tablet. */
-export function createTrunkShapes({ hip, torso, head }: BodyFrames, view: BodyView): BodyShape[] {
-  function projectSection(frame: Frame, { z, halfWidth, backX, frontX }: CrossSection): Point[] {
+export function createTrunkShapes(
+  { hip, torso, head }: BodyTransforms,
+  view: BodyView,
+): BodyShape[] {
+  function projectSection(
+    transform: Transform,
+    { z, halfWidth, backX, frontX }: CrossSection,
+  ): Point[] {
     // The front view keeps every section in one plane, so the tablet stays on the chest in a bow.
     const ends =
       view === 'front'
-        ? [frame([-25, -halfWidth, z]), frame([-25, halfWidth, z])]
-        : [frame([backX, 0, z]), frame([frontX, 0, z])];
+        ? [transform([-25, -halfWidth, z]), transform([-25, halfWidth, z])]
+        : [transform([backX, 0, z]), transform([frontX, 0, z])];
     return ends.map((point) => projectPoint(point, view));
   }
 
-  function joinSections(bottom: [Frame, CrossSection], top: [Frame, CrossSection]): Point[] {
+  function joinSections(
+    bottom: [Transform, CrossSection],
+    top: [Transform, CrossSection],
+  ): Point[] {
     return [...projectSection(...bottom), ...projectSection(...top).reverse()];
   }
 
   const neck = [torso([-38, 0, TORSO_TOP.z]), head([0, 0, 0]), head([0, 0, 40])];
   return [
-    { type: 'shell', points: joinSections([FLOOR_FRAME, BASE_BOTTOM], [FLOOR_FRAME, BASE_TOP]) },
-    { type: 'shell', points: joinSections([FLOOR_FRAME, BASE_TOP], [hip, HIP]) },
-    { type: 'line', points: neck.map((point) => projectPoint(point, view)) },
-    { type: 'shell', points: joinSections([hip, TORSO_BOTTOM], [torso, TORSO_TOP]), group: 'hips' },
     {
-      type: 'marking',
+      type: 'outlinedPolygon',
+      points: joinSections([IDENTITY_TRANSFORM, BASE_BOTTOM], [IDENTITY_TRANSFORM, BASE_TOP]),
+    },
+    { type: 'outlinedPolygon', points: joinSections([IDENTITY_TRANSFORM, BASE_TOP], [hip, HIP]) },
+    { type: 'polyline', points: neck.map((point) => projectPoint(point, view)) },
+    {
+      type: 'outlinedPolygon',
+      points: joinSections([hip, TORSO_BOTTOM], [torso, TORSO_TOP]),
+      group: 'hips',
+    },
+    {
+      type: 'solidPolygon',
       points: joinSections([torso, TABLET_BOTTOM], [torso, TABLET_TOP]),
       // From the side, the tablet is outside the torso and must not be inverted with it.
       group: view === 'front' ? 'hips' : undefined,

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PixelText } from '@/components/ui/PixelText';
 import type { SlotStatus } from '@/hooks/useSlotStatus';
-import type { SlotKind } from '@/lib/slots/buttons';
-import { colors } from '@/theme';
+import { colors, spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
 
 const INDICATOR_STYLES = {
-  empty: { backgroundColor: colors.screenShadow, borderColor: colors.secondaryButton },
+  empty: { backgroundColor: colors.secondaryButton, borderColor: colors.secondaryButtonShadow },
   saved: {
     backgroundColor: colors.connectedIndicator,
     borderColor: colors.connectedIndicatorShadow,
@@ -17,34 +17,31 @@ const INDICATOR_STYLES = {
   unreadable: { backgroundColor: colors.stopButton, borderColor: colors.stopButtonShadow },
 };
 
-interface SlotStatusLabelProps {
-  kind: SlotKind;
-  slot: number;
+interface EditStatusLabelProps {
+  title: string;
   status: SlotStatus;
 }
 
-export function SlotStatusLabel({ kind, slot, status }: SlotStatusLabelProps): ReactNode {
+export function EditStatusLabel({ title, status }: EditStatusLabelProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <View style={styles.label}>
       <PixelText size="large" color={colors.primaryText}>
-        {t(`authoring.slots.${kind}`, { slots: slot })}
+        {title}
       </PixelText>
       <View style={styles.statusRow}>
         <View style={[styles.indicator, INDICATOR_STYLES[status]]} />
-        <PixelText color={colors.primaryText}>{t(`authoring.setup.status.${status}`)}</PixelText>
-      </View>
-      {status === 'unreadable' && (
         <PixelText size="small" color={colors.primaryText}>
-          {t('authoring.setup.unreadableHint')}
+          {t(`authoring.setup.status.${status}`)}
         </PixelText>
-      )}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  label: { flex: 1, gap: 4, paddingTop: 6, paddingLeft: 6 },
-  statusRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  indicator: { width: 10, height: 10, borderWidth: 2 },
+const useStyles = createScaledStyles({
+  label: { flexGrow: 1, gap: spacing.xxs, paddingLeft: spacing.md },
+  statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  indicator: { width: 10, height: 10, borderWidth: 2, borderRadius: 5 },
 });

@@ -3,21 +3,28 @@ import { toRadians } from '@/lib/math';
 /** Millimetres. X is forward, Y to the robot's left and Z up. */
 export type Vector3 = readonly [x: number, y: number, z: number];
 
-/** A coordinate frame, as the function that maps its local points to the floor frame. */
-export type Frame = (localPoint: Vector3) => Vector3;
+/** Maps a point from a link's coordinates to the floor's. */
+export type Transform = (localPoint: Vector3) => Vector3;
 
-export const FLOOR_FRAME: Frame = (point) => point;
+export const IDENTITY_TRANSFORM: Transform = (point) => point;
 
-export function getOrigin(frame: Frame): Vector3 {
-  return frame([0, 0, 0]);
+export function getOrigin(transform: Transform): Vector3 {
+  return transform([0, 0, 0]);
 }
 
-export function translateFrame(parent: Frame, [offsetX, offsetY, offsetZ]: Vector3): Frame {
+export function appendTranslation(
+  parent: Transform,
+  [offsetX, offsetY, offsetZ]: Vector3,
+): Transform {
   return ([x, y, z]) => parent([x + offsetX, y + offsetY, z + offsetZ]);
 }
 
 /** Rotates about the parent's `axis` by the right-hand rule. */
-export function rotateFrame(parent: Frame, axis: 'x' | 'y' | 'z', angleDeg: number): Frame {
+export function appendRotation(
+  parent: Transform,
+  axis: 'x' | 'y' | 'z',
+  angleDeg: number,
+): Transform {
   const cos = Math.cos(toRadians(angleDeg));
   const sin = Math.sin(toRadians(angleDeg));
   switch (axis) {

@@ -1,0 +1,86 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PoseThumbnail } from '@/components/joints/PoseThumbnail';
+import { ConsoleDialog } from '@/components/ui/ConsoleDialog';
+import { LcdButton } from '@/components/ui/LcdButton';
+import { PixelText } from '@/components/ui/PixelText';
+import { usePoseEditorStore } from '@/hooks/stores/editorStores';
+import { useRobotClient } from '@/hooks/useRobotClient';
+import { TEMPLATE_IDS, TEMPLATE_MOTIONS } from '@/lib/joints/templateMotions';
+import type { AnimationId } from '@/lib/robot/animations';
+import { spacing } from '@/theme';
+import { createScaledStyles } from '@/theme/consoleScale';
+
+import { AnimationDialog } from './AnimationDialog';
+
+interface TemplateDialogProps {
+  /** The animation of the open action. */
+  animationId: AnimationId | undefined;
+  onClose: () => void;
+}
+
+/** Offers the templates, and leads to the animations of a connected robot that has them. */
+export function TemplateDialog({ animationId, onClose }: TemplateDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const applyTemplate = usePoseEditorStore((state) => state.applyTemplate);
+  const getInstalledAnimations = useRobotClient()?.getInstalledAnimations;
+  const [showsAnimations, setShowsAnimations] = useState(false);
+
+  if (showsAnimations && getInstalledAnimations) {
+    return (
+      <AnimationDialog
+        currentId={animationId}
+        getInstalledAnimations={getInstalledAnimations}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const animationsAction = {
+    label: t('authoring.animations.title'),
+    onPress: () => setShowsAnimations(true),
+  };
+  return (
+    <ConsoleDialog
+      title={t('authoring.templates.title')}
+      actions={getInstalledAnimations ? [animationsAction] : []}
+      onCancel={onClose}
+    >
+      <View style={styles.tiles}>
+        {TEMPLATE_IDS.map((templateId) => (
+          <LcdButton
+            key={templateId}
+            aria-label={t(`authoring.templates.names.${templateId}`)}
+            onPress={() => {
+              onClose();
+              void applyTemplate(templateId);
+            }}
+            style={styles.tile}
+          >
+            <View style={styles.thumbnail}>
+              <PoseThumbnail angles={TEMPLATE_MOTIONS[templateId].thumbnailAngles} />
+            </View>
+            <PixelText size="small">{t(`authoring.templates.names.${templateId}`)}</PixelText>
+          </LcdButton>
+        ))}
+      </View>
+    </ConsoleDialog>
+  );
+}
+
+const useStyles = createScaledStyles({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  // Five per row, or fewer with large text.
+  tile: {
+    minWidth: '19%',
+    flexGrow: 1,
+    flexDirection: 'column',
+    gap: spacing.xxs,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.xs,
+  },
+  thumbnail: { height: 76, alignSelf: 'stretch' },
+});
