@@ -33,6 +33,11 @@ const SCREEN_OPENERS = {
     await renderConnectedApp({ actionButtons: [createActionButton()] });
     await screen.findByLabelText(/^Link:/);
   },
+  async 'Remote with Live'() {
+    await renderConnectedApp({ actionButtons: [createActionButton()] });
+    await pressControl('Live');
+    await screen.findByTestId('live-frame');
+  },
   async Say() {
     await renderConnectedApp();
     await pressControl('Say');

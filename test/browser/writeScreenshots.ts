@@ -16,6 +16,7 @@ const DOCS_IMAGE_NAMES = [
   'connect',
   'remote',
   'remote-ja',
+  'remote-live',
   'camera',
   'say',
   'settings',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 import {
   Align,
@@ -116,11 +116,7 @@ function createTextMeasurer(text: string, style, props) {
   };
 }
 
-/**
- * Lays out the rendered screens in the current window as a phone does. Returns a box for each host
- * view, parents first, with its `rect` in window coordinates.
- */
-export async function computeLayout() {
+async function computeBoxes() {
   const yoga = await loadYoga();
   const config = yoga.Config.create();
   // React Native keeps all of Yoga's differences from standard flexbox.
@@ -157,8 +153,25 @@ export async function computeLayout() {
     const { left, top, width, height } = box.node.getComputedLayout();
     const x = left + (box.parent?.rect.x ?? 0);
     const y = top + (box.parent?.rect.y ?? 0);
+    box.layout = { x: left, y: top, width, height };
     box.rect = { x, y, width, height };
   }
   root.freeRecursive();
   return boxes;
+}
+
+/**
+ * Lays out the rendered screens in the current window as a phone does. Returns a box for each host
+ * view, parents first, with its `rect` in window coordinates.
+ */
+export async function computeLayout() {
+  const boxes = await computeBoxes();
+  // Some views size their content from these events, which takes a second pass.
+  await act(async () => {
+    for (const { props, layout, children } of boxes) {
+      props.onLayout?.({ nativeEvent: { layout } });
+      props.onContentSizeChange?.(children[0].layout.width, children[0].layout.height);
+    }
+  });
+  return computeBoxes();
 }
