@@ -24,13 +24,15 @@ test.each(['socketio', 'naoqi'] as const)('6. Action sequence (%s)', async (prot
   await pressControl('Play');
 
   await waitFor(() => expect(simulator.getCommands('setJoints')).toHaveLength(2));
-  const commands = simulator.getCommandRecords().filter(({ name }) => name !== 'getJoints');
-  expect(commands).toMatchObject([
+  const records = simulator
+    .getCommandRecords()
+    .filter(({ command }) => command.name !== 'getJoints');
+  expect(records.map(({ command }) => command)).toMatchObject([
     { name: 'say', payload: { text: 'Hello' } },
     { name: 'setJoints', payload: { angles: { HeadYaw: expect.closeTo(10) } } },
     { name: 'setJoints', payload: { angles: { HeadYaw: expect.closeTo(20) } } },
   ]);
-  const [speech, firstPose, secondPose] = commands;
+  const [speech, firstPose, secondPose] = records;
   expect(firstPose.receivedAtMs - speech.receivedAtMs).toBeGreaterThan(1500 - TIMER_TOLERANCE_MS);
   expect(secondPose.receivedAtMs - firstPose.receivedAtMs).toBeGreaterThan(
     300 - TIMER_TOLERANCE_MS,

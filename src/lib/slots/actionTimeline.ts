@@ -55,7 +55,7 @@ export function createActionTimeline(draft: ActionDraft): ActionTimeline {
   const speechDurationSec = estimateSpeechDurationSec(draft.speechText);
   const motion = {
     delaySec: draft.delaySec + (draft.moveWhileSpeaking ? 0 : speechDurationSec),
-    poses: getEffectivePoses(draft),
+    poses: applyJointConstraints(getEffectivePoses(draft)),
   };
   return {
     spokenText: getSpokenText(draft.speechText),
