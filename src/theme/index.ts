@@ -51,7 +51,6 @@ export const sizes = {
   buttonDepth: 4,
   stopButtonWidth: 76,
   lcdLineWidth: 2,
-  gap: 8,
   headerGap: 6,
 } as const;
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { LcdScrollView } from '@/components/ui/LcdScrollView';
 import { SettingsSection } from '@/components/ui/SettingsSection';
+import { useScreenClass } from '@/hooks/useScreenClass';
 import { spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 import { useHasLargeText } from '@/theme/fontScale';
@@ -19,8 +20,10 @@ export function SettingsList(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasColumns = !useHasLargeText();
+  // On a phone, stretching the shorter column would push its rows out of view.
+  const alignItems = useScreenClass() === 'tablet' ? 'stretch' : 'flex-start';
   return (
-    <LcdScrollView contentContainerStyle={hasColumns && styles.columns}>
+    <LcdScrollView contentContainerStyle={hasColumns && [styles.columns, { alignItems }]}>
       <View style={hasColumns && styles.leftColumn}>
         <SettingsSection title={t('settingsSections.robot')}>
           <ConnectionRow />

@@ -4,16 +4,14 @@ import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 import { colors, spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
-import { ConsoleDialog, type DialogAction } from './ConsoleDialog';
+import { ConsoleDialog } from './ConsoleDialog';
 import { LcdButton } from './LcdButton';
 import { PixelIcon } from './PixelIcon';
 import { PixelText } from './PixelText';
 
-export interface ListPickerOption<Value> {
+interface ListPickerOption<Value> {
   value: Value;
   label: string;
-  description?: string;
-  disabled?: boolean;
 }
 
 interface ListPickerDialogProps<Value> {
@@ -21,8 +19,6 @@ interface ListPickerDialogProps<Value> {
   options: readonly ListPickerOption<Value>[];
   /** The current option, which is marked and scrolled into view. */
   value?: Value;
-  /** Buttons after Cancel. */
-  actions?: DialogAction[];
   /** The caller closes the dialog. */
   onSelect: (value: Value) => void;
   onCancel: () => void;
@@ -33,7 +29,6 @@ export function ListPickerDialog<Value>({
   title,
   options,
   value,
-  actions = [],
   onSelect,
   onCancel,
 }: ListPickerDialogProps<Value>): ReactNode {
@@ -45,12 +40,7 @@ export function ListPickerDialog<Value>({
   }
 
   return (
-    <ConsoleDialog
-      title={title}
-      actions={actions}
-      onCancel={onCancel}
-      scrollViewRef={scrollViewRef}
-    >
+    <ConsoleDialog title={title} actions={[]} onCancel={onCancel} scrollViewRef={scrollViewRef}>
       <View role="radiogroup" style={styles.list}>
         {options.map((option, index) => {
           const isCurrent = option.value === value;
@@ -61,22 +51,13 @@ export function ListPickerDialog<Value>({
               role="radio"
               aria-label={option.label}
               aria-checked={isCurrent}
-              accessibilityHint={option.description}
               appearance={isCurrent ? 'inverted' : 'raised'}
-              disabled={option.disabled}
               onLayout={isCurrent ? scrollToOption : undefined}
               onPress={() => onSelect(option.value)}
             >
-              <View style={styles.text}>
-                <PixelText size="large" color={color}>
-                  {option.label}
-                </PixelText>
-                {option.description !== undefined && (
-                  <PixelText size="small" color={color}>
-                    {option.description}
-                  </PixelText>
-                )}
-              </View>
+              <PixelText size="large" color={color} style={styles.text}>
+                {option.label}
+              </PixelText>
               {isCurrent && <PixelIcon name="check" color={color} />}
             </LcdButton>
           );

@@ -74,11 +74,6 @@ export function getVisibleRect(box) {
     .reduce((rect, scrollView) => intersectRects(rect, scrollView.rect), box.rect);
 }
 
-/** A caption may extend over the transparent margin of a slider, but not over its track. */
-function getOccupiedRect(box, otherBox) {
-  return getVisibleRect(getRole(box) === 'adjustable' && isText(otherBox) ? box.children[0] : box);
-}
-
 /** The starter prompt lies over Remote's empty slots by design. */
 function isInStarterPrompt(box) {
   return getAncestors(box).some(({ props }) => props.testID === 'starter-prompt');
@@ -86,10 +81,7 @@ function isInStarterPrompt(box) {
 
 function isOverlapping(first, second) {
   if (isInStarterPrompt(first) !== isInStarterPrompt(second)) return false;
-  const { width, height } = intersectRects(
-    getOccupiedRect(first, second),
-    getOccupiedRect(second, first),
-  );
+  const { width, height } = intersectRects(getVisibleRect(first), getVisibleRect(second));
   return Math.min(width, height) > TOLERANCE && !getAncestors(second).includes(first);
 }
 

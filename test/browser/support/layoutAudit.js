@@ -135,26 +135,13 @@ function isInStarterPrompt(element) {
   return element.closest('[data-testid=starter-prompt]') !== null;
 }
 
-/** A caption may extend over the transparent margin of a slider, but not over its track or thumb. */
-function getOccupiedRects(item, otherItem) {
-  return item.element.role === 'slider' && otherItem.fontSizePx !== undefined
-    ? [...item.element.querySelectorAll('*')].map((part) => part.getBoundingClientRect())
-    : [item.visibleRect];
-}
-
-function isOverlapping(first, second) {
-  return getOccupiedRects(first, second).some((firstRect) =>
-    getOccupiedRects(second, first).some((secondRect) => intersectRects(firstRect, secondRect)),
-  );
-}
-
 function findOverlaps(items) {
   const visibleItems = items.filter((item) => item.visibleRect && !isInStarterPrompt(item.element));
   return visibleItems.flatMap((first, index) =>
     visibleItems
       .slice(index + 1)
       .filter((second) => !first.element.contains(second.element))
-      .filter((second) => isOverlapping(first, second))
+      .filter((second) => intersectRects(first.visibleRect, second.visibleRect))
       .map((second) => `${first.name} overlaps ${second.name}`),
   );
 }
