@@ -48,11 +48,7 @@ export function ConnectStatus(): ReactNode {
       )}
       {error?.code === 'unreachable' && <LocalNetworkHint />}
       {isPasswordErrorCode(error?.code) && (
-        <LcdButton
-          label={t('connect.password.enter')}
-          labelSize="small"
-          onPress={requestPassword}
-        />
+        <LcdButton label={t('connect.password.enter')} onPress={requestPassword} />
       )}
     </View>
   );

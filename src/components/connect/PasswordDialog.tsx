@@ -38,6 +38,7 @@ export function PasswordDialog({ prompt }: { prompt: PasswordPrompt }): ReactNod
       <View style={styles.row}>
         <LcdTextField
           label={t('connect.password.label')}
+          placeholder={t('connect.password.placeholder')}
           value={password}
           errorMessage={errorMessage}
           errorPosition="label"

@@ -13,8 +13,9 @@ export const connectTexts = {
     identity: '{{name}} (NAOqi {{naoqiVersion}})',
     password: {
       title: 'Log in to {{ip}}',
-      hint: 'Enter the password of the robot\'s user "nao". This phone remembers it.',
+      hint: 'Whoever set the robot up knows its password. This phone will remember it.',
       label: 'Robot password',
+      placeholder: 'Password of user "nao"',
       refused: 'Password refused',
       show: 'Show password',
       hide: 'Hide password',

@@ -15,8 +15,9 @@ export const connectTexts: typeof englishTexts = {
     identity: '{{name}}（NAOqi {{naoqiVersion}}）',
     password: {
       title: '{{ip}} にログイン',
-      hint: 'ロボットのユーザー「nao」のパスワードを入力してください。この端末に保存されます。',
+      hint: 'パスワードはロボットを設定した方に確認してください。この端末に保存されます。',
       label: 'ロボットのパスワード',
+      placeholder: '「nao」のパスワード',
       refused: 'パスワードが違います',
       show: 'パスワードを表示',
       hide: 'パスワードを隠す',

@@ -68,6 +68,10 @@ function startConnecting(connectRobot = createConnector()) {
   return { controller, socketIo, waitForOutcome };
 }
 
+function startConnectingWithQiPort() {
+  return startConnecting(createConnector(createQiPepper().connectTls));
+}
+
 describe('choosing a protocol', () => {
   test('connects to the gateway without waiting for the silent ports', async () => {
     createPepper();
@@ -125,31 +129,47 @@ describe('choosing a protocol', () => {
 describe('asking for a password', () => {
   test.each([401, 403, 404])('asks at once when port 80 answers with HTTP %d', async (status) => {
     createWebServer(status);
-    const { waitForOutcome } = startConnecting(createConnector(createQiPepper().connectTls));
+    const { socketIo, waitForOutcome } = startConnectingWithQiPort();
 
-    expect(await waitForOutcome()).toEqual({
-      result: 'passwordRequired',
-      elapsedMs: 2 * ROUND_TRIP_MS,
-    });
+    socketIo.failAttempt('unreachable');
+
+    expect(await waitForOutcome()).toEqual({ result: 'passwordRequired', elapsedMs: 80 });
+  });
+
+  test('waits 2 s for a silent Socket.IO port before it asks', async () => {
+    createWebServer(404);
+    const { waitForOutcome } = startConnectingWithQiPort();
+
+    expect(await waitForOutcome()).toEqual({ result: 'passwordRequired', elapsedMs: 2080 });
+  });
+
+  test('does not ask when the robot has a slow Socket.IO server', async () => {
+    createWebServer(404);
+    const { socketIo, waitForOutcome } = startConnectingWithQiPort();
+
+    setTimeout(socketIo.completeHandshake, 1900);
+    setTimeout(socketIo.deliverState, 4000);
+
+    expect(await waitForOutcome()).toMatchObject({ result: 'socketio' });
   });
 
   test('asks after the timeout when only the qi port answers', async () => {
     createSilentGateway();
-    const { waitForOutcome } = startConnecting(createConnector(createQiPepper().connectTls));
+    const { waitForOutcome } = startConnectingWithQiPort();
 
     expect(await waitForOutcome()).toEqual({ result: 'passwordRequired', elapsedMs: 5000 });
   });
 
   test('does not ask when the gateway works', async () => {
     createPepper({ oneWayDelayMs: 300 });
-    const { waitForOutcome } = startConnecting(createConnector(createQiPepper().connectTls));
+    const { waitForOutcome } = startConnectingWithQiPort();
 
     expect(await waitForOutcome()).toMatchObject({ result: 'naoqi' });
   });
 
   test('does not ask when the link fails while the gateway is answering', async () => {
     const { network } = createPepper();
-    const { waitForOutcome } = startConnecting(createConnector(createQiPepper().connectTls));
+    const { waitForOutcome } = startConnectingWithQiPort();
     await advanceTime(ROUND_TRIP_MS);
 
     network.isCut = true;
@@ -218,7 +238,7 @@ describe('reporting a failure', () => {
 
   test('reports a NAO as unsupported instead of asking for its password', async () => {
     createPepper({ bodyType: 'nao' });
-    const { waitForOutcome } = startConnecting(createConnector(createQiPepper().connectTls));
+    const { waitForOutcome } = startConnectingWithQiPort();
 
     expect(await waitForOutcome()).toMatchObject({ result: 'unsupportedRobot' });
   });

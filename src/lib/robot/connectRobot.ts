@@ -1,3 +1,6 @@
+import { runOnAbort } from '@/lib/abortSignals';
+import { waitForDuration } from '@/lib/timers';
+
 import { isPasswordErrorCode } from './connectionErrorCodes';
 import { connectGatewayRobot, connectNaoqiRobot } from './naoqi/connectNaoqiRobot';
 import { GATEWAY_PORT } from './naoqi/gateway/gatewaySocket';
@@ -20,6 +23,9 @@ export const DEFAULT_ROBOT_PORTS: RobotPorts = {
   qiPort: QI_PORT,
 };
 
+/** How long the password prompt waits for a handshake on a silent Socket.IO port. */
+const HANDSHAKE_GRACE_PERIOD_MS = 2000;
+
 /**
  * The connector tries all protocols at once, because a robot's firewall may drop the attempts on
  * its unused ports. A password answers a request from the qi port, so it is tried there alone.
@@ -34,13 +40,17 @@ export function createRobotConnector(ports: RobotPorts, services: QiServices): C
       hasSocketIoServer = true;
     });
 
+    async function abortSilentAttempt(): Promise<void> {
+      await waitForDuration(HANDSHAKE_GRACE_PERIOD_MS, signal);
+      if (!hasSocketIoServer) controller.abort();
+    }
+
     async function connectPepper(): Promise<RobotConnection> {
       const connection = await raceAttempts([
         connectGatewayRobot(ip, ports.gatewayPort, signal),
         connectNaoqiRobot(signal, createQiOpener(ip)),
       ]).catch((error: RobotError) => {
-        // The password prompt does not wait for a silent Socket.IO port.
-        if (isPasswordErrorCode(error.code) && !hasSocketIoServer) controller.abort();
+        if (isPasswordErrorCode(error.code)) void abortSilentAttempt();
         throw error;
       });
       // A Socket.IO server that the owner has installed on a Pepper takes precedence.
@@ -65,20 +75,23 @@ async function runWithTimeout(
   startAttempts: (controller: AbortController) => Promise<RobotConnection>,
 ): Promise<RobotConnection> {
   const controller = new AbortController();
-  const abortAttempts = (): void => controller.abort();
-  const timer = setTimeout(abortAttempts, CONNECT_TIMEOUT_MS);
-  signal.addEventListener('abort', abortAttempts);
-  if (signal.aborted) abortAttempts();
+  const timer = setTimeout(() => controller.abort(), CONNECT_TIMEOUT_MS);
+  const removeAbortListener = runOnAbort(signal, () => controller.abort());
   try {
     const connection = await startAttempts(controller);
     if (!signal.aborted) return connection;
     connection.client.closeConnection();
+    throw createUnreachableError('aborted');
   } catch (error) {
-    if (!hasErrorCode(error, 'timeout') && !hasErrorCode(error, 'disconnected')) throw error;
+    const hasLinkFailed = hasErrorCode(error, 'timeout') || hasErrorCode(error, 'disconnected');
+    throw hasLinkFailed ? createUnreachableError('link failure') : error;
   } finally {
     clearTimeout(timer);
-    signal.removeEventListener('abort', abortAttempts);
-    abortAttempts();
+    removeAbortListener();
+    controller.abort();
   }
-  throw new RobotError('unreachable', `No protocol delivered a state, aborted=${signal.aborted}`);
+}
+
+function createUnreachableError(reason: string): RobotError {
+  return new RobotError('unreachable', `No protocol delivered a state, reason=${reason}`);
 }

@@ -77,6 +77,15 @@ test.each([10, 50, 90, 130])(
   },
 );
 
+test('rejects on an abort although the handshake body never settles, as on Android', async () => {
+  createPepper();
+  globalThis.fetch = async () => ({ status: 200, text: () => new Promise(jest.fn()) });
+  const controller = new AbortController();
+  setTimeout(() => controller.abort(), 5000);
+
+  await expect(connectClient(controller.signal)).rejects.toMatchObject({ code: 'unreachable' });
+});
+
 test("keeps the address in a network error out of the rejection's message", async () => {
   createPepper();
   globalThis.fetch = () => Promise.reject(new Error(`Failed to connect to /${PEPPER_IP}:80`));

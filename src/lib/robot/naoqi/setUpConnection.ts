@@ -1,3 +1,5 @@
+import { runOnAbort } from '@/lib/abortSignals';
+
 import { RobotError } from '../robotError';
 import type { NaoqiConnection } from './naoqiConnection';
 
@@ -10,8 +12,7 @@ export async function setUpConnection<Result>(
   signal: AbortSignal,
   runCalls: () => Promise<Result>,
 ): Promise<Result> {
-  signal.addEventListener('abort', connection.closeConnection);
-  if (signal.aborted) connection.closeConnection();
+  const removeAbortListener = runOnAbort(signal, connection.closeConnection);
   try {
     const result = await runCalls();
     if (connection.isClosed()) throw new RobotError('disconnected', 'Connection closed in setup');
@@ -20,6 +21,6 @@ export async function setUpConnection<Result>(
     connection.closeConnection();
     throw error;
   } finally {
-    signal.removeEventListener('abort', connection.closeConnection);
+    removeAbortListener();
   }
 }

@@ -1,3 +1,4 @@
+import { runOnAbort } from '@/lib/abortSignals';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 
 import {
@@ -53,7 +54,9 @@ async function requestSessionId(url: string, signal: AbortSignal): Promise<strin
   try {
     const response = await fetch(url, { signal, credentials: 'omit' });
     status = response.status;
-    body = await response.text();
+    // On Android, Expo's `text()` stays pending when the request is aborted during the body.
+    const abortRejection = new Promise<never>((_resolve, reject) => runOnAbort(signal, reject));
+    body = await Promise.race([response.text(), abortRejection]);
   } catch {
     // The original error is dropped because its message can contain the IP address.
     throw new RobotError('unreachable', 'Gateway handshake request failed');

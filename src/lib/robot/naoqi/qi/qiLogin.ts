@@ -10,7 +10,7 @@ import { openQiConnection } from './qiConnection';
 import { openQiSocket } from './qiSocket';
 import type { ConnectTls } from './tlsSocket';
 import { hasErrorCode, RobotError } from '../../robotError';
-import type { NaoqiConnection, OpenNaoqiConnection } from '../naoqiConnection';
+import type { OpenNaoqiConnection } from '../naoqiConnection';
 
 export interface QiServices {
   connectTls: ConnectTls;
@@ -31,10 +31,16 @@ export function createQiLogin(port: number, services: QiServices): CreateQiOpene
   /** By address, the certificate that caused the latest password error. */
   const promptedPublicKeys = new Map<string, string>();
 
-  async function loadCredential(ip: string, typedPassword?: string): Promise<Credential | void> {
-    if (typedPassword === undefined) {
-      return readCredential(secureStorage, ip).catch(reporter.reportError);
-    }
+  function reportStorageError(error: unknown): undefined {
+    reporter.reportError(error);
+  }
+
+  async function loadCredential(
+    ip: string,
+    typedPassword?: string,
+  ): Promise<Credential | undefined> {
+    if (typedPassword === undefined)
+      return readCredential(secureStorage, ip).catch(reportStorageError);
     const publicKey = promptedPublicKeys.get(ip);
     return publicKey === undefined ? undefined : { publicKey, password: typedPassword };
   }
@@ -43,35 +49,45 @@ export function createQiLogin(port: number, services: QiServices): CreateQiOpene
     let sessionCredential = loadCredential(ip, typedPassword);
     let isStored = typedPassword === undefined;
 
+    async function storeCredential(credential: Credential): Promise<void> {
+      await writeCredential(secureStorage, ip, credential).catch(reportStorageError);
+      isStored = true;
+    }
+
     async function discardCredential({ publicKey }: Credential): Promise<void> {
-      sessionCredential = Promise.resolve();
+      sessionCredential = Promise.resolve(undefined);
       promptedPublicKeys.set(ip, publicKey);
-      if (isStored) await deleteCredential(secureStorage, ip).catch(reporter.reportError);
+      if (isStored) await deleteCredential(secureStorage, ip).catch(reportStorageError);
     }
 
     return async function openConnection(signal) {
       const socket = await openQiSocket({ ip, port, connectTls }, signal);
       const credential = await sessionCredential;
-      if (!credential || credential.publicKey !== socket.publicKey) {
+      if (credential?.publicKey !== socket.publicKey) {
         socket.closeSocket();
-        const expectedPublicKey = credential ? credential.publicKey : promptedPublicKeys.get(ip);
+        const knownPublicKey = credential?.publicKey ?? promptedPublicKeys.get(ip);
         promptedPublicKeys.set(ip, socket.publicKey);
-        throw expectedPublicKey === undefined || expectedPublicKey === socket.publicKey
-          ? new RobotError('passwordRequired', 'No password for the peer certificate')
-          : new RobotError('certificateChanged', 'Peer certificate does not match its pin');
+        throw createPromptError(socket.publicKey, knownPublicKey);
       }
 
-      let connection: NaoqiConnection;
       try {
-        connection = await openQiConnection(socket, credential.password, signal);
+        const connection = await openQiConnection(socket, credential.password, signal);
+        if (!isStored) await storeCredential(credential);
+        return connection;
       } catch (error) {
-        if (hasErrorCode(error, 'passwordRefused')) await discardCredential(credential);
+        if (isLoginRefusal(error)) await discardCredential(credential);
         throw error;
       }
-      if (!isStored)
-        await writeCredential(secureStorage, ip, credential).catch(reporter.reportError);
-      isStored = true;
-      return connection;
     };
   };
+}
+
+function createPromptError(publicKey: string, knownPublicKey = publicKey): RobotError {
+  return publicKey === knownPublicKey
+    ? new RobotError('passwordRequired', 'No password for the peer certificate')
+    : new RobotError('certificateChanged', 'Peer certificate does not match its pin');
+}
+
+function isLoginRefusal(error: unknown): boolean {
+  return hasErrorCode(error, 'passwordRefused') || hasErrorCode(error, 'unauthorized');
 }
