@@ -23,11 +23,12 @@ export interface NaoqiCall {
 export interface NaoqiService {
   /** Whether `method` has an overload for `args`. True if the transport cannot tell. */
   hasMethod: (method: string, args: unknown[]) => boolean;
-  /** Resolves with the validated result, or rejects after `COMMAND_TIMEOUT_MS`. */
+  /** Resolves with the validated result, or rejects after `timeoutMs`, by default 3 s. */
   callMethod: <Result>(
     method: string,
     args: unknown[],
     resultSchema: z.ZodType<Result>,
+    timeoutMs?: number,
   ) => Promise<Result>;
   /** Starts a long call, which has `completionTimeoutMs` from its acceptance to complete. */
   startCall: (method: string, args: unknown[], completionTimeoutMs: number) => NaoqiCall;

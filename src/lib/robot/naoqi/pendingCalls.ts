@@ -9,9 +9,17 @@ export type CallResponse =
   | { type: 'reply'; callId: number; result: unknown }
   | { type: 'error'; callId: number; errorText: string | undefined };
 
+/** Each defaults to `COMMAND_TIMEOUT_MS`. */
+export interface CallTimeouts {
+  /** Until the call's first response, which may be its reply. */
+  responseTimeoutMs?: number;
+  /** From an acknowledgement until the reply. */
+  completionTimeoutMs?: number;
+}
+
 /** Matches responses to the calls of one connection and applies their timeouts. */
 export interface PendingCalls {
-  addCall: (callId: number, method: string, completionTimeoutMs: number) => NaoqiCall;
+  addCall: (callId: number, method: string, timeouts: CallTimeouts) => NaoqiCall;
   /** Ignores the response to a call that has timed out. */
   handleResponse: (response: CallResponse) => void;
   /** Fails every pending call with the code `disconnected`. */
@@ -29,7 +37,9 @@ interface PendingCall {
 export function createPendingCalls(): PendingCalls {
   const calls = new Map<number, PendingCall>();
 
-  function addCall(callId: number, method: string, completionTimeoutMs: number): NaoqiCall {
+  function addCall(callId: number, method: string, timeouts: CallTimeouts): NaoqiCall {
+    const { responseTimeoutMs = COMMAND_TIMEOUT_MS, completionTimeoutMs = COMMAND_TIMEOUT_MS } =
+      timeouts;
     let resolveOutcome: (outcome: CallOutcome) => void;
     const outcome = new Promise<CallOutcome>((resolve) => {
       resolveOutcome = resolve;
@@ -37,7 +47,7 @@ export function createPendingCalls(): PendingCalls {
 
     const acceptance = new Promise<void>((resolve, reject) => {
       let wasAccepted = false;
-      let timer = startTimer(COMMAND_TIMEOUT_MS);
+      let timer = startTimer(responseTimeoutMs);
 
       function startTimer(timeoutMs: number): ReturnType<typeof setTimeout> {
         const message = `No reply for method=${method} within timeoutMs=${timeoutMs}`;

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { COMMAND_TIMEOUT_MS } from '../../robotClient';
 import {
   type NaoqiCall,
   type NaoqiConnection,
@@ -10,7 +9,7 @@ import {
 import { DISCONNECT_FRAME, formatCallFrame, type CallFrame } from './gatewayFrames';
 import { openGatewaySocket, type GatewayAddress } from './gatewaySocket';
 import { createObjectIdLookup } from './objectIdLookup';
-import { createPendingCalls } from '../pendingCalls';
+import { type CallTimeouts, createPendingCalls } from '../pendingCalls';
 
 const serviceSchema = z.object({ pyobject: z.int() });
 
@@ -27,9 +26,9 @@ export async function openGatewayConnection(
   });
   socket.subscribeToClose(pendingCalls.abortCalls);
 
-  function sendCall(frame: Omit<CallFrame, 'callId'>, completionTimeoutMs: number): NaoqiCall {
+  function sendCall(frame: Omit<CallFrame, 'callId'>, timeouts: CallTimeouts): NaoqiCall {
     const callId = nextCallId++;
-    const call = pendingCalls.addCall(callId, frame.method, completionTimeoutMs);
+    const call = pendingCalls.addCall(callId, frame.method, timeouts);
     if (socket.isClosed()) pendingCalls.abortCalls();
     else socket.sendFrame(formatCallFrame(address.endpoint, { ...frame, callId }));
     return call;
@@ -38,12 +37,15 @@ export async function openGatewayConnection(
   function createService(objectId: CallFrame['objectId']): NaoqiService {
     return {
       hasMethod: () => true,
-      callMethod(method, args, resultSchema) {
+      callMethod(method, args, resultSchema, responseTimeoutMs) {
         const frame = { objectId, method, args, requestsAcknowledgement: false };
-        return readResult(sendCall(frame, COMMAND_TIMEOUT_MS), method, resultSchema);
+        return readResult(sendCall(frame, { responseTimeoutMs }), method, resultSchema);
       },
       startCall: (method, args, completionTimeoutMs) =>
-        sendCall({ objectId, method, args, requestsAcknowledgement: true }, completionTimeoutMs),
+        sendCall(
+          { objectId, method, args, requestsAcknowledgement: true },
+          { completionTimeoutMs },
+        ),
     };
   }
 

@@ -3,9 +3,8 @@ import { encodeValue } from './encodeValue';
 import { DYNAMIC_PAYLOAD_FLAG, MESSAGE_TYPES, type QiMessage } from './qiMessage';
 import { DELIVERY_PROBE_METHOD, findOverload, type QiMethod } from './qiMethods';
 import type { QiSocket } from './qiSocket';
-import { COMMAND_TIMEOUT_MS } from '../../robotClient';
 import { type NaoqiCall, type NaoqiService, readResult } from '../naoqiConnection';
-import { type CallResponse, createPendingCalls } from '../pendingCalls';
+import { type CallResponse, type CallTimeouts, createPendingCalls } from '../pendingCalls';
 
 const RESPONSE_TYPES = [MESSAGE_TYPES.reply, MESSAGE_TYPES.error, MESSAGE_TYPES.canceled];
 
@@ -37,10 +36,10 @@ export function createQiCalls(socket: QiSocket): QiCalls {
     object: QiObject,
     name: string,
     args: unknown[],
-    completionTimeoutMs = COMMAND_TIMEOUT_MS,
+    timeouts: CallTimeouts = {},
   ): NaoqiCall & { callId: number } {
     const callId = nextCallId++;
-    const call = pendingCalls.addCall(callId, name, completionTimeoutMs);
+    const call = pendingCalls.addCall(callId, name, timeouts);
     const method = findOverload(object.methods, name, args);
     if (socket.isClosed()) {
       pendingCalls.abortCalls();
@@ -71,10 +70,10 @@ export function createQiCalls(socket: QiSocket): QiCalls {
   function createProxy(object: QiObject): NaoqiService {
     return {
       hasMethod: (name, args) => findOverload(object.methods, name, args) !== undefined,
-      callMethod: (name, args, resultSchema) =>
-        readResult(sendCall(object, name, args), name, resultSchema),
+      callMethod: (name, args, resultSchema, responseTimeoutMs) =>
+        readResult(sendCall(object, name, args, { responseTimeoutMs }), name, resultSchema),
       startCall(name, args, completionTimeoutMs) {
-        const call = sendCall(object, name, args, completionTimeoutMs);
+        const call = sendCall(object, name, args, { completionTimeoutMs });
         void confirmDelivery(object, call.callId);
         return call;
       },

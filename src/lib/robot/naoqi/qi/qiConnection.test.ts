@@ -145,6 +145,16 @@ test('decodes a reply with the dynamic payload flag', async () => {
   expect(await result).toBe(false);
 });
 
+test("waits for a large reply as long as the call's own timeout allows", async () => {
+  const { memory, receiveMessage } = await connectToMemory();
+  const result = memory.callMethod('getData', ['Key'], z.string(), 15_000);
+
+  await jest.advanceTimersByTimeAsync(14_999);
+  receiveMessage('getDataReply', { id: CALL_ID });
+
+  expect(await result).toBe('juliette');
+});
+
 test('accepts a long call when the probe behind it is answered', async () => {
   const { memory, receiveMessage, tlsSocket } = await connectToMemory();
   const call = memory.startCall('getData', ['Key'], 60_000);
