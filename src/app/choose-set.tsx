@@ -6,6 +6,7 @@ import { SetList } from '@/components/buttonSets/SetList';
 import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
 import { TitleHeader } from '@/components/shell/TitleHeader';
 import { LcdPanel } from '@/components/ui/LcdPanel';
+import { PixelText } from '@/components/ui/PixelText';
 
 export default function ChooseSetSheet(): ReactNode {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ export default function ChooseSetSheet(): ReactNode {
       <LcdPanel>
         {/* Unlike going back, this stays on Remote after a second press. */}
         <SetList layout="grid" onSelected={() => router.dismissTo('/remote')} />
+        <PixelText size="small">{t('authoring.sets.pickerHint')}</PixelText>
       </LcdPanel>
     </ConsoleScreen>
   );

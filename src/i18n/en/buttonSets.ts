@@ -12,6 +12,7 @@ export const buttonSetTexts = {
     title: 'Button Sets',
     remoteButton: 'Set: {{name}}',
     pickerTitle: 'Choose a set',
+    pickerHint: 'Add and edit sets in Settings, under Button Sets.',
     listTitle: 'SETS {{setCount}}/{{maxCount}}',
     onRemote: 'ON REMOTE',
     speech: 'Speech {{usedCount}}/10',

@@ -14,6 +14,7 @@ export const buttonSetTexts: typeof englishTexts = {
     title: 'ボタンセット',
     remoteButton: 'セット：{{name}}',
     pickerTitle: 'セットを選ぶ',
+    pickerHint: 'セットの追加と編集は、設定の「ボタンセット」で行います。',
     listTitle: 'セット {{setCount}}/{{maxCount}}',
     onRemote: 'リモコンで使用中',
     speech: 'セリフ {{usedCount}}/10',

@@ -10,7 +10,7 @@ import {
 
 import { normalizeScript, parseScript, type ScriptLine } from './parseScript';
 
-export const MAX_SCRIPT_LENGTH = 20_000;
+const MAX_SCRIPT_LENGTH = 20_000;
 
 /** The name of a line that has only voice tags. */
 const WORDLESS_NAME = '…';
