@@ -39,6 +39,7 @@ export function BodyViews({ highlightedGroup }: { highlightedGroup: JointGroupNa
 }
 
 const useStyles = createScaledStyles({
+  // The proportions of two standing figures with their captions.
   views: { width: '100%', aspectRatio: 0.88, maxHeight: '100%', flexDirection: 'row' },
   diagram: { flex: 1 },
   caption: { marginVertical: spacing.xxs, textAlign: 'center' },

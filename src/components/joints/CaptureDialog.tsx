@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { STATUS_SUFFIXES } from '@/components/setup/SlotTabs';
+import { STATUS_SUFFIXES } from '@/components/setup/SlotTab';
 import { ConsoleDialog } from '@/components/ui/ConsoleDialog';
 import { LcdButton, type LcdButtonProps } from '@/components/ui/LcdButton';
 import { LcdNotice } from '@/components/ui/LcdNotice';
@@ -40,7 +40,7 @@ export function CaptureDialog({
   const [poseNumbersBySlot, setPoseNumbersBySlot] = useState<Partial<Record<number, number>>>(
     editedPosition ? { [editedPosition.slot]: editedPosition.poseNumber } : {},
   );
-  const { name, poses, animationId } = useActionDraft(targetSlot);
+  const { name, poses, animationId, excludesHead } = useActionDraft(targetSlot);
   const storedName = useSlotStore((state) => state.actionButtons[targetSlot]?.name);
   const target = {
     slot: targetSlot,
@@ -65,7 +65,6 @@ export function CaptureDialog({
       onCancel={onCancel}
     >
       <PixelText numberOfLines={1}>{slotText}</PixelText>
-      {animationId && <LcdNotice text={t('authoring.capture.animationHint')} />}
       <View role="radiogroup" style={styles.options}>
         {SLOT_NUMBERS.map((slot) => (
           <SlotOption
@@ -89,6 +88,12 @@ export function CaptureDialog({
             style={styles.position}
           />
         ))}
+      </View>
+      <View style={styles.notice}>
+        {animationId && <LcdNotice text={t('authoring.capture.animationHint')} />}
+        {!animationId && excludesHead && (
+          <LcdNotice text={t('authoring.capture.excludesHeadHint')} />
+        )}
       </View>
     </ConsoleDialog>
   );
@@ -145,5 +150,7 @@ const useStyles = createScaledStyles({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: -spacing.sm },
   // Five per row.
   slot: { flexBasis: '18%', flexGrow: 1 },
+  // Reserved, so that choosing a slot does not move the buttons of the centred dialog.
+  notice: { minHeight: 16 },
   position: { flex: 1 },
 });

@@ -53,5 +53,5 @@ const useStyles = createScaledStyles({
   tab: { flex: 1, paddingHorizontal: 0 },
   content: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm },
   diagrams: { width: '32%', justifyContent: 'center' },
-  sliders: { flex: 1, justifyContent: 'space-evenly' },
+  sliders: { flex: 1, justifyContent: 'center' },
 });

@@ -101,7 +101,7 @@ function StepButton({ label, icon, limitText, disabled, onPress }: StepButtonPro
 }
 
 const useStyles = createScaledStyles({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexGrow: 1, maxHeight: 72, flexDirection: 'row', alignItems: 'center' },
   caption: { width: 98 },
   slider: { flex: 1 },
   stepButton: {

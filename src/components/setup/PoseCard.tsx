@@ -43,7 +43,7 @@ export function PoseCard({
       (name) => !(excludesHead && JOINT_GROUPS.head.includes(name)),
     );
     if (jointName) {
-      return `${t(`authoring.joints.${jointName}`)} ${formatJointPosition(jointName, angles[jointName])}`;
+      return `${t(`authoring.shortJoints.${jointName}`)} ${formatJointPosition(jointName, angles[jointName])}`;
     }
     if (previousPose) return t('authoring.poses.hold');
     return t(startAngles === STAND_POSTURE ? 'authoring.jointMap.stand' : 'authoring.poses.zero');
@@ -51,6 +51,8 @@ export function PoseCard({
 
   const summary = getSummary();
   const duration = t('authoring.setup.seconds', { seconds: pose.durationSec.toFixed(1) });
+  const { width, minHeight } = styles.text;
+  const textSize = isTall ? { minHeight: minHeight * fontScale } : { width: width * fontScale };
   return (
     <LcdButton
       aria-label={t('authoring.poses.label', { poseNumber, duration, summary })}
@@ -63,13 +65,7 @@ export function PoseCard({
       <View style={styles.thumbnail}>
         <PoseThumbnail angles={angles} />
       </View>
-      <View
-        style={
-          isTall
-            ? { minHeight: styles.text.minHeight * fontScale }
-            : { width: styles.text.width * fontScale }
-        }
-      >
+      <View style={textSize}>
         <PixelText
           style={isTall && styles.centered}
           size="small"

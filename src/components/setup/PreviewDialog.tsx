@@ -86,7 +86,7 @@ function TimelinePlayback({ timeline }: { timeline: ActionTimeline }): ReactNode
 }
 
 const useStyles = createScaledStyles({
-  playback: { height: 212, gap: spacing.xs },
+  playback: { height: 200, gap: spacing.xs },
   views: { flex: 1, flexDirection: 'row' },
   flexible: { flex: 1 },
   captionRow: { flexDirection: 'row', gap: spacing.lg },

@@ -54,19 +54,21 @@ export function SetupButtons({ kind, extraButtons, onCopy }: SetupButtonsProps):
         />
       </View>
       {extraButtons}
-      <ConsoleButton
-        label={t(kind === 'speech' ? 'authoring.setup.test' : 'authoring.setup.play')}
-        disabled={!isConnected}
-        isPending={isPlaying}
-        onPress={playDraft}
-        style={styles.mainButton}
-      />
-      <ConsoleButton
-        label={t('authoring.setup.save')}
-        variant="primary"
-        onPress={saveDraft}
-        style={styles.mainButton}
-      />
+      <View style={styles.mainButtons}>
+        <ConsoleButton
+          label={t(kind === 'speech' ? 'authoring.setup.test' : 'authoring.setup.play')}
+          disabled={!isConnected}
+          isPending={isPlaying}
+          onPress={playDraft}
+          style={styles.mainButton}
+        />
+        <ConsoleButton
+          label={t('authoring.setup.save')}
+          variant="primary"
+          onPress={saveDraft}
+          style={styles.mainButton}
+        />
+      </View>
     </>
   );
 }
@@ -74,5 +76,7 @@ export function SetupButtons({ kind, extraButtons, onCopy }: SetupButtonsProps):
 const useStyles = createScaledStyles({
   pair: { flexDirection: 'row', gap: spacing.sm },
   pairedButton: { flexGrow: 1 },
-  mainButton: { minWidth: 96 },
+  // One above the other in the column, and side by side below the display.
+  mainButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
+  mainButton: { minWidth: 120 },
 });

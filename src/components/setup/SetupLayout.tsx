@@ -45,6 +45,7 @@ const useStyles = createScaledStyles({
   buttonRows: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.lg,
   },

@@ -8,6 +8,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useEditorStore } from '@/hooks/stores/editorStores';
+import { clamp } from '@/lib/math';
 import { SLOT_NUMBERS, type SlotKind } from '@/lib/slots/buttons';
 import { getSwipeDirection } from '@/lib/slots/swipeDirection';
 import { spacing } from '@/theme';
@@ -55,7 +56,7 @@ export function SlotPager({ kind, renderPage }: SlotPagerProps): ReactNode {
     const carousel = carouselRef.current;
     if (!carousel) return;
     const index = carousel.getCurrentIndex() + getSwipeDirection(translationX, velocityX);
-    if (index in PAGE_SLOTS) carousel.scrollTo({ index });
+    carousel.scrollTo({ index: clamp(index, 0, PAGE_SLOTS.length - 1) });
   }
 
   function configureSwipe(gesture: CarouselPanGesture): void {

@@ -85,9 +85,9 @@ const useStyles = createScaledStyles({
   page: { flex: 1, flexDirection: 'row', gap: spacing.xl },
   fields: { flex: 1, gap: spacing.md },
   options: { width: '35%', gap: spacing.md },
-  illustration: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.md },
+  illustration: { flex: 1, gap: spacing.xxs, paddingTop: spacing.sm },
   diagram: { flex: 1 },
-  hint: { flex: 1, alignSelf: 'center' },
+  hint: { textAlign: 'center' },
   switchRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   language: { gap: spacing.xxs },
 });

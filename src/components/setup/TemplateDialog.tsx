@@ -12,6 +12,7 @@ import { TEMPLATE_IDS, TEMPLATE_MOTIONS } from '@/lib/joints/templateMotions';
 import type { AnimationId } from '@/lib/robot/animations';
 import { spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
+import { useHasLargeText } from '@/theme/fontScale';
 
 import { AnimationDialog } from './AnimationDialog';
 
@@ -25,6 +26,7 @@ interface TemplateDialogProps {
 export function TemplateDialog({ animationId, onClose }: TemplateDialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const applyTemplate = usePoseEditorStore((state) => state.applyTemplate);
   const getInstalledAnimations = useRobotClient()?.getInstalledAnimations;
   const [showsAnimations, setShowsAnimations] = useState(false);
@@ -58,7 +60,7 @@ export function TemplateDialog({ animationId, onClose }: TemplateDialogProps): R
               onClose();
               void applyTemplate(templateId);
             }}
-            style={styles.tile}
+            style={[styles.tile, hasLargeText && styles.wideTile]}
           >
             <View style={styles.thumbnail}>
               <PoseThumbnail angles={TEMPLATE_MOTIONS[templateId].thumbnailAngles} />
@@ -73,7 +75,7 @@ export function TemplateDialog({ animationId, onClose }: TemplateDialogProps): R
 
 const useStyles = createScaledStyles({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  // Five per row, or fewer with large text.
+  // Five per row, or three with large text.
   tile: {
     minWidth: '19%',
     flexGrow: 1,
@@ -82,5 +84,6 @@ const useStyles = createScaledStyles({
     paddingHorizontal: 0,
     paddingVertical: spacing.xs,
   },
+  wideTile: { width: '32.5%', flexGrow: 0 },
   thumbnail: { height: 76, alignSelf: 'stretch' },
 });

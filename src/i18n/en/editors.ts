@@ -1,5 +1,24 @@
 import { animationNames } from './animationNames';
 
+const jointNames = {
+  HeadYaw: 'Head yaw',
+  HeadPitch: 'Head pitch',
+  LShoulderPitch: 'L shoulder pitch',
+  LShoulderRoll: 'L shoulder roll',
+  LElbowYaw: 'L elbow yaw',
+  LElbowRoll: 'L elbow roll',
+  LWristYaw: 'L wrist yaw',
+  LHand: 'L hand',
+  RShoulderPitch: 'R shoulder pitch',
+  RShoulderRoll: 'R shoulder roll',
+  RElbowYaw: 'R elbow yaw',
+  RElbowRoll: 'R elbow roll',
+  RWristYaw: 'R wrist yaw',
+  RHand: 'R hand',
+  HipRoll: 'Hip roll',
+  HipPitch: 'Hip pitch',
+};
+
 export const editorTexts = {
   errors: {
     nameTooLong: 'Name is too long',
@@ -136,27 +155,13 @@ export const editorTexts = {
     insertHint: 'Position: becomes pose {{poseNumber}}',
     replaceHint: 'Position: replaces pose {{poseNumber}}',
     animationHint: 'Poses will replace this action’s Pepper animation.',
+    excludesHeadHint: 'This action leaves the head alone. See its Options.',
     confirm: 'Capture',
     replaceTitle: 'Replace pose {{poseNumber}}?',
     replaceMessage: 'Action {{slot}} already has 6 poses.',
     replace: 'Replace',
   },
-  joints: {
-    HeadYaw: 'Head yaw',
-    HeadPitch: 'Head pitch',
-    LShoulderPitch: 'L shoulder pitch',
-    LShoulderRoll: 'L shoulder roll',
-    LElbowYaw: 'L elbow yaw',
-    LElbowRoll: 'L elbow roll',
-    LWristYaw: 'L wrist yaw',
-    LHand: 'L hand',
-    RShoulderPitch: 'R shoulder pitch',
-    RShoulderRoll: 'R shoulder roll',
-    RElbowYaw: 'R elbow yaw',
-    RElbowRoll: 'R elbow roll',
-    RWristYaw: 'R wrist yaw',
-    RHand: 'R hand',
-    HipRoll: 'Hip roll',
-    HipPitch: 'Hip pitch',
-  },
+  joints: jointNames,
+  /** For the pose cards, whose lines hold ten letters or five full-width characters. */
+  shortJoints: jointNames,
 };

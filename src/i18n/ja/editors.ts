@@ -1,6 +1,25 @@
 import { animationNames } from './animationNames';
 import type { editorTexts as englishTexts } from '../en/editors';
 
+const jointNames = {
+  HeadYaw: '頭の左右',
+  HeadPitch: '頭の上下',
+  LShoulderPitch: '左肩の上下',
+  LShoulderRoll: '左肩の開き',
+  LElbowYaw: '左ひじの回転',
+  LElbowRoll: '左ひじの曲げ',
+  LWristYaw: '左手首の回転',
+  LHand: '左手の開き',
+  RShoulderPitch: '右肩の上下',
+  RShoulderRoll: '右肩の開き',
+  RElbowYaw: '右ひじの回転',
+  RElbowRoll: '右ひじの曲げ',
+  RWristYaw: '右手首の回転',
+  RHand: '右手の開き',
+  HipRoll: '腰の左右',
+  HipPitch: '腰の前後',
+};
+
 export const editorTexts: typeof englishTexts = {
   errors: {
     nameTooLong: '名前が長すぎます',
@@ -14,8 +33,8 @@ export const editorTexts: typeof englishTexts = {
     automaticName: '自動',
     spokenText: '話す内容',
     animated: '身ぶり',
-    animatedHint: '身ぶりをつけて\n話します',
-    plainHint: '身ぶりなしで\n話します',
+    animatedHint: '身ぶりをつけて話します',
+    plainHint: '身ぶりなしで話します',
     delay: '待ち時間',
     decreaseDelay: '待ち時間を短く',
     increaseDelay: '待ち時間を長く',
@@ -32,7 +51,7 @@ export const editorTexts: typeof englishTexts = {
       unsaved: '未保存',
       unreadable: '読み込み不可',
     },
-    unreadableHint: 'このボタンは読み込めません。保存で上書きします。',
+    unreadableHint: '読み込めません。保存で上書きします。',
     unsavedTitle: '未保存の変更',
     unsavedMessage: '{{slotName}}の変更を保存しますか？',
     clearTitle: '{{slotName}}を消去しますか？',
@@ -75,7 +94,7 @@ export const editorTexts: typeof englishTexts = {
   animations: {
     title: 'Pepperのモーション',
     heading: 'Pepperのモーション',
-    hint: 'このモーションが入っているPepperで、ポーズの代わりに再生します。',
+    hint: 'このモーションが入っているPepperで、\nポーズの代わりに再生します。',
     remove: 'ポーズに戻す',
     noneInstalled:
       'このPepperには標準のモーションがありません。テンプレートはどのロボットでも使えます。',
@@ -137,27 +156,20 @@ export const editorTexts: typeof englishTexts = {
     insertHint: '位置：ポーズ{{poseNumber}}として追加します',
     replaceHint: '位置：ポーズ{{poseNumber}}を置き換えます',
     animationHint: 'Pepperのモーションはポーズに置き換わります。',
+    excludesHeadHint: 'このアクションは「頭を動かさない」がオンです。',
     confirm: '取り込む',
     replaceTitle: 'ポーズ{{poseNumber}}を置き換えますか？',
     replaceMessage: 'アクション{{slot}}にはすでに6つのポーズがあります。',
     replace: '置き換える',
   },
-  joints: {
-    HeadYaw: '頭の左右',
-    HeadPitch: '頭の上下',
-    LShoulderPitch: '左肩の上下',
-    LShoulderRoll: '左肩の開き',
-    LElbowYaw: '左ひじの回転',
-    LElbowRoll: '左ひじの曲げ',
-    LWristYaw: '左手首の回転',
-    LHand: '左手の開き',
-    RShoulderPitch: '右肩の上下',
-    RShoulderRoll: '右肩の開き',
-    RElbowYaw: '右ひじの回転',
-    RElbowRoll: '右ひじの曲げ',
-    RWristYaw: '右手首の回転',
-    RHand: '右手の開き',
-    HipRoll: '腰の左右',
-    HipPitch: '腰の前後',
+  joints: jointNames,
+  shortJoints: {
+    ...jointNames,
+    LElbowYaw: '左肘の回転',
+    LElbowRoll: '左肘の曲げ',
+    LWristYaw: '左手首回転',
+    RElbowYaw: '右肘の回転',
+    RElbowRoll: '右肘の曲げ',
+    RWristYaw: '右手首回転',
   },
 };

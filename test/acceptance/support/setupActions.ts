@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { pressControl } from './userActions';
 
 const PAGE_WIDTH = 480;
+const PAGER_TEST_ID = 'carousel-content-container';
 
 /** Waits until the page in view is the open one, which alone is editable. */
 export async function waitForOpenPage() {
@@ -13,9 +14,23 @@ export async function waitForOpenPage() {
 
 /** Jest computes no layout, and the carousel shows no page until it has a width. */
 export async function layOutPager() {
-  const container = await screen.findByTestId('carousel-content-container');
+  const container = await screen.findByTestId(PAGER_TEST_ID);
   fireEvent(container, 'layout', { nativeEvent: { layout: { width: PAGE_WIDTH, height: 224 } } });
   await waitForOpenPage();
+}
+
+/** Reports the pager's size in `boxes`, a result of `computeLayout`, as the native side would. */
+export async function resizePager(boxes) {
+  const pagerBox = boxes.find(({ props }) => props.testID === PAGER_TEST_ID);
+  if (!pagerBox) return;
+  fireEvent(screen.getByTestId(PAGER_TEST_ID), 'layout', {
+    nativeEvent: { layout: pagerBox.rect },
+  });
+  await waitFor(() =>
+    expect(screen.getByTestId('__CAROUSEL_ITEM_0__').props.jestAnimatedStyle.value.width).toBe(
+      Math.round(pagerBox.rect.width),
+    ),
+  );
 }
 
 /** Opens a setup screen from Connect or Remote. */
