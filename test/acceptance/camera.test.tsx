@@ -131,13 +131,13 @@ describe('Live', () => {
     expect(screen.getByLabelText('Live')).not.toBeSelected();
   });
 
-  test("it gives up a Pepper's camera while another screen hides Remote", async () => {
+  test("it unsubscribes from a Pepper's camera while another screen hides Remote", async () => {
     const { simulator } = await renderLiveApp({ simulator: { protocolType: 'naoqi' } });
-    const connectionCount = simulator.getConnectionCount();
+    expect(simulator.getCameraHandles()).toHaveLength(1);
 
     await pressControl('Settings');
 
-    await waitFor(() => expect(simulator.getConnectionCount()).toBeLessThan(connectionCount));
+    await waitFor(() => expect(simulator.getCameraHandles()).toEqual([]));
   });
 
   test('the robot drives beside the picture', async () => {

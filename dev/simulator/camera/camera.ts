@@ -53,3 +53,9 @@ export function createCamera(getViewpoint: () => Viewpoint): Camera {
 
   return { captureRgba: () => getView().rgba, captureJpeg };
 }
+
+/** Makes `camera` return its current view from now on, wherever the robot moves. */
+export function freezeCameraView(camera: Camera): void {
+  const [rgbaImage, jpegImage] = [camera.captureRgba(), camera.captureJpeg()];
+  Object.assign(camera, { captureRgba: () => rgbaImage, captureJpeg: () => jpegImage });
+}

@@ -43,7 +43,7 @@ export function RemoteDisplay(): ReactNode {
         <SlotGrid kind="speech" />
         <SlotGridTitle kind="action" />
         <SlotGrid kind="action" />
-        <View style={[StyleSheet.absoluteFill, styles.promptArea]}>
+        <View testID="starter-prompt" style={[StyleSheet.absoluteFill, styles.promptArea]}>
           <StarterPrompt />
         </View>
       </View>

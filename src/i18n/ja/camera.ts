@@ -12,7 +12,7 @@ export const cameraTexts: typeof englishTexts = {
   live: {
     button: 'ライブ',
     picture: 'ライブ映像',
-    lookHint: 'タップした方を向きます',
+    lookHint: 'タップした方を向く',
     old: '古い映像',
     oldWhileDriving: '古い映像。Wi-Fiが遅いため走行中は更新されません',
     oldAfterFailure: '古い映像。再試行しています',

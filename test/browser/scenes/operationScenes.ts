@@ -1,6 +1,6 @@
 import { LONGEST_TEXT } from './buttonSets';
 
-const REFUSAL = { type: 'refuse', refusalText: 'The left shoulder motor is too hot to move.' };
+const REFUSAL = { type: 'refuse', refusalText: 'The motors are too hot.' };
 
 const IPHONE_ON_MOBILE_DATA = `{ networkStatus: {
   requiresLocalNetworkPermission: true,

@@ -5,7 +5,6 @@ import { defineMethod, NO_ARGUMENTS, type ServiceMethods } from '../naoqiMethod'
 
 const MAX_SUBSCRIPTIONS_PER_NAME = 6;
 const WIDTHS_BY_RESOLUTION_ID = { 7: 80, 0: 160, 1: 320, 2: 640 };
-const RGB_COLOR_SPACE = 11;
 const BGR_COLOR_SPACE = 13;
 const LAYER_COUNT = 3;
 
@@ -17,13 +16,12 @@ const subscribeSchema = z.tuple([
   z.string(),
   z.literal(0),
   resolutionIdSchema,
-  z.literal([RGB_COLOR_SPACE, BGR_COLOR_SPACE]),
+  z.literal(BGR_COLOR_SPACE),
   z.int().min(1).max(30),
 ]);
 
 interface Subscription {
   resolutionId: keyof typeof WIDTHS_BY_RESOLUTION_ID;
-  colorSpace: number;
 }
 
 /** ALVideoDevice. `handles` holds its subscriptions, which outlive a connection. */
@@ -56,24 +54,18 @@ export function createVideoService(camera: Camera, handles: Set<string>): Servic
   function captureImage(handle: string): unknown[] | null {
     const subscription = subscriptions.get(handle);
     if (!subscription) return null;
-    const { resolutionId, colorSpace } = subscription;
-    const width = WIDTHS_BY_RESOLUTION_ID[resolutionId];
-    const pixels = samplePixels(camera.captureRgba(), width, colorSpace);
+    const width = WIDTHS_BY_RESOLUTION_ID[subscription.resolutionId];
+    const pixels = samplePixels(camera.captureRgba(), width);
     const height = pixels.length / LAYER_COUNT / width;
     // The timestamp is 0 s and 0 µs, as on a robot whose clock was never set.
-    return [width, height, LAYER_COUNT, colorSpace, 0, 0, pixels];
+    return [width, height, LAYER_COUNT, BGR_COLOR_SPACE, 0, 0, pixels];
   }
 
   return {
     getSubscribers: defineMethod('()', 'm', NO_ARGUMENTS, () => ({ execute: () => [...handles] })),
-    subscribeCamera: defineMethod(
-      '(siiii)',
-      's',
-      subscribeSchema,
-      ([name, , resolutionId, colorSpace]) => ({
-        execute: () => addSubscription(name, { resolutionId, colorSpace }),
-      }),
-    ),
+    subscribeCamera: defineMethod('(siiii)', 's', subscribeSchema, ([name, , resolutionId]) => ({
+      execute: () => addSubscription(name, { resolutionId }),
+    })),
     setResolution: defineMethod('(si)', 'b', setResolutionSchema, ([handle, resolutionId]) => ({
       execute: () => setResolution(handle, resolutionId),
     })),
@@ -87,18 +79,17 @@ export function createVideoService(camera: Camera, handles: Set<string>): Servic
   };
 }
 
-/** Scales `image` down to `width` without filtering, as NAOqi does. */
-function samplePixels(image: CameraImage, width: number, colorSpace: number): Uint8ClampedArray {
+/** Returns the BGR pixels of `image`, scaled down to `width` without filtering, as NAOqi does. */
+function samplePixels(image: CameraImage, width: number): Uint8ClampedArray {
   const step = image.width / width;
   const pixels = new Uint8ClampedArray(width * (image.height / step) * LAYER_COUNT);
-  const firstChannel = colorSpace === RGB_COLOR_SPACE ? 0 : 2;
   let offset = 0;
   for (let row = 0; row < image.height; row += step) {
     for (let column = 0; column < image.width; column += step) {
       const rgbaOffset = (row * image.width + column) * 4;
-      pixels[offset++] = image.data[rgbaOffset + firstChannel]!;
+      pixels[offset++] = image.data[rgbaOffset + 2]!;
       pixels[offset++] = image.data[rgbaOffset + 1]!;
-      pixels[offset++] = image.data[rgbaOffset + 2 - firstChannel]!;
+      pixels[offset++] = image.data[rgbaOffset]!;
     }
   }
   return pixels;

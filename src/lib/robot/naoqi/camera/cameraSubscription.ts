@@ -8,7 +8,7 @@ import {
 } from './staleSubscriptions';
 import type { CameraFrame } from '../../robotCamera';
 import { RobotError } from '../../robotError';
-import { readResult, type NaoqiService } from '../naoqiConnection';
+import type { NaoqiService } from '../naoqiConnection';
 
 const TOP_CAMERA_INDEX = 0;
 const BGR_COLOR_SPACE = 13;
@@ -57,8 +57,12 @@ export function subscribeToCamera(video: NaoqiService, initialWidth: number): Ca
   async function requestFrame(handle: string, timeoutMs: number): Promise<CameraFrame | undefined> {
     // A robot without internet access has no reliable clock.
     const takenAt = new Date().toISOString();
-    const call = video.startCall('getImageRemote', [handle], timeoutMs);
-    const image = await readResult(call, 'getImageRemote', optionalImageSchema);
+    const image = await video.callMethod(
+      'getImageRemote',
+      [handle],
+      optionalImageSchema,
+      timeoutMs,
+    );
     if (!image) return undefined;
     const { width, height, pixels } = image;
     return { uri: createBmpDataUri(width, height, pixels), width, height, takenAt };
