@@ -19,20 +19,6 @@ export async function layOutPager() {
   await waitForOpenPage();
 }
 
-/** Reports the pager's size in `boxes`, a result of `computeLayout`, as the native side would. */
-export async function resizePager(boxes) {
-  const pagerBox = boxes.find(({ props }) => props.testID === PAGER_TEST_ID);
-  if (!pagerBox) return;
-  fireEvent(screen.getByTestId(PAGER_TEST_ID), 'layout', {
-    nativeEvent: { layout: pagerBox.rect },
-  });
-  await waitFor(() =>
-    expect(screen.getByTestId('__CAROUSEL_ITEM_0__').props.jestAnimatedStyle.value.width).toBe(
-      Math.round(pagerBox.rect.width),
-    ),
-  );
-}
-
 /** Opens a setup screen from Connect or Remote. */
 export async function openSetup(title: 'Speech Setup' | 'Action Setup') {
   await pressControl('Settings');

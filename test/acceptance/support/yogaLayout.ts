@@ -173,5 +173,7 @@ export async function computeLayout() {
       props.onContentSizeChange?.(children[0].layout.width, children[0].layout.height);
     }
   });
+  // Animated styles, such as the width of the pager's pages, follow on the next frame.
+  await act(() => new Promise(requestAnimationFrame));
   return computeBoxes();
 }
