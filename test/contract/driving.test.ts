@@ -26,6 +26,17 @@ describe.each(ROBOT_CASES)('%s', (_name, options) => {
     await waitUntil(() => expect(robot.base.getPosition().headingRad).toBeGreaterThan(0));
   });
 
+  test('reports no error for a drive command that the next one replaced', async () => {
+    const { client, simulator, errors } = await connectToSimulator(options);
+
+    await waitUntil(() => {
+      void Promise.allSettled([client.sendDriveCommand({ linear: 0.35, turn: 0 })]);
+      expect(simulator.getCommands('drive').length).toBeGreaterThanOrEqual(3);
+    });
+
+    expect(errors).toEqual([]);
+  });
+
   test('has halted the wheels when stopMotion resolves', async () => {
     const { client, robot } = await connectToSimulator(options);
     await client.sendDriveCommand({ linear: 0.35, turn: 0 });

@@ -1,6 +1,7 @@
 import { getMonotonicTimeMs } from '@/lib/timers';
 
 import type { MotionCommands, Velocity } from '../robotClient';
+import { RobotError } from '../robotError';
 import { createCallGroup, reportLateFailure, STOP_TIMEOUT_MS, type ReportError } from './callGroup';
 import { ignoreCallFailure, settleOnAcceptance } from './callResults';
 import { createDriveFailureReader, type ReadDriveFailure } from './driveFailure';
@@ -19,6 +20,8 @@ const MIN_GOAL_INTERVAL_MS = 280;
 const MAX_PENDING_GOAL_COUNT = 2;
 /** Covers two goals in sequence, with acceleration and braking. */
 const GOAL_TIMEOUT_MS = 10_000;
+/** On qi, a goal's acceptance follows the reply of the goal that it replaced. */
+const ACCEPTANCE_DELAY_MS = 100;
 
 const ZERO_VELOCITY: Velocity = { linear: 0, turn: 0 };
 
@@ -72,6 +75,21 @@ export function createDriveControl(
     return ignoreCallFailure(call, ({ code }) => code === 'refused');
   }
 
+  /** A goal that a newer one replaced also returns false. One still in transit replaced nothing. */
+  async function reportUnlessReplaced(
+    goalId: number,
+    readFailure: ReadDriveFailure,
+  ): Promise<void> {
+    const isLatestGoal = goalId === latestGoalId;
+    if (!isLatestGoal && acceptedGoalId <= goalId) {
+      await new Promise<void>((resolve) => setTimeout(resolve, ACCEPTANCE_DELAY_MS));
+    }
+    if (acceptedGoalId > goalId) return;
+    // A stall can delay that acceptance further, so an older goal needs a recorded failure.
+    const code = (await readFailure()) ?? (isLatestGoal ? 'driveInterrupted' : undefined);
+    if (code) reportError(new RobotError(code, 'method=moveTo returned false'));
+  }
+
   async function sendGoal(velocity: Velocity): Promise<void> {
     const goalId = ++latestGoalId;
     const readFailure = currentDrive?.readFailure ?? createDriveFailureReader(memory);
@@ -81,8 +99,7 @@ export function createDriveControl(
       ? startTimedGoal(velocity)
       : motion.startCall('moveTo', createLimitedGoalArguments(velocity), GOAL_TIMEOUT_MS);
     void goals.trackCall(call).then(async (result) => {
-      // A goal that a newer one replaced also returns false. One still in transit replaced nothing.
-      if (result === false && goalId >= acceptedGoalId) reportError(await readFailure());
+      if (result === false) await reportUnlessReplaced(goalId, readFailure);
     });
     await call.acceptance;
     acceptedGoalId = goalId;

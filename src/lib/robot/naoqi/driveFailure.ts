@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { RobotError } from '../robotError';
+import type { RobotErrorCode } from '../robotError';
 import { ignoreRobotError } from './callResults';
 import type { NaoqiService } from './naoqiConnection';
 import { isDisabledByProtection, readEventTimeSec, readMemoryValue } from './robotMemory';
@@ -10,14 +10,14 @@ const CHARGING_FLAP_KEY = 'Device/SubDeviceList/Platform/ILS/Sensor/Value';
 
 const causeSchema = z.tuple([z.string()], z.unknown()).transform(([cause]) => cause);
 
-/** Resolves with the reason why `moveTo` returned false. */
-export type ReadDriveFailure = () => Promise<RobotError>;
+/** Resolves with the reason why `moveTo` returned false, if the robot has recorded one. */
+export type ReadDriveFailure = () => Promise<RobotErrorCode | undefined>;
 
 /** Call before the first goal of a drive: ALMemory still holds the failure of an earlier one. */
 export function createDriveFailureReader(memory: NaoqiService): ReadDriveFailure {
   const earlierFailureTimeSec = readEventTimeSec(memory, MOVE_FAILED_EVENT).catch(ignoreRobotError);
 
-  async function readErrorCode(): Promise<RobotError['code'] | undefined> {
+  async function readErrorCode(): Promise<RobotErrorCode | undefined> {
     const [flapValue, isForbidden, cause, failureTimeSec] = await Promise.all([
       readMemoryValue(memory, CHARGING_FLAP_KEY, z.number()),
       isDisabledByProtection(memory, 'DisabledFeaturesChanged', 'Move'),
@@ -28,11 +28,9 @@ export function createDriveFailureReader(memory: NaoqiService): ReadDriveFailure
     if (flapValue === 1) return 'chargingFlapOpen';
     if (isForbidden) return 'drivingForbidden';
     const isStale = failureTimeSec > 0 && failureTimeSec === (await earlierFailureTimeSec);
-    return cause === 'Safety' && !isStale ? 'blockedByObstacle' : undefined;
+    if (cause === undefined || isStale) return undefined;
+    return cause === 'Safety' ? 'blockedByObstacle' : 'driveInterrupted';
   }
 
-  return async () => {
-    const code = await readErrorCode().catch(ignoreRobotError);
-    return new RobotError(code ?? 'driveInterrupted', 'method=moveTo returned false');
-  };
+  return () => readErrorCode().catch(ignoreRobotError);
 }
