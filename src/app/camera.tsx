@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,11 +20,12 @@ export default function CameraSheet(): ReactNode {
   const fetchFrame = useCameraStore((state) => state.fetchFrame);
   const clearFrame = useCameraStore((state) => state.clearFrame);
 
-  // Also after a reconnection, which replaces the failure that the lost link caused.
-  useEffect(() => {
-    if (isConnected) void fetchFrame();
-  }, [isConnected, fetchFrame]);
+  const fetchMissingFrame = useEffectEvent(() => {
+    if (status !== 'ready') void fetchFrame();
+  });
 
+  // Also after a reconnection, which replaces the failure that the lost link caused.
+  useEffect(() => fetchMissingFrame(), [isConnected]);
   useEffect(() => clearFrame, [clearFrame]);
 
   return (

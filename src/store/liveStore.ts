@@ -4,7 +4,7 @@ import { hasCamera, runLiveStream } from '@/lib/camera/liveStream';
 import { getViewAngles, type PicturePoint } from '@/lib/camera/viewAngles';
 import { LOOK_DURATION_SEC } from '@/lib/motion/postureMoves';
 import type { CameraFrame } from '@/lib/robot/robotCamera';
-import { waitForDuration } from '@/lib/timers';
+import { getMonotonicTimeMs, waitForDuration } from '@/lib/timers';
 
 import type { CameraStore } from './cameraStore';
 import type { MessageStore } from './messageStore';
@@ -136,7 +136,7 @@ export function createLiveStore(dependencies: Dependencies): LiveStore {
   function handleFrameDisplay(): void {
     if (!pendingDisplay) return;
     endPendingDisplay();
-    const remainingMs = MAX_PICTURE_AGE_MS - Math.abs(Date.now() - frameRequestedAtMs);
+    const remainingMs = MAX_PICTURE_AGE_MS - (getMonotonicTimeMs() - frameRequestedAtMs);
     clearTimeout(ageTimer);
     ageTimer = setTimeout(() => store.setState({ isPictureOld: true }), Math.max(remainingMs, 0));
     store.setState({ isPictureOld: remainingMs <= 0 });
@@ -149,7 +149,7 @@ export function createLiveStore(dependencies: Dependencies): LiveStore {
     store.setState({ lookTarget: point });
     const { yawDeg, pitchDeg } = getViewAngles(point);
     await posture.getState().turnHead(yawDeg, pitchDeg);
-    turnEndsAtMs = Date.now() + LOOK_DURATION_SEC * 1000;
+    turnEndsAtMs = getMonotonicTimeMs() + LOOK_DURATION_SEC * 1000;
   }
 
   function endPendingDisplay(): void {

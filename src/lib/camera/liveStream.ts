@@ -1,6 +1,6 @@
 import type { CameraFrame, VideoSource } from '@/lib/robot/robotCamera';
 import type { RobotClient } from '@/lib/robot/robotClient';
-import { waitForDuration } from '@/lib/timers';
+import { getMonotonicTimeMs, waitForDuration } from '@/lib/timers';
 
 import { createFrameWidthSelector } from './frameWidthSelector';
 
@@ -21,7 +21,7 @@ export interface LiveStreamOptions {
   /** Whether a drive is running or about to start. */
   isPadHeld: () => boolean;
   isOtherFrameInFlight: () => boolean;
-  /** The next frame is requested when the result resolves. */
+  /** `requestedAtMs` is on the monotonic clock. The next request waits for the result. */
   onFrame: (frame: CameraFrame, requestedAtMs: number) => Promise<void>;
   /** Frames are held back until the pads are released. */
   onHold: () => void;
@@ -47,7 +47,7 @@ export async function runLiveStream(
   let slowFrameCount = SLOW_LINK_FRAME_COUNT - 1;
 
   async function sampleRoundTrip(): Promise<void> {
-    const sentAtMs = Date.now();
+    const sentAtMs = getMonotonicTimeMs();
     await client.sendPing();
     minRoundTripMs = Math.min(minRoundTripMs, getElapsedMs(sentAtMs));
   }
@@ -78,7 +78,7 @@ export async function runLiveStream(
       }
 
       const width = widthSelector.getWidth();
-      const requestedAtMs = Date.now();
+      const requestedAtMs = getMonotonicTimeMs();
       const frame = await fetchFrame(width);
       if (signal.aborted) return;
 
@@ -104,7 +104,6 @@ export async function runLiveStream(
   }
 }
 
-/** The absolute value keeps a backward clock adjustment from suspending the stream. */
 function getElapsedMs(startedAtMs: number): number {
-  return Math.abs(Date.now() - startedAtMs);
+  return getMonotonicTimeMs() - startedAtMs;
 }
