@@ -40,7 +40,7 @@ describe.each(PEPPER_CASES)('%s', (_name, pepperOptions) => {
 
   test('halts a retargeted joint', async () => {
     const { client, robot } = await connectToSimulator(options);
-    await client.retargetJoints({ HeadYaw: 90 }, 1);
+    await client.retargetJoints({ HeadYaw: 90 }, 1, 90);
     expect(robot.joints.isMoving()).toBe(true);
 
     await client.stopJoints();

@@ -40,7 +40,8 @@ export function createActuators(client: RobotClient, listeners: MotionListeners)
 
   function resumeJointsAfter(stop: Promise<void>): Promise<void> {
     joints.resumeMovesAfter(stop).catch((error: unknown) => {
-      sendStops({ joints: joints.cancelMoves('posture', 'playback') });
+      const wasPostureMoving = joints.cancelMoves('posture');
+      sendStops({ joints: joints.cancelMoves('playback') || wasPostureMoving });
       listeners.onError(error, 'joints');
     });
     return stop;
@@ -55,7 +56,11 @@ export function createActuators(client: RobotClient, listeners: MotionListeners)
   async function repeatStopAfterPendingDrives(): Promise<void> {
     const pendingCommands = wheels.getPendingCommands();
     if (pendingCommands.length === 0) return;
-    await Promise.allSettled(pendingCommands);
+    const results = await Promise.allSettled(pendingCommands);
+    // A command that timed out is still in transit. The reply to a ping follows its arrival.
+    if (results.some(({ status }) => status === 'rejected')) {
+      await Promise.allSettled([client.sendPing()]);
+    }
     const hasNewerDrive = wheels.isLoopRunning() || wheels.getPendingCommands().length > 0;
     if (!hasNewerDrive) reportStopResult([stopWheels()]);
   }

@@ -39,8 +39,8 @@ export interface JointControl {
   canSkipMeasurement: (jointNames: JointName[]) => boolean;
   getMove: (jointName: JointName) => JointMove | undefined;
   startMove: (request: MoveRequest) => StartedMove;
-  /** Forgets the moves of `activities`, and returns whether one may be running. Sends nothing. */
-  cancelMoves: (...activities: JointActivity[]) => boolean;
+  /** Forgets the moves of `activity`, and returns whether one may be running. Sends nothing. */
+  cancelMoves: (activity: JointActivity) => boolean;
   /** Sends the moves that `stop` halts again, once the robot has acknowledged it. */
   resumeMovesAfter: (stop: Promise<void>) => Promise<void>;
 }
@@ -48,6 +48,8 @@ export interface JointControl {
 /** Sends the joint moves of one connection, and knows which activity holds each joint. */
 export function createJointControl(client: RobotClient): JointControl {
   const moves = new Map<JointName, JointMove>();
+  /** The activities that have sent a move since they were last cancelled. */
+  const startedActivities = new Set<JointActivity>();
   let measuredAngles = ZERO_POSTURE;
   let pendingMeasurement: Promise<void> | undefined;
   let repliedAtMs = -Infinity;
@@ -82,16 +84,18 @@ export function createJointControl(client: RobotClient): JointControl {
     const endAngles = createJointAngles((name) => moves.get(name)?.target ?? measuredAngles[name]);
     const targets = limitJointTargets(request.targets, endAngles);
     const entries = getJointEntries(targets);
+    const distance = Math.max(...entries.map(([name, target]) => getMaxDistance(name, target)));
+    const retargetJoints = maxRetargetDegPerSec && distance > 0 && client.retargetJoints;
     const durationSec = Math.max(
       request.durationSec,
+      retargetJoints ? distance / maxRetargetDegPerSec : 0,
       ...entries.map(([name, target]) => getMinDurationSec(name, getMaxDistance(name, target))),
     );
-    const distance = Math.max(...entries.map(([name, target]) => getMaxDistance(name, target)));
-    const command =
-      client.retargetJoints && maxRetargetDegPerSec !== undefined && distance > 0
-        ? client.retargetJoints(targets, Math.min(distance / durationSec, maxRetargetDegPerSec))
-        : client.setJoints(targets, durationSec);
+    const command = retargetJoints
+      ? retargetJoints(targets, distance / durationSec, durationSec)
+      : client.setJoints(targets, durationSec);
 
+    startedActivities.add(activity);
     const startedMoves = entries.map(([jointName, target]) => {
       const startBounds = getStartBounds(jointName);
       const move = { activity, startBounds, target, durationMs: durationSec * 1000 };
@@ -153,10 +157,13 @@ export function createJointControl(client: RobotClient): JointControl {
       }),
     getMove: (jointName) => moves.get(jointName),
     startMove,
-    cancelMoves: (...activities) =>
-      removeMoves((move) => activities.includes(move.activity)).some(
-        (move) => getRemainingMs(move) > 0,
-      ),
+    cancelMoves(activity) {
+      const hasStarted = startedActivities.delete(activity);
+      const cancelledMoves = removeMoves((move) => move.activity === activity);
+      // A move can outlast its duration on a robot that queues it, which only its client knows.
+      if (client.stopJoints) return hasStarted;
+      return cancelledMoves.some((move) => getRemainingMs(move) > 0);
+    },
     async resumeMovesAfter(stop) {
       const suspendedMoves = suspendMoves();
       const [{ status }] = await Promise.allSettled([stop]);

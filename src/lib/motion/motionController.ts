@@ -49,7 +49,6 @@ export function createMotionController(dependencies: MotionDependencies): Motion
     isImageLoading: false,
   };
   let robot: ConnectedRobot | undefined;
-  let robotIp: string | undefined;
 
   const tiltReader = createTiltReader(services, {
     getNeutralAngle: () => getPreferences().neutralAngle,
@@ -126,15 +125,6 @@ export function createMotionController(dependencies: MotionDependencies): Motion
 
   function sendStops(scope: StopScope | undefined): void {
     if (scope) robot?.actuators.sendStops(scope);
-  }
-
-  function stopOwnActivities(): void {
-    const scope = cancelEverything();
-    // A move can outlast its duration on a robot that queues it, which only its client knows.
-    sendStops({
-      ...scope,
-      joints: scope.joints || robot?.actuators.client.stopJoints !== undefined,
-    });
   }
 
   function stopRobot(): void {
@@ -255,8 +245,7 @@ export function createMotionController(dependencies: MotionDependencies): Motion
   // The robot
 
   function handleSessionStart(ip: string, { client, initialState }: RobotConnection): void {
-    if (ip !== robotIp) power.endChange();
-    robotIp = ip;
+    power.handleSessionStart(ip);
     const actuators = createActuators(client, listeners);
     robot = {
       actuators,
@@ -268,12 +257,11 @@ export function createMotionController(dependencies: MotionDependencies): Motion
       postureController: new AbortController(),
       promptController: new AbortController(),
     };
-    power.handleSessionStart();
     handleRobotState(initialState);
   }
 
   function handleSessionEnd(): void {
-    stopOwnActivities();
+    sendStops(cancelEverything());
     robot?.promptController.abort();
     robot = undefined;
     power.handleSessionEnd();
@@ -319,7 +307,7 @@ export function createMotionController(dependencies: MotionDependencies): Motion
     stopRobot,
     handleAppActive: () => updateConditions({ isAppActive: true }),
     handleAppInactive() {
-      stopOwnActivities();
+      sendStops(cancelEverything());
       updateConditions({ isAppActive: false });
     },
     handleRemoteFocus: () => updateConditions({ isRemoteFocused: true }),

@@ -40,15 +40,19 @@ export function createPlaybackActivity(
   { onError, onChange }: PlaybackListeners,
 ): PlaybackActivity {
   let runningItem: PlaybackItem | undefined;
+  let isWaiting = false;
   let playback: Playback | undefined;
 
   function setItem(item: PlaybackItem | undefined): void {
     runningItem = item;
+    isWaiting = item !== undefined;
     playback = undefined;
     onChange();
   }
 
   async function playItem(item: PlaybackItem): Promise<void> {
+    // Precedes `startPlayback`, during which a client can already report a state.
+    isWaiting = false;
     playback = startPlayback(actuators, item.sequence);
     onChange();
     try {
@@ -66,10 +70,10 @@ export function createPlaybackActivity(
   }
 
   return {
-    getState: () => ({ runningItem, isWaiting: runningItem !== undefined && !playback }),
+    getState: () => ({ runningItem, isWaiting }),
     queueItem: setItem,
     startItem() {
-      if (runningItem && !playback) void playItem(runningItem);
+      if (runningItem && isWaiting) void playItem(runningItem);
     },
     cancelItem() {
       const scope = { ...cancelMotion(), speech: actuators.speech.cancelSpeech() };

@@ -1,4 +1,4 @@
-import { createConnectedStores } from '../../../test/fakes/connectedStores';
+import { createConnectedStores, ROBOT_IP } from '../../../test/fakes/connectedStores';
 import { ROUND_TRIP_MS } from '../../../test/fakes/fakeRobot';
 
 jest.useFakeTimers();
@@ -100,6 +100,16 @@ describe('a change that timed out after it was sent', () => {
     await jest.advanceTimersByTimeAsync(10_000);
 
     robots[1].reportState({ awake: false });
+
+    expect(getPendingChange()).toBeUndefined();
+  });
+
+  test('is not pending on a connection an hour later', async () => {
+    const { session, getPendingChange } = await timeOutChange();
+    session.getState().disconnect();
+    jest.setSystemTime(Date.now() + 3_600_000);
+
+    await session.getState().connect(ROBOT_IP);
 
     expect(getPendingChange()).toBeUndefined();
   });

@@ -7,9 +7,13 @@ import { POWER_COMMANDS, type PowerChange } from './powerChanges';
 
 /** A real wake-up takes 15-30 s. */
 const CONFIRMATION_TIMEOUT_MS = 45_000;
+/** After this, a change from an earlier connection has either finished or been lost. */
+const MAX_CHANGE_AGE_MS = 300_000;
 
 interface PendingChange {
   change: PowerChange;
+  /** In wall-clock time, because the monotonic clock stops while the phone sleeps. */
+  startedAtMs: number;
   phase: 'pinging' | 'sending' | 'awaitingState';
 }
 
@@ -20,8 +24,9 @@ export interface PowerActivity {
   cancelUnsentChange: () => void;
   endChange: () => void;
   handleRobotState: (state: RobotState) => void;
+  /** A recent change stays pending across a reconnection to the same robot. */
+  handleSessionStart: (ip: string) => void;
   /** The timeout runs only while the robot's state can arrive. */
-  handleSessionStart: () => void;
   handleSessionEnd: () => void;
 }
 
@@ -31,6 +36,7 @@ export function createPowerActivity(
   onChange: () => void,
 ): PowerActivity {
   let pending: PendingChange | undefined;
+  let robotIp: string | undefined;
   const watchdog = createWatchdog(CONFIRMATION_TIMEOUT_MS, () => {
     endChange();
     listeners.onNotice({ type: 'powerChangeUnconfirmed' });
@@ -44,7 +50,7 @@ export function createPowerActivity(
   }
 
   async function startChange(client: RobotClient, change: PowerChange): Promise<void> {
-    const request: PendingChange = { change, phase: 'pinging' };
+    const request: PendingChange = { change, startedAtMs: Date.now(), phase: 'pinging' };
     pending = request;
     watchdog.restartTimer();
     listeners.onTopicResolved('power');
@@ -85,8 +91,11 @@ export function createPowerActivity(
       listeners.onTopicResolved('power');
       endChange();
     },
-    handleSessionStart() {
-      if (pending) watchdog.restartTimer();
+    handleSessionStart(ip) {
+      const isRecent = pending && Date.now() - pending.startedAtMs < MAX_CHANGE_AGE_MS;
+      if (isRecent && ip === robotIp) watchdog.restartTimer();
+      else endChange();
+      robotIp = ip;
     },
     handleSessionEnd: watchdog.stopTimer,
   };

@@ -1,8 +1,6 @@
 import type { RobotClient, Utterance } from '@/lib/robot/robotClient';
 import { hasErrorCode } from '@/lib/robot/robotError';
-import { getMonotonicTimeMs } from '@/lib/timers';
-
-import { waitForState } from './waitForState';
+import { getMonotonicTimeMs, waitForDuration } from '@/lib/timers';
 
 const MAX_SPEECH_WAIT_MS = 60_000;
 /** Allows 200 characters that are each read as a word, such as digits or kanji. */
@@ -36,14 +34,16 @@ export function createSpeechControl(client: RobotClient): SpeechControl {
 
     async function waitForCompletion(): Promise<void> {
       await acceptance;
-      const state = await waitForState(
-        client,
-        ({ speaking }) => !speaking,
-        MAX_SPEECH_WAIT_MS,
-        controller.signal,
-      );
-      // A robot that does not report `speaking` may still be speaking.
-      if (state?.speaking === false) speech.endsByMs = -Infinity;
+      const unsubscribe = client.subscribeToState(({ speaking }) => {
+        // A robot that does not report `speaking` is not waited for, but may still be speaking.
+        if (speaking === false) speech.endsByMs = -Infinity;
+        if (!speaking) controller.abort();
+      });
+      client.getState().catch(() => {
+        // The heartbeat repeats this request and reports its failure.
+      });
+      await waitForDuration(MAX_SPEECH_WAIT_MS, controller.signal);
+      unsubscribe();
     }
 
     return { acceptance, completion: waitForCompletion() };

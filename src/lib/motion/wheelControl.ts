@@ -28,7 +28,7 @@ export interface WheelControl {
 /** Sends the `drive` commands of one connection. */
 export function createWheelControl(client: MotionCommands): WheelControl {
   const pendingCommands = new Set<Promise<void>>();
-  const stallTimers = new Set<ReturnType<typeof setTimeout>>();
+  let runningLoop: DriveLoop | undefined;
   let interval: ReturnType<typeof setInterval> | undefined;
   let velocity = ZERO_VELOCITY;
 
@@ -42,36 +42,31 @@ export function createWheelControl(client: MotionCommands): WheelControl {
     monitorCommand(command, loop);
   }
 
-  function monitorCommand(command: Promise<void>, { onStall, onError }: DriveLoop): void {
-    const stallTimer = setTimeout(onStall, DRIVE_STALL_TIMEOUT_MS);
-    stallTimers.add(stallTimer);
-    command.then(
-      () => clearStallTimer(stallTimer),
-      (error: unknown) => {
-        // An ended loop has no timers, and its commands' results no longer matter.
-        if (stallTimers.has(stallTimer)) onError(error);
-      },
-    );
-  }
-
-  function clearStallTimer(timer: ReturnType<typeof setTimeout>): void {
-    clearTimeout(timer);
-    stallTimers.delete(timer);
+  /** The commands of an ended loop no longer matter. */
+  function monitorCommand(command: Promise<void>, loop: DriveLoop): void {
+    const stallTimer = setTimeout(() => {
+      if (loop === runningLoop) loop.onStall();
+    }, DRIVE_STALL_TIMEOUT_MS);
+    command
+      .finally(() => clearTimeout(stallTimer))
+      .catch((error: unknown) => {
+        if (loop === runningLoop) loop.onError(error);
+      });
   }
 
   return {
     startLoop(loop) {
+      runningLoop = loop;
       pendingCommands.forEach((command) => monitorCommand(command, loop));
       interval = setInterval(() => sendVelocity(loop), DRIVE_INTERVAL_MS);
       sendVelocity(loop);
     },
     endLoop() {
+      runningLoop = undefined;
       clearInterval(interval);
-      interval = undefined;
       velocity = ZERO_VELOCITY;
-      stallTimers.forEach(clearStallTimer);
     },
-    isLoopRunning: () => interval !== undefined,
+    isLoopRunning: () => runningLoop !== undefined,
     getDrivenVelocity: () => client.getDrivenVelocity?.(velocity) ?? velocity,
     getPendingCommands: () => [...pendingCommands],
   };

@@ -62,8 +62,15 @@ export interface MotionCommands {
    * velocity limits, and may send the next move when `durationSec` has passed since this call.
    */
   setJoints: (angles: Partial<JointAngles>, durationSec: number) => Promise<void>;
-  /** Present if replacing a `setJoints` move is slow. Changes the targets without a stop between. */
-  retargetJoints?: (angles: Partial<JointAngles>, velocityDegPerSec: number) => Promise<void>;
+  /**
+   * Present if replacing a `setJoints` move is slow. Changes the targets without a stop between. Once
+   * accepted, the move takes at most `durationSec`.
+   */
+  retargetJoints?: (
+    angles: Partial<JointAngles>,
+    velocityDegPerSec: number,
+    durationSec: number,
+  ) => Promise<void>;
   /**
    * Unlike the other commands, resolves when the animation has ended or was stopped. Rejects with
    * the code `animationUnavailable` if it is not installed.

@@ -42,7 +42,7 @@ test('leaves tracking on until the operator moves the robot', async () => {
 test('keeps the head and the base where the operator left them beside a visitor', async () => {
   const { client, robot } = await connectToPepper({ hasVisitor: true });
 
-  void client.retargetJoints({ HeadYaw: -10 }, 100);
+  void client.retargetJoints({ HeadYaw: -10 }, 100, 0.1);
   await advanceTime(20_000);
 
   expect([robot.joints.getAngle('HeadYaw'), robot.base.getPosition().headingRad]).toEqual([-10, 0]);
@@ -51,7 +51,7 @@ test('keeps the head and the base where the operator left them beside a visitor'
 test.each([
   ['sendDriveCommand', [FORWARD]],
   ['setJoints', [{ HeadYaw: 10 }, 1]],
-  ['retargetJoints', [{ HeadYaw: 10 }, 100]],
+  ['retargetJoints', [{ HeadYaw: 10 }, 100, 0.1]],
   ['playAnimation', ['Hey_1']],
   ['stopMotion', []],
 ])('%s suspends the abilities without a round trip', async (method, args) => {

@@ -11,6 +11,7 @@ export const STOP_TIMEOUT_MS = 3000;
 export type ReportError = (error: RobotError) => void;
 
 type SendStopRequest = () => NaoqiCall;
+type StopOperation = Promise<Pick<CallOutcome, 'error'>>;
 
 /**
  * Long calls that one stop request ends, such as `say` and `stopAll`. NAOqi runs calls on a thread
@@ -24,14 +25,17 @@ export interface CallGroup {
    */
   trackCall: (call: NaoqiCall) => Promise<unknown>;
   /** Counts `operation` as a stop request until it settles. */
-  trackStopOperation: (operation: Promise<unknown>) => void;
+  trackStopOperation: (operation: StopOperation) => void;
   /**
    * Sends the stop request before returning, and repeats it for at most `STOP_TIMEOUT_MS` while a
    * stopped call outlasts it. Resolves when the first request is accepted. `calls` are those that
    * `sendRequest` ends, by default all.
    */
   stopCalls: (sendRequest?: SendStopRequest, calls?: NaoqiCall[]) => Promise<void>;
-  /** Resolves when `isStopping` is false. Rejects after `STOP_TIMEOUT_MS`. */
+  /**
+   * Resolves when `isStopping` is false. Rejects after `STOP_TIMEOUT_MS`, or when a stop times out
+   * sooner, because a stalled link would deliver the next call late.
+   */
   waitForStop: () => Promise<void>;
   /** Stops the pending calls unless that is under way, and then waits like `waitForStop`. */
   drainCalls: () => Promise<void>;
@@ -54,7 +58,7 @@ export function createCallGroup(
 ): CallGroup {
   const runningCalls = new Set<NaoqiCall>();
   const stoppedCalls = new Set<NaoqiCall>();
-  const stopEndEmitter = createEmitter();
+  const stopEndEmitter = createEmitter<RobotError | undefined>();
   let stopOperationCount = 0;
   let latestRequest: NaoqiCall | undefined;
   let repeatTimer: ReturnType<typeof setTimeout> | undefined;
@@ -68,11 +72,16 @@ export function createCallGroup(
     repeatTimer = undefined;
   }
 
-  function trackStopOperation(operation: Promise<unknown>): void {
+  function notifyWaitingCalls(error: RobotError | undefined): void {
+    if (error?.code === 'timeout') stopEndEmitter.emit(error);
+    else if (!isStopping()) stopEndEmitter.emit(undefined);
+  }
+
+  function trackStopOperation(operation: StopOperation): void {
     stopOperationCount += 1;
-    void Promise.allSettled([operation]).then(() => {
+    void operation.then(({ error }) => {
       stopOperationCount -= 1;
-      if (!isStopping()) stopEndEmitter.emit();
+      notifyWaitingCalls(error);
     });
   }
 
@@ -110,7 +119,7 @@ export function createCallGroup(
     runningCalls.delete(call);
     if (stoppedCalls.delete(call)) {
       if (stoppedCalls.size === 0) clearRepeatTimer();
-      if (!isStopping()) stopEndEmitter.emit();
+      notifyWaitingCalls(outcome.error);
       return undefined;
     }
 
@@ -125,10 +134,11 @@ export function createCallGroup(
     const haveRepeatsEnded = stopOperationCount === 0 && repeatTimer === undefined;
     if (haveRepeatsEnded) stopPendingCalls();
     return new Promise((resolve, reject) => {
-      const unsubscribe = stopEndEmitter.subscribe(() => {
+      const unsubscribe = stopEndEmitter.subscribe((error) => {
         unsubscribe();
         clearTimeout(timer);
-        resolve();
+        if (error) reject(error);
+        else resolve();
       });
       const timer = setTimeout(() => {
         unsubscribe();

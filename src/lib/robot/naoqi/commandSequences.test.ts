@@ -10,8 +10,8 @@ const COMMANDS = [
   ['sendDriveCommand', { linear: 0, turn: 0 }],
   ['setJoints', { HeadYaw: 60, LShoulderPitch: 0 }, 5],
   ['setJoints', { HipPitch: -10, LShoulderPitch: 40 }, 5],
-  ['retargetJoints', { HeadYaw: -60 }, 5],
-  ['retargetJoints', { HipPitch: -30 }, 2],
+  ['retargetJoints', { HeadYaw: -60 }, 5, 12],
+  ['retargetJoints', { HipPitch: -30 }, 2, 15],
   ['playAnimation', 'Hey_1'],
   ['startSpeech', { text: 'Hello', animated: false }],
   ['startSpeech', { text: 'Bonjour', animated: true, language: 'fr' }],
@@ -62,11 +62,11 @@ test('the stops leave the robot still, silent and in its own language', async ()
 });
 
 test.each([
-  ['setJoints', 1],
-  ['retargetJoints', 100],
-])('the last move, by %s, reaches its target', async (method, durationOrVelocity) => {
+  ['setJoints', [1]],
+  ['retargetJoints', [100, 1]],
+])('the last move, by %s, reaches its target', async (method, timingArgs) => {
   await assertAfterAnySequence(async ({ client, robot }) => {
-    void client[method]({ HeadYaw: 33 }, durationOrVelocity);
+    void client[method]({ HeadYaw: 33 }, ...timingArgs);
     await advanceTime(STOP_DURATION_MS + 1000);
 
     expect(robot.joints.getAngle('HeadYaw')).toBe(33);

@@ -56,7 +56,7 @@ describe('units and limits', () => {
     async (method) => {
       const { client, robot } = await connectToPepper();
 
-      void client[method]({ HipPitch: -20 }, 5);
+      void client[method]({ HipPitch: -20 }, 5, 4);
       await advanceTime(6000);
 
       expect(robot.joints.getAngle('KneePitch')).toBe(10);
@@ -97,7 +97,7 @@ describe('retargeting', () => {
     const { client, robot } = await connectToPepper({ oneWayDelayMs: 75 });
 
     for (let targetDeg = 10; targetDeg <= 90; targetDeg += 10) {
-      void client.retargetJoints({ HeadYaw: targetDeg }, 100);
+      void client.retargetJoints({ HeadYaw: targetDeg }, 100, 1);
       await advanceTime(100);
 
       expect(robot.joints.getAngle('HeadYaw')).toBeCloseTo(targetDeg - 7.5, 0);
@@ -108,7 +108,7 @@ describe('retargeting', () => {
     const { client, robot } = await connectToPepper();
     await advanceUntilSettled(client.setJoints({ HeadYaw: 100 }, 5));
 
-    void client.retargetJoints({ HeadYaw: -10 }, 100);
+    void client.retargetJoints({ HeadYaw: -10 }, 100, 0.1);
     await advanceTime(300);
 
     expect(robot.joints.getAngle('HeadYaw')).toBe(-10);
@@ -116,7 +116,7 @@ describe('retargeting', () => {
 
   test.each(['stopJoints', 'stopMotion'])('halts on %s', async (method) => {
     const { client, robot } = await connectToPepper();
-    void client.retargetJoints({ HeadYaw: 90 }, 100);
+    void client.retargetJoints({ HeadYaw: 90 }, 100, 0.9);
     await advanceTime(300);
 
     void client[method]();
@@ -125,14 +125,24 @@ describe('retargeting', () => {
     expect(robot.joints.getAngle('HeadYaw')).toBeCloseTo(30);
   });
 
+  test('is not halted by stopJoints once it has ended', async () => {
+    const { client, getCalls } = await connectToPepper();
+    void client.retargetJoints({ HeadYaw: 10 }, 25, 0.4);
+    await advanceTime(500);
+
+    await advanceUntilSettled(client.stopJoints());
+
+    expect(getCalls('changeAngles')).toEqual([]);
+  });
+
   test('ends at the newest target when the robot runs two steps in reverse order', async () => {
     const { client, robot, faults } = await connectToPepper();
     faults.setFault('setJoints', { type: 'delay', delayMs: 100 });
-    void client.retargetJoints({ HeadYaw: 10 }, 100);
+    void client.retargetJoints({ HeadYaw: 10 }, 100, 0.1);
     await advanceTime(20);
     faults.clearFault('setJoints');
 
-    void client.retargetJoints({ HeadYaw: 20 }, 100);
+    void client.retargetJoints({ HeadYaw: 20 }, 100, 0.2);
     await advanceTime(2000);
 
     expect(robot.joints.getAngle('HeadYaw')).toBe(20);
@@ -141,7 +151,7 @@ describe('retargeting', () => {
   test('halts a step that the robot starts after the stop', async () => {
     const { client, robot, faults } = await connectToPepper();
     faults.setFault('setJoints', { type: 'delay', delayMs: 100 });
-    void client.retargetJoints({ HeadYaw: 90 }, 100);
+    void client.retargetJoints({ HeadYaw: 90 }, 100, 0.9);
 
     void client.stopJoints();
     await advanceTime(2000);
@@ -309,7 +319,7 @@ test('reports a move that fails after its acknowledgement', async () => {
 describe("another connection's moves", () => {
   test.each(['setJoints', 'retargetJoints'])('stopMotion ends one by %s', async (method) => {
     const { client, robot } = await connectToPepper();
-    await advanceUntilSettled(client[method]({ HeadYaw: 100 }, 5));
+    await advanceUntilSettled(client[method]({ HeadYaw: 100 }, 5, 20));
     client.closeConnection();
     const reconnection = await connectClient();
 

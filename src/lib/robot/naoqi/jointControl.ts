@@ -92,13 +92,17 @@ export function createJointControl(
     });
   }
 
-  function retargetJoints(angles: Partial<JointAngles>, velocityDegPerSec: number): Promise<void> {
+  function retargetJoints(
+    angles: Partial<JointAngles>,
+    velocityDegPerSec: number,
+    durationSec: number,
+  ): Promise<void> {
     const targets = createJointTargets(angles);
     const jointNames = new Set(targets.keys());
     return scheduler.scheduleMove({
       jointNames,
       sendMove: () =>
-        retargeting.sendTargets(selectTargets(targets, jointNames), velocityDegPerSec),
+        retargeting.sendTargets(selectTargets(targets, jointNames), velocityDegPerSec, durationSec),
     });
   }
 
@@ -121,7 +125,7 @@ export function createJointControl(
     if (!scheduler.hasPendingCalls()) stops.push(killExternalTasks());
     if (retargeting.isSupported) stops.push(retargeting.haltJoints(STEPPED_JOINT_NAMES));
     if (animations) stops.push(animations.stopExternalAnimations());
-    scheduler.trackStopOperation(Promise.allSettled(stops));
+    stops.forEach(scheduler.trackStopOperation);
     await Promise.all(stops);
   }
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { getMonotonicTimeMs } from '@/lib/timers';
+
 import { hasErrorCode } from '../robotError';
 import { ignoreRobotError } from './callResults';
 import { getVelocityRatio, type JointTargets, type NaoqiJointName } from './jointHardware';
@@ -7,18 +9,30 @@ import type { NaoqiService } from './naoqiConnection';
 
 const HALT_VELOCITY_RATIO = 0.2;
 
+interface Target {
+  position: number;
+  velocityDegPerSec: number;
+  durationSec: number;
+  /** The joint has arrived by this time. Infinity until the robot has replied. */
+  endsAtMs: number;
+}
+
 /** Moves with `setAngles`, which replies at once, locks no joint and is unaffected by a kill. */
 export interface JointRetargeting {
   isSupported: boolean;
-  sendTargets: (targets: JointTargets, velocityDegPerSec: number) => Promise<void>;
-  /** Halts the retargeted joints and `otherJointNames`. Sends nothing if there are none. */
+  sendTargets: (
+    targets: JointTargets,
+    velocityDegPerSec: number,
+    durationSec: number,
+  ) => Promise<void>;
+  /** Halts the joints that may be moving and `otherJointNames`. Sends nothing if there are none. */
   haltJoints: (otherJointNames?: NaoqiJointName[]) => Promise<void>;
   /** Call when another kind of move takes `jointNames` over. */
   discardTargets: (jointNames: Iterable<NaoqiJointName>) => void;
 }
 
 export function createJointRetargeting(motion: NaoqiService): JointRetargeting {
-  const currentTargets = new Map<NaoqiJointName, { position: number; velocityDegPerSec: number }>();
+  const currentTargets = new Map<NaoqiJointName, Target>();
   let latestCallId = 0;
   let latestCompletedCallId = 0;
 
@@ -43,11 +57,20 @@ export function createJointRetargeting(motion: NaoqiService): JointRetargeting {
   function resendLatestCommand(jointName: NaoqiJointName): Promise<void> {
     const target = currentTargets.get(jointName);
     if (!target) return sendHalt([jointName]);
-    return sendTargets(new Map([[jointName, target.position]]), target.velocityDegPerSec);
+    const { position, velocityDegPerSec, durationSec } = target;
+    return sendTargets(new Map([[jointName, position]]), velocityDegPerSec, durationSec);
   }
 
-  async function sendTargets(targets: JointTargets, velocityDegPerSec: number): Promise<void> {
-    targets.forEach((position, name) => currentTargets.set(name, { position, velocityDegPerSec }));
+  async function sendTargets(
+    targets: JointTargets,
+    velocityDegPerSec: number,
+    durationSec: number,
+  ): Promise<void> {
+    const sentTargets = [...targets].map(([jointName, position]) => {
+      const target = { position, velocityDegPerSec, durationSec, endsAtMs: Infinity };
+      currentTargets.set(jointName, target);
+      return target;
+    });
     try {
       await sendCall(
         'setAngles',
@@ -59,10 +82,14 @@ export function createJointRetargeting(motion: NaoqiService): JointRetargeting {
       if (hasErrorCode(error, 'timeout')) haltJoints().catch(ignoreRobotError);
       throw error;
     }
+    for (const target of sentTargets) target.endsAtMs = getMonotonicTimeMs() + durationSec * 1000;
   }
 
   async function haltJoints(otherJointNames: NaoqiJointName[] = []): Promise<void> {
-    const jointNames = [...currentTargets.keys(), ...otherJointNames];
+    const movingJointNames = [...currentTargets]
+      .filter(([, { endsAtMs }]) => getMonotonicTimeMs() < endsAtMs)
+      .map(([jointName]) => jointName);
+    const jointNames = [...movingJointNames, ...otherJointNames];
     currentTargets.clear();
     if (jointNames.length > 0) await sendHalt(jointNames);
   }

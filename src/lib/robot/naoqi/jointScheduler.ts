@@ -1,3 +1,4 @@
+import type { RobotError } from '../robotError';
 import { createCallGroup, STOP_TIMEOUT_MS, type ReportError } from './callGroup';
 import { combineCalls, ignoreRobotError } from './callResults';
 import type { NaoqiJointName } from './jointHardware';
@@ -120,7 +121,13 @@ export function createJointScheduler(
       discardMoves();
       return calls.drainCalls();
     },
-    trackStopOperation: calls.trackStopOperation,
+    trackStopOperation: (operation) =>
+      calls.trackStopOperation(
+        operation.then(
+          () => ({}),
+          (error: RobotError) => ({ error }),
+        ),
+      ),
     hasPendingCalls: () => sentMoves.size > 0,
   };
 }

@@ -17,7 +17,7 @@ function sendControlCommands(client: RobotClient) {
     client.setAutonomousLife(false),
     client.startSpeech({ text: 'Hello', animated: true }),
     client.setJoints({ HeadYaw: 10 }, 1),
-    client.retargetJoints({ HipPitch: -5 }, 20),
+    client.retargetJoints({ HipPitch: -5 }, 20, 0.25),
     client.setVolume(30),
     client.getJoints(),
     client.getState(),
