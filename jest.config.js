@@ -55,7 +55,7 @@ module.exports = {
   projects: [
     createNodeProject('unit', [
       '<rootDir>/{src,dev,bench}/**/*.test.ts',
-      '<rootDir>/test/{contract,model}/**/*.test.ts',
+      '<rootDir>/test/{contract,integration,model}/**/*.test.ts',
     ]),
     createNativeProject('ios'),
     createNativeProject('android'),

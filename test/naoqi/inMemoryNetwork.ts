@@ -1,12 +1,21 @@
 import { type Gateway, isOriginAllowed } from '../../dev/simulator/gateway/gateway';
 import type { GatewaySession } from '../../dev/simulator/gateway/gatewaySession';
 
+/** Carries one WebSocket. Each function calls `deliver` on arrival at the other end. */
+export interface Transport {
+  sendToRobot: (deliver: () => void, frame?: string) => void;
+  sendToPhone: (deliver: () => void, frame?: string) => void;
+  sendClose: (deliver: () => void) => void;
+}
+
 export interface InMemoryNetwork {
   oneWayDelayMs: number;
   /** Loses everything that is sent from now on, without telling either end. */
   isCut: boolean;
   /** Returns the messages that the client receives in place of `frame`. */
   rewriteFrame: (frame: string) => unknown[];
+  /** The default applies `oneWayDelayMs` and `isCut`. `onReset` closes both ends at once. */
+  openTransport: (onReset: () => void) => Transport;
   /** Everything that the client has written, including frames that were lost. */
   sentFrames: string[];
   receivedByteCount: number;
@@ -19,6 +28,11 @@ export function installInMemoryNetwork(gateway: Gateway, oneWayDelayMs: number):
     oneWayDelayMs,
     isCut: false,
     rewriteFrame: (frame) => [frame],
+    openTransport: () => ({
+      sendToRobot: scheduleDelivery,
+      sendToPhone: scheduleDelivery,
+      sendClose: scheduleDelivery,
+    }),
     sentFrames: [],
     receivedByteCount: 0,
     openSockets: new Set(),
@@ -32,29 +46,34 @@ export function installInMemoryNetwork(gateway: Gateway, oneWayDelayMs: number):
     onmessage?: (event: { data: unknown }) => void;
     onclose?: () => void;
     private session?: GatewaySession;
+    private transport = network.openTransport(() => {
+      this.session?.handleClose();
+      this.onclose?.();
+    });
 
     constructor(url: string) {
       network.openSockets.add(this);
       // As on Android, Origin keeps a default port that is in the URL, and Host omits it.
       const origin = `http://${url.split('/')[2]}`;
       const { host, pathname } = new URL(url);
-      scheduleDelivery(() => {
-        if (!isOriginAllowed(origin, host)) return scheduleDelivery(() => this.onclose?.());
+      const { sendToRobot, sendToPhone } = this.transport;
+      sendToRobot(() => {
+        if (!isOriginAllowed(origin, host)) return sendToPhone(() => this.onclose?.());
         this.session = gateway.openSession(pathname, {
-          send: (frame) => scheduleDelivery(() => this.receiveFrame(frame)),
-          close: () => scheduleDelivery(() => this.onclose?.()),
+          send: (frame) => sendToPhone(() => this.receiveFrame(frame), frame),
+          close: () => sendToPhone(() => this.onclose?.()),
         });
       });
     }
 
     send(frame: string) {
       network.sentFrames.push(frame);
-      scheduleDelivery(() => this.session?.handleFrame(frame));
+      this.transport.sendToRobot(() => this.session?.handleFrame(frame), frame);
     }
 
     close() {
       network.openSockets.delete(this);
-      scheduleDelivery(() => this.session?.handleClose());
+      this.transport.sendClose(() => this.session?.handleClose());
     }
 
     private receiveFrame(frame: string) {
