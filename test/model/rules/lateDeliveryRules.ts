@@ -1,0 +1,50 @@
+import type { Command } from '../../inMemory/wire';
+import type { Rules } from '../events';
+import { type Facts, getAgeMs, getWaitMs, REPLY_TIMEOUT_MS } from '../facts';
+import { getRequestId } from '../playbackRequests';
+
+const MAX_REPLY_AGE_MS = 500;
+
+/** TCP delivers a command that was written to a stalled link many seconds later. */
+export function createLateDeliveryRules(facts: Facts): Rules {
+  let requestedVolume: number | undefined;
+  let hasUnsentPosturePress = false;
+
+  /** The operator starts neither the later poses of an action nor a move that is resumed. */
+  function needsRecentReply(command: Command) {
+    if (command.type !== 'move') return ['animation', 'power', 'volume'].includes(command.type);
+    return getRequestId(command) ? command.angles.RWristYaw === 1 : hasUnsentPosturePress;
+  }
+
+  return {
+    onPosturePress() {
+      hasUnsentPosturePress = true;
+    },
+    onVolumeChange(volume) {
+      if (facts.connection) requestedVolume = volume;
+    },
+    onDisconnect() {
+      requestedVolume = undefined;
+    },
+    onCommand(command, { receivedAtMs }) {
+      if (command.type === 'volume') {
+        facts.checkRule(command.volume === requestedVolume, 'An outdated volume was sent');
+      }
+      facts.checkRule(
+        !needsRecentReply(command) || getAgeMs(receivedAtMs) <= MAX_REPLY_AGE_MS,
+        `A command of type=${command.type} was sent without a recent reply`,
+      );
+      if (command.type === 'move' && !getRequestId(command)) hasUnsentPosturePress = false;
+    },
+    onCheck() {
+      for (const command of facts.commands) {
+        const actuator = { move: 'joints', animation: 'joints', speech: 'speech' }[command.type];
+        if (!actuator || getWaitMs(command) <= REPLY_TIMEOUT_MS) continue;
+        facts.checkRule(
+          facts.findStopAfter(command, actuator),
+          `No stop followed the timeout of a command of type=${command.type}`,
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import type { Command, WireConnection } from '../../inMemory/wire';
+import type { Rules } from '../events';
+import { type Facts, getAgeMs, REPLY_TIMEOUT_MS } from '../facts';
+
+const SILENCE_TIMEOUT_MS = 6500;
+const PING_INTERVAL_MS = 3000;
+const RETRY_DELAYS_MS = [1000, 2000, 4000];
+const MAX_RETRY_DELAY_MS = 8000;
+const CONNECT_TIMEOUT_MS = 5000;
+
+function getRoundTripMs({ sentAtMs, repliedAtMs = Date.now() }: Command) {
+  return repliedAtMs - sentAtMs;
+}
+
+/** A dead link is noticed and retried. Only the operator ends a good one, and that is final. */
+export function createSessionRules(facts: Facts): Rules {
+  /** `open` lasts from a successful connection until the operator disconnects. */
+  let status: 'idle' | 'requested' | 'connecting' | 'open' = 'idle';
+  /** The last connection, loss, attempt, foregrounding or thread block. */
+  let restartedAtMs = -Infinity;
+  let attemptCount = 0;
+  let pings: Command[] = [];
+
+  function restartTimeouts() {
+    restartedAtMs = Date.now();
+  }
+
+  function checkHeartbeat() {
+    const silenceMs = getAgeMs(Math.max(facts.connection.receivedAtMs, restartedAtMs));
+    facts.checkRule(silenceMs <= SILENCE_TIMEOUT_MS, 'A silent robot is still connected');
+    const answeredPing = pings.findLast(
+      (ping) => ping.repliedAtMs && getRoundTripMs(ping) <= REPLY_TIMEOUT_MS,
+    );
+    const unansweredMs = getAgeMs(Math.max(answeredPing?.sentAtMs ?? 0, restartedAtMs));
+    facts.checkRule(
+      unansweredMs <= 2 * PING_INTERVAL_MS + REPLY_TIMEOUT_MS,
+      'A robot that missed two pings is still connected',
+    );
+  }
+
+  function checkRetry() {
+    const delayMs = RETRY_DELAYS_MS[attemptCount] ?? MAX_RETRY_DELAY_MS;
+    const attemptMs = attemptCount > 0 ? CONNECT_TIMEOUT_MS + 1 : 0;
+    const isOverdue = getAgeMs(restartedAtMs) > Math.max(delayMs, attemptMs);
+    facts.checkRule(!isOverdue, 'A lost link is not retried');
+  }
+
+  function isLinkDead({ status: linkStatus, receivedAtMs }: WireConnection) {
+    return (
+      linkStatus === 'reset' ||
+      getAgeMs(receivedAtMs) >= SILENCE_TIMEOUT_MS ||
+      pings.filter((ping) => getRoundTripMs(ping) >= REPLY_TIMEOUT_MS).length >= 2
+    );
+  }
+
+  return {
+    onConnectPress() {
+      if (status !== 'open') status = 'requested';
+    },
+    onDisconnectPress() {
+      status = 'idle';
+    },
+    onAppActiveChange: restartTimeouts,
+    onThreadBlock: restartTimeouts,
+    onConnectAttempt() {
+      const isRetry = status === 'open' && facts.isAppActive && !facts.connection;
+      facts.checkRule(status === 'requested' || isRetry, 'The phone connects unasked');
+      if (status === 'requested') status = 'connecting';
+      attemptCount += 1;
+      restartTimeouts();
+    },
+    onConnect() {
+      facts.checkRule(status !== 'idle', 'An attempt outlasted Disconnect');
+      status = 'open';
+      attemptCount = 0;
+      pings = [];
+      restartTimeouts();
+    },
+    onCommand(command, connection) {
+      if (command.type === 'ping') pings.push(command);
+      else facts.checkRule(connection === facts.connection, 'A command used an earlier connection');
+    },
+    onDisconnect(connection) {
+      facts.checkRule(status !== 'open' || isLinkDead(connection), 'A working link was closed');
+      restartTimeouts();
+    },
+    onCheck() {
+      if (status === 'idle') facts.checkRule(!facts.connection, 'Disconnect left the link open');
+      if (status !== 'open' || !facts.isAppActive) return;
+      if (facts.connection) checkHeartbeat();
+      else checkRetry();
+    },
+  };
+}
