@@ -16,6 +16,7 @@ export function useRobotQuery<Value>(
   query: (() => Promise<Value>) | undefined,
 ): QueryOutcome<Value> & { retryQuery: () => void } {
   const handleError = useMessageStore((state) => state.handleError);
+  const dismissTopic = useMessageStore((state) => state.dismissTopic);
   const [lastResult, setLastResult] = useState<{
     query: typeof query;
     outcome: QueryOutcome<Value>;
@@ -27,18 +28,20 @@ export function useRobotQuery<Value>(
     let isCurrent = true;
     query().then(
       (value) => {
-        if (isCurrent) setLastResult({ query, outcome: { value } });
+        if (!isCurrent) return;
+        setLastResult({ query, outcome: { value } });
+        dismissTopic('robotQuery');
       },
       (error: unknown) => {
         if (!isCurrent) return;
         setLastResult({ query, outcome: { hasFailed: true } });
-        handleError(error);
+        handleError(error, { topic: 'robotQuery' });
       },
     );
     return () => {
       isCurrent = false;
     };
-  }, [query, outcome, handleError]);
+  }, [query, outcome, handleError, dismissTopic]);
 
   return { ...outcome, retryQuery: () => setLastResult(undefined) };
 }

@@ -12,7 +12,13 @@ const ERROR_DURATION_MS = 10_000;
 
 /** The robot command or condition that a message is about. It ends when that cause ends. */
 export type MessageTopic =
-  MotionTopic | HealthWarning['type'] | 'state' | 'volume' | 'camera' | 'jointReading';
+  | MotionTopic
+  | HealthWarning['type']
+  | 'state'
+  | 'volume'
+  | 'camera'
+  | 'jointReading'
+  | 'robotQuery';
 
 export interface Message {
   text: LocalizedText;

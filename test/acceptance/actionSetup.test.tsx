@@ -2,6 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { BodyDiagram } from '@/components/joints/BodyDiagram';
 import { PreviewDialog } from '@/components/setup/PreviewDialog';
+import { ANIMATION_PATHS } from '@/lib/robot/animations';
+import { RobotError } from '@/lib/robot/robotError';
 import { createTemplatePoses } from '@/lib/slots/actionTemplates';
 import type { ActionButton } from '@/lib/slots/buttons';
 
@@ -121,6 +123,20 @@ describe('Pepper animations', () => {
 
     const { actionButtons } = await readCurrentSlots(services.storage);
     expect(actionButtons[1]).toMatchObject({ name: 'Short bow', animationId: 'BowShort_1' });
+  });
+
+  test('Retry after a failed request lists only the installed ones', async () => {
+    const { stores } = await renderConnectedApp({
+      simulator: { protocolType: 'naoqi', installedBehaviors: [ANIMATION_PATHS.Yes_1] },
+    });
+    jest
+      .spyOn(stores.session.getState().getClient(), 'getInstalledAnimations')
+      .mockRejectedValueOnce(new RobotError('timeout', 'No reply in the test'));
+    await openSetup('Action Setup');
+
+    for (const name of ['Templates', 'Pepper animations', 'Retry']) await pressControl(name);
+
+    expect(await screen.findByRole('radio')).toHaveTextContent('Yes 1');
   });
 
   test('another robot is offered none', async () => {

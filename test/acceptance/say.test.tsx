@@ -94,3 +94,17 @@ test('a row shows that it is animated and where it is saved', async () => {
 
   expect(screen.getByText('Animated · Saved as Speech 1')).toBeOnTheScreen();
 });
+
+test('marks a language that the connected Pepper lacks', async () => {
+  await renderConnectedApp({
+    simulator: { protocolType: 'naoqi', installedLanguages: ['English'] },
+  });
+  await pressControl('Say');
+
+  await pressControl('Speech language');
+
+  await waitFor(() =>
+    expect(screen.getByLabelText('French')).toHaveProp('accessibilityHint', 'Not on this robot'),
+  );
+  expect(screen.getByLabelText('English').props.accessibilityHint).toBeUndefined();
+});

@@ -89,12 +89,8 @@ export function CaptureDialog({
           />
         ))}
       </View>
-      <View style={styles.notice}>
-        {animationId && <LcdNotice text={t('authoring.capture.animationHint')} />}
-        {!animationId && excludesHead && (
-          <LcdNotice text={t('authoring.capture.excludesHeadHint')} />
-        )}
-      </View>
+      {animationId && <LcdNotice text={t('authoring.capture.animationHint')} />}
+      {!animationId && excludesHead && <LcdNotice text={t('authoring.capture.excludesHeadHint')} />}
     </ConsoleDialog>
   );
 }
@@ -150,7 +146,5 @@ const useStyles = createScaledStyles({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: -spacing.sm },
   // Five per row.
   slot: { flexBasis: '18%', flexGrow: 1 },
-  // Reserved, so that choosing a slot does not move the buttons of the centred dialog.
-  notice: { minHeight: 16 },
   position: { flex: 1 },
 });

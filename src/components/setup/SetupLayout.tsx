@@ -5,11 +5,13 @@ import { ButtonColumn } from '@/components/ui/ButtonColumn';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { LcdPanel } from '@/components/ui/LcdPanel';
 import { spacing } from '@/theme';
-import { createScaledStyles } from '@/theme/consoleScale';
-import { useHasLargeText } from '@/theme/fontScale';
+import { createScaledStyles, useConsoleScale } from '@/theme/consoleScale';
+import { useFontScale, useHasLargeText } from '@/theme/fontScale';
 
 /** What an action page needs. The carousel's pages cannot enlarge it, and a shorter screen scrolls. */
 const MIN_DISPLAY_HEIGHT = 300;
+/** The part of that height that grows with the text. */
+const TEXT_HEIGHT = 100;
 const MIN_LARGE_TEXT_DISPLAY_HEIGHT = 420;
 
 interface SetupLayoutProps {
@@ -22,8 +24,10 @@ interface SetupLayoutProps {
 export function SetupLayout({ buttons, children }: SetupLayoutProps): ReactNode {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
+  const textGrowth = TEXT_HEIGHT * Math.max(useFontScale() - 1, 0);
+  const minHeight = (MIN_DISPLAY_HEIGHT + textGrowth) * useConsoleScale();
   return (
-    <FormScrollView style={[styles.form, !hasLargeText && styles.columns]}>
+    <FormScrollView style={[styles.form, { minHeight }, !hasLargeText && styles.columns]}>
       <View style={hasLargeText ? styles.largeTextDisplay : styles.display}>
         <LcdPanel contentStyle={styles.displayContent}>{children}</LcdPanel>
       </View>
@@ -38,7 +42,7 @@ export function SetupLayout({ buttons, children }: SetupLayoutProps): ReactNode 
 
 const useStyles = createScaledStyles({
   form: { gap: spacing.lg },
-  columns: { minHeight: MIN_DISPLAY_HEIGHT, flexDirection: 'row' },
+  columns: { flexDirection: 'row' },
   display: { flex: 1 },
   largeTextDisplay: { flexGrow: 1, height: MIN_LARGE_TEXT_DISPLAY_HEIGHT },
   displayContent: { gap: spacing.sm },

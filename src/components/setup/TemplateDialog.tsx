@@ -85,5 +85,5 @@ const useStyles = createScaledStyles({
     paddingVertical: spacing.xs,
   },
   wideTile: { width: '32.5%', flexGrow: 0 },
-  thumbnail: { height: 76, alignSelf: 'stretch' },
+  thumbnail: { height: 72, alignSelf: 'stretch' },
 });
