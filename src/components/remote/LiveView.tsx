@@ -10,6 +10,8 @@ import { SlowModeLabel, SpeedReadout } from './SpeedReadout';
 import { TiltIndicator } from './TiltIndicator';
 
 const MIN_SIDEBAR_WIDTH = 80;
+/** Fits a negative turn rate, so that the readout does not move with its sign. */
+const SPEED_WIDTH = 68;
 
 /** The picture with everything that the status strip shows. `children` go beside the picture. */
 export function LiveView({ children }: { children?: ReactNode }): ReactNode {
@@ -35,7 +37,9 @@ export function LiveView({ children }: { children?: ReactNode }): ReactNode {
             <TiltIndicator />
             <SlowModeLabel />
           </View>
-          <SpeedReadout />
+          <View style={styles.speed}>
+            <SpeedReadout />
+          </View>
         </View>
         {children}
       </View>
@@ -47,11 +51,14 @@ const useStyles = createScaledStyles({
   view: { flex: 1, flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.sm },
   frame: { flex: 1, padding: sizes.lcdLineWidth, backgroundColor: colors.lcdText },
   sidebar: { minWidth: MIN_SIDEBAR_WIDTH, gap: spacing.xs },
-  readout: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  tiltRow: {
+  readout: {
+    flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginBottom: spacing.sm,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
   },
+  tiltRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  speed: { width: SPEED_WIDTH, alignItems: 'flex-end', justifyContent: 'center' },
 });
