@@ -123,6 +123,7 @@ describe.each(['socketio', 'naoqi'] as const)('%s', (protocolType) => {
       expect(enabledControls.map((control) => control.props.accessibilityLabel)).toEqual([
         'Settings',
         'Reconnect',
+        'Set: My buttons',
       ]);
     });
   });
