@@ -21,7 +21,7 @@ export function createBrowserServices(reporter: Reporter, ports: RobotPorts): Ap
     tiltSensor: createKeyboardTiltSensor(),
     networkStatus: {
       requiresLocalNetworkPermission: false,
-      getNetworkInfo: async () => ({ hasWifi: true, isCellularDefaultRoute: false }),
+      getNetworkInfo: async () => ({ hasWifi: true, hasWifiBindingFailed: false }),
       openSystemSettings: async () => console.info('openSystemSettings'),
     },
     storage: AsyncStorage,

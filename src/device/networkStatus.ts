@@ -27,7 +27,7 @@ export async function getSystemNetworkState(): Promise<SystemNetworkState> {
   };
 }
 
-export function createNetworkStatus(hasWifiBindingFailed: () => boolean): NetworkStatus {
+export function createNetworkStatus(hasBindingFailed: () => boolean): NetworkStatus {
   // By default netinfo polls a Google URL on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
@@ -35,7 +35,7 @@ export function createNetworkStatus(hasWifiBindingFailed: () => boolean): Networ
     async getNetworkInfo() {
       const { hasWifi, defaultRouteType } = await getSystemNetworkState();
       const isCellular = defaultRouteType === NetInfoStateType.cellular;
-      return { hasWifi, isCellularDefaultRoute: isCellular && hasWifiBindingFailed() };
+      return { hasWifi, hasWifiBindingFailed: isCellular && hasBindingFailed() };
     },
     openSystemSettings: () => Linking.openSettings(),
   };

@@ -81,7 +81,7 @@ test('does not report mobile data when the attempt used Wi-Fi', async () => {
 
   await failAttempt(phone);
 
-  expect(await phone.getNetworkInfo()).toEqual({ hasWifi: true, isCellularDefaultRoute: false });
+  expect(await phone.getNetworkInfo()).toEqual({ hasWifi: true, hasWifiBindingFailed: false });
 });
 
 if (Platform.OS === 'android') {
@@ -211,7 +211,7 @@ if (Platform.OS === 'android') {
 
       await failAttempt(phone);
 
-      expect(await phone.getNetworkInfo()).toEqual({ hasWifi: true, isCellularDefaultRoute: true });
+      expect(await phone.getNetworkInfo()).toEqual({ hasWifi: true, hasWifiBindingFailed: true });
     });
 
     test('a retry sends no second request', async () => {

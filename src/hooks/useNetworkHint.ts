@@ -12,5 +12,5 @@ export function useNetworkHint(): string | undefined {
   // Any other error came from the robot, so the network works.
   if (!networkInfo || (error && error.code !== 'unreachable')) return undefined;
   if (!networkInfo.hasWifi) return t('connect.noWifi');
-  return error && networkInfo.isCellularDefaultRoute ? t('connect.mobileData') : undefined;
+  return error && networkInfo.hasWifiBindingFailed ? t('connect.mobileData') : undefined;
 }

@@ -34,7 +34,7 @@ export interface TiltSensor {
 export interface NetworkInfo {
   hasWifi: boolean;
   /** The app's connections use mobile data, because binding them to Wi-Fi failed. */
-  isCellularDefaultRoute: boolean;
+  hasWifiBindingFailed: boolean;
 }
 
 export interface NetworkStatus {

@@ -26,7 +26,7 @@ const UNREACHABLE_ERROR = new RobotError('unreachable', 'The test refused the co
 function createNetworkStatus(networkInfo = {}, requiresLocalNetworkPermission = false) {
   return {
     requiresLocalNetworkPermission,
-    getNetworkInfo: async () => ({ hasWifi: true, isCellularDefaultRoute: false, ...networkInfo }),
+    getNetworkInfo: async () => ({ hasWifi: true, hasWifiBindingFailed: false, ...networkInfo }),
     openSystemSettings: jest.fn(async () => {}),
   };
 }
@@ -97,7 +97,7 @@ test('says that Wi-Fi is missing while it still attempts the connection', async 
 });
 
 test('suggests turning mobile data off when it is the default route', async () => {
-  await renderFailedAttempt(createNetworkStatus({ isCellularDefaultRoute: true }));
+  await renderFailedAttempt(createNetworkStatus({ hasWifiBindingFailed: true }));
 
   expect(screen.getByText(/turning mobile data off/)).toBeOnTheScreen();
 });

@@ -28,7 +28,7 @@ export function createFakeServices(connectRobot: ConnectRobot = rejectConnection
     tiltSensor: createFakeTiltSensor(),
     networkStatus: {
       requiresLocalNetworkPermission: false,
-      getNetworkInfo: () => Promise.resolve({ hasWifi: true, isCellularDefaultRoute: false }),
+      getNetworkInfo: () => Promise.resolve({ hasWifi: true, hasWifiBindingFailed: false }),
       openSystemSettings: () => Promise.resolve(),
     },
     storage: createFakeStorage(),

@@ -4,7 +4,7 @@ const REFUSAL = { type: 'refuse', refusalText: 'The motors are too hot.' };
 
 const IPHONE_ON_MOBILE_DATA = `{ networkStatus: {
   requiresLocalNetworkPermission: true,
-  getNetworkInfo: async () => ({ hasWifi: true, isCellularDefaultRoute: true }),
+  getNetworkInfo: async () => ({ hasWifi: true, hasWifiBindingFailed: true }),
 } }`;
 const PHONE_WITHOUT_SENSOR = `{ tiltSensor: {
   isAvailable: async () => false,
