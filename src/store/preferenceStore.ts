@@ -7,6 +7,7 @@ import { LANGUAGES, selectLanguage } from '@/i18n';
 import { NEUTRAL_ANGLES } from '@/lib/drive/tiltZones';
 import { SPEED_MODES } from '@/lib/drive/velocity';
 import type { AppServices } from '@/lib/services';
+import { readRecord, serializeValue } from '@/lib/storedValue';
 
 import type { MessageStore } from './messageStore';
 
@@ -45,13 +46,11 @@ function createPersistStorage({ services, messages }: Dependencies): PersistStor
   const { storage } = services;
   return {
     async getItem(key) {
-      const text = await storage.getItem(key);
-      if (text === null) return null;
-      const { version, value } = recordSchema.parse(JSON.parse(text));
-      return { version, state: value };
+      const record = await readRecord(storage, key, recordSchema);
+      return record ? { version: record.version, state: record.value } : null;
     },
     setItem: (key, { version, state }) =>
-      storage.setItem(key, JSON.stringify({ version, value: state })).catch((error: unknown) => {
+      storage.setItem(key, serializeValue(state, version)).catch((error: unknown) => {
         messages.getState().handleError(error, { text: { key: 'settings.saveFailed' } });
       }),
     removeItem: (key) => storage.removeItem(key),

@@ -1,16 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Utterance } from '@/lib/robot/robotClient';
-import {
-  composeText,
-  SLOT_NUMBERS,
-  type ButtonsBySlot,
-  type SpeechButton,
-} from '@/lib/slots/buttons';
+import { composeText, type ButtonsBySlot, type SpeechButton } from '@/lib/slots/buttons';
 import { type DraftErrorCode, validateSpeechDraft } from '@/lib/slots/drafts';
-import { getStoredSlotStatus } from '@/lib/slots/slotStorage';
+import { findEmptySlot } from '@/lib/slots/slotStorage';
 
-import type { SlotStore } from './authoring/slotStore';
+import type { SlotStore, SlotTransaction } from './authoring/slotStore';
 import type { MessageStore } from './messageStore';
 import type { PlaybackStore } from './playbackStore';
 
@@ -25,7 +20,7 @@ interface SayState {
   /** Speaks the draft and moves it to the history. */
   speakDraft: () => Promise<void>;
   repeatUtterance: (utterance: Utterance) => Promise<void>;
-  /** Saves `utterance` to the first empty speech slot, unless a button already holds it. */
+  /** Saves an utterance of `history` to the first empty speech slot, unless a button already holds it. */
   saveUtterance: (utterance: Utterance) => Promise<void>;
 }
 
@@ -56,16 +51,20 @@ export function findUtteranceSlot(
 }
 
 export function createSayStore({ playback, slots, messages }: Dependencies): SayStore {
-  let lastSave = Promise.resolve();
-
-  async function saveToEmptySlot(utterance: Utterance): Promise<void> {
-    const slotState = slots.getState();
-    if (findUtteranceSlot(slotState.speechButtons, utterance) !== undefined) return;
-    const emptySlot = SLOT_NUMBERS.find(
-      (slot) => getStoredSlotStatus(slotState, 'speech', slot) === 'empty',
-    );
-    if (emptySlot === undefined) messages.getState().showErrorMessage({ key: 'say.noEmptySlot' });
-    else await slotState.saveSpeechButton(emptySlot, { ...utterance, name: '' });
+  async function writeToEmptySlot(
+    { readSlots, saveChange }: SlotTransaction,
+    setId: number,
+    utterance: Utterance,
+  ): Promise<boolean> {
+    const storedSlots = await readSlots(setId);
+    if (findUtteranceSlot(storedSlots.speechButtons, utterance) !== undefined) return false;
+    const slot = findEmptySlot(storedSlots, 'speech');
+    if (slot === undefined) {
+      messages.getState().showErrorMessage({ key: 'say.noEmptySlot' });
+      return false;
+    }
+    const { button } = validateSpeechDraft(slot, { ...utterance, name: '' });
+    return saveChange({ setId, kind: 'speech', slot, button });
   }
 
   return createStore<SayState>((set, get) => ({
@@ -84,10 +83,9 @@ export function createSayStore({ playback, slots, messages }: Dependencies): Say
       await repeatUtterance(utterance);
     },
     repeatUtterance: (utterance) => playback.getState().playSpeech(utterance),
-    saveUtterance(utterance) {
-      // A slot counts as empty until its write resolves, so concurrent saves would share one.
-      lastSave = lastSave.then(() => saveToEmptySlot(utterance));
-      return lastSave;
+    async saveUtterance(utterance) {
+      const { currentSet, changeSlots } = slots.getState();
+      await changeSlots((transaction) => writeToEmptySlot(transaction, currentSet.id, utterance));
     },
   }));
 }

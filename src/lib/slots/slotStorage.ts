@@ -43,6 +43,10 @@ export function getStoredSlotStatus(
   return getButtons(storedSlots, kind)[slot] ? 'saved' : 'empty';
 }
 
+export function findEmptySlot(storedSlots: StoredSlots, kind: SlotKind): number | undefined {
+  return SLOT_NUMBERS.find((slot) => getStoredSlotStatus(storedSlots, kind, slot) === 'empty');
+}
+
 /** An unreadable slot is not empty. */
 export function isEmptySet(storedSlots: StoredSlots): boolean {
   return listButtons(storedSlots).length + countSlots(storedSlots.unreadableSlots) === 0;

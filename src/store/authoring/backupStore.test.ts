@@ -1,7 +1,7 @@
 import { serializeBackup } from '@/lib/slots/backupFile';
 
 import { loadOfflineStores } from '../../../test/fixtures/authoringStores';
-import { createFullSet, createSets } from '../../../test/fixtures/buttons';
+import { createFullSet, createSets, createSpeechButton } from '../../../test/fixtures/buttons';
 import { readStoredSets } from '../../../test/fixtures/storedSets';
 
 jest.useFakeTimers({ now: new Date(2026, 4, 1) });
@@ -24,6 +24,17 @@ test('an export of 50 full sets restores them on a fresh install', async () => {
   expect(await readStoredSets(restored.services.storage)).toEqual(
     await readStoredSets(services.storage),
   );
+});
+
+test('an export of the default set restores it under its own name on a fresh install', async () => {
+  const { backup, services } = await loadOfflineStores({ speechButtons: [createSpeechButton()] });
+  await backup.getState().exportButtons();
+
+  const restored = await importFile(services.fileTransfer.sharedFiles[0].text);
+
+  expect(await readStoredSets(restored.services.storage)).toMatchObject([
+    { name: 'My buttons', speechButtons: { 1: createSpeechButton() } },
+  ]);
 });
 
 test.each([

@@ -109,7 +109,7 @@ export function createBackupStore(dependencies: Dependencies): BackupStore {
 
     const buttonCount = result.sets.flatMap(listButtons).length;
     if (buttonCount === 0) return showRefusal({ key: 'authoring.backup.errors.noButtons' });
-    if (await buttonSets.getState().addSets(result.sets)) {
+    if (await buttonSets.getState().importSets(result.sets)) {
       const values = { setCount: result.sets.length, buttonCount };
       showInfoMessage({ key: 'authoring.backup.imported', values });
     }

@@ -3,13 +3,13 @@ import type { i18n as I18n } from 'i18next';
 import { getButtons, type SlotKind } from '@/lib/slots/buttons';
 import type { SetHeader } from '@/lib/slots/buttonSets';
 import type { SlotChange } from '@/lib/slots/slotChanges';
-import { getStoredSlotStatus } from '@/lib/slots/slotStorage';
+import { getStoredSlotStatus, type StoredSlots } from '@/lib/slots/slotStorage';
 
 import type { DialogStore } from '../dialogStore';
 import type { MessageStore } from '../messageStore';
 import { formatSetName } from './setNames';
 import { formatSlotName } from './slotNames';
-import type { SlotStore } from './slotStore';
+import type { SlotStore, SlotTransaction } from './slotStore';
 
 interface CopyRequest {
   kind: SlotKind;
@@ -34,8 +34,10 @@ interface Dependencies {
 }
 
 export function createButtonCopier({ slots, dialogs, messages, i18n }: Dependencies): ButtonCopier {
-  async function confirmTarget({ kind, targetSet, targetSlot }: CopyRequest): Promise<boolean> {
-    const targetSlots = await slots.getState().readSlots(targetSet.id);
+  async function confirmTarget(
+    { kind, targetSlot }: CopyRequest,
+    targetSlots: StoredSlots,
+  ): Promise<boolean> {
     if (getStoredSlotStatus(targetSlots, kind, targetSlot) === 'empty') return true;
     const name =
       getButtons(targetSlots, kind)[targetSlot]?.name ?? formatSlotName(i18n, kind, targetSlot);
@@ -46,29 +48,38 @@ export function createButtonCopier({ slots, dialogs, messages, i18n }: Dependenc
     });
   }
 
+  async function writeCopy(
+    { readSlots, writeChanges }: SlotTransaction,
+    sourceSetId: number,
+    request: CopyRequest,
+  ): Promise<boolean> {
+    const { kind, sourceSlot, targetSet, targetSlot, isMove } = request;
+    const button = getButtons(await readSlots(sourceSetId), kind)[sourceSlot];
+    const isSameSlot = targetSet.id === sourceSetId && targetSlot === sourceSlot;
+    if (!button || isSameSlot) return false;
+    if (!(await confirmTarget(request, await readSlots(targetSet.id)))) return false;
+
+    const slotName = formatSlotName(i18n, kind, targetSlot);
+    // An action without a name or text is named after its slot.
+    const hasSlotName = button.name === formatSlotName(i18n, kind, sourceSlot);
+    const name = button.hasAutomaticName && hasSlotName ? slotName : button.name;
+    const changes: SlotChange[] = [
+      { setId: targetSet.id, kind, slot: targetSlot, button: { ...button, name } },
+    ];
+    if (isMove) changes.push({ setId: sourceSetId, kind, slot: sourceSlot, button: undefined });
+    await writeChanges(changes);
+
+    messages.getState().showInfoMessage({
+      key: `authoring.copy.${isMove ? 'moved' : 'copied'}`,
+      values: { slotName, setName: formatSetName(i18n.t, targetSet) },
+    });
+    return true;
+  }
+
   return {
-    async copyButton(request) {
-      const { kind, sourceSlot, targetSet, targetSlot, isMove } = request;
+    copyButton(request) {
       const { currentSet, changeSlots } = slots.getState();
-      const button = getButtons(slots.getState(), kind)[sourceSlot];
-      const isSameSlot = targetSet.id === currentSet.id && targetSlot === sourceSlot;
-      if (!button || isSameSlot || !(await confirmTarget(request))) return false;
-
-      const slotName = formatSlotName(i18n, kind, targetSlot);
-      // An action without a name or text is named after its slot.
-      const hasSlotName = button.name === formatSlotName(i18n, kind, sourceSlot);
-      const name = button.hasAutomaticName && hasSlotName ? slotName : button.name;
-      const changes: SlotChange[] = [
-        { setId: targetSet.id, kind, slot: targetSlot, button: { ...button, name } },
-      ];
-      if (isMove) changes.push({ setId: currentSet.id, kind, slot: sourceSlot, button: undefined });
-      if (!(await changeSlots(changes, { key: 'authoring.sets.saveFailed' }))) return false;
-
-      messages.getState().showInfoMessage({
-        key: `authoring.copy.${isMove ? 'moved' : 'copied'}`,
-        values: { slotName, setName: formatSetName(i18n.t, targetSet) },
-      });
-      return true;
+      return changeSlots((transaction) => writeCopy(transaction, currentSet.id, request));
     },
   };
 }

@@ -69,12 +69,20 @@ test('a set with only an unreadable slot is not removed to make room', async () 
   expect(Object.fromEntries(services.storage.values)).toEqual(storedValues);
 });
 
-test('an edit of a duplicate leaves the original', async () => {
-  const { buttonSets, slots, services } = await loadOfflineStores({ sets: createSets(1) });
+test('a duplicate of the only, empty set is a second set', async () => {
+  const { buttonSets, services } = await loadOfflineStores();
+
   await buttonSets.getState().duplicateCurrentSet();
 
-  const { speechButtons, saveSlot } = slots.getState();
-  await saveSlot('speech', 1, { ...speechButtons[1], animated: true });
+  expect(await readSetNames(services)).toEqual([undefined, 'My buttons (2)']);
+});
+
+test('an edit of a duplicate leaves the original', async () => {
+  const { buttonSets, speechEditor, services } = await loadOfflineStores({ sets: createSets(1) });
+  await buttonSets.getState().duplicateCurrentSet();
+
+  speechEditor.getState().updateDraft({ animated: true });
+  await speechEditor.getState().saveDraft();
 
   expect(await readStoredSets(services.storage)).toMatchObject([
     { name: 'Set 1', speechButtons: { 1: { text: 'Set 1', animated: false } } },

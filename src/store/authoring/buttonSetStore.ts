@@ -2,7 +2,7 @@ import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppServices } from '@/lib/services';
-import { countSlots } from '@/lib/slots/buttons';
+import { countSlots, listButtons } from '@/lib/slots/buttons';
 import {
   assignUniqueSetNames,
   MAX_SET_COUNT,
@@ -28,6 +28,8 @@ interface ButtonSetState {
    * Does nothing while `isAdding`.
    */
   addSets: (sets: NamedButtonSet[]) => Promise<boolean>;
+  /** Like `addSets`, but waits for a pending addition. */
+  importSets: (sets: NamedButtonSet[]) => Promise<boolean>;
   renameCurrentSet: (name: string) => Promise<boolean>;
   duplicateCurrentSet: () => Promise<void>;
   /** Asks for confirmation. The only set cannot be deleted. */
@@ -69,14 +71,28 @@ export function createButtonSetStore(dependencies: Dependencies): ButtonSetStore
     return false;
   }
 
+  /** The empty set of a fresh install yields to restored sets that need its name or all 50 sets. */
+  function isCurrentSetReplaced(newSets: NamedButtonSet[]): boolean {
+    const name = formatSetName(i18n.t, slots.getState().currentSet);
+    const isNameNeeded = newSets.some((set) => set.name === name && listButtons(set).length > 0);
+    return hasNoButtons(slots.getState()) && (isNameNeeded || newSets.length === MAX_SET_COUNT);
+  }
+
   async function writeNewSets(newSets: NamedButtonSet[]): Promise<number | undefined> {
     if (!checkSetLimit(newSets.length)) return undefined;
     const { sets, currentSet } = slots.getState();
-    const usedNames = sets.map((header) => formatSetName(i18n.t, header));
+    const isReplacing = isCurrentSetReplaced(newSets);
+    const usedNames = isReplacing ? [] : sets.map((header) => formatSetName(i18n.t, header));
     const firstNewId = await appendSets(storage, assignUniqueSetNames(newSets, usedNames));
-    // Only the empty set that `getFreeSetCount` left out can exceed the limit.
-    if (sets.length + newSets.length > MAX_SET_COUNT) await removeSet(storage, currentSet.id);
+    if (isReplacing) await removeSet(storage, currentSet.id);
     return firstNewId;
+  }
+
+  /** Writing the header of a deleted set would create it again. */
+  async function writeSetName(setId: number, name: string): Promise<number | undefined> {
+    if (!slots.getState().sets.some(({ id }) => id === setId)) return undefined;
+    await writeSetHeader(storage, { id: setId, name: normalizeSetName(name) });
+    return setId;
   }
 
   async function removeSetAndGetNeighbor(setId: number): Promise<number | undefined> {
@@ -94,17 +110,16 @@ export function createButtonSetStore(dependencies: Dependencies): ButtonSetStore
     async addSets(newSets) {
       if (get().isAdding) return false;
       set({ isAdding: true });
-      const isAdded = await changeSets(() => writeNewSets(newSets));
+      const isAdded = await get().importSets(newSets);
       set({ isAdding: false });
       return isAdded;
     },
 
+    importSets: (newSets) => changeSets(() => writeNewSets(newSets)),
+
     renameCurrentSet(name) {
       const { id } = slots.getState().currentSet;
-      return changeSets(async () => {
-        await writeSetHeader(storage, { id, name: normalizeSetName(name) });
-        return id;
-      });
+      return changeSets(() => writeSetName(id, name));
     },
 
     async duplicateCurrentSet() {

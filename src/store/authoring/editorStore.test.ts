@@ -1,4 +1,4 @@
-import { loadOfflineStores } from '../../../test/fixtures/authoringStores';
+import { delayWrites, loadOfflineStores } from '../../../test/fixtures/authoringStores';
 import { createSpeechButton } from '../../../test/fixtures/buttons';
 import { readCurrentSlots } from '../../../test/fixtures/storedSets';
 
@@ -36,6 +36,16 @@ test('text typed during a write remains unsaved', async () => {
   await save;
 
   expect(speechEditor.getState().unsavedDraft?.text).toBe('Draft 2');
+});
+
+test('an edit that is undone during its write stays undone', async () => {
+  const { speechEditor } = await loadEditedPage();
+
+  const save = speechEditor.getState().saveDraft();
+  speechEditor.getState().updateDraft({ text: 'Welcome!' });
+  await save;
+
+  expect(speechEditor.getState().unsavedDraft?.text).toBe('Welcome!');
 });
 
 test('Save in the prompt stays on the page when the draft is invalid', async () => {
@@ -82,13 +92,7 @@ describe('with slow storage', () => {
 
   async function loadSlowStores() {
     const stores = await loadOfflineStores({ speechButtons: [createSpeechButton()] });
-    const { saveSlot } = stores.slots.getState();
-    stores.slots.setState({
-      async saveSlot(...parameters) {
-        await new Promise((resolve) => setTimeout(resolve, WRITE_DELAY_MS));
-        return saveSlot(...parameters);
-      },
-    });
+    delayWrites(stores.services.storage, WRITE_DELAY_MS);
     return stores;
   }
 

@@ -4,6 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SlotButton, SlotKind } from '@/lib/slots/buttons';
 import type { DraftErrors, DraftValidation } from '@/lib/slots/drafts';
+import type { SlotChange } from '@/lib/slots/slotChanges';
+import type { SlotAddress } from '@/lib/slots/slotStorage';
 
 import type { DialogStore } from '../dialogStore';
 import type { MessageStore } from '../messageStore';
@@ -53,11 +55,23 @@ export function createEditorStore<Draft extends object, Button extends SlotButto
   { slots, dialogs, messages, i18n }: EditorDependencies,
   { kind, getStoredDraft, validateDraft, playButton }: EditorOptions<Draft, Button>,
 ): EditorStore<Draft> {
-  let lastWrite = Promise.resolve(true);
+  let pendingWrite: Promise<boolean> | undefined;
+  /** The set of `unsavedDraft`. A slow import or switch can make another set current meanwhile. */
+  let draftSetId = slots.getState().currentSet.id;
 
   return createStore<EditorState<Draft>>((set, get) => {
     function getDraft(): Draft {
       return get().unsavedDraft ?? getStoredDraft(get().slot);
+    }
+
+    function getOpenAddress(): SlotAddress {
+      const { slot, unsavedDraft } = get();
+      return { setId: unsavedDraft ? draftSetId : slots.getState().currentSet.id, kind, slot };
+    }
+
+    /** False during a write, which is about to change the stored slot. */
+    function isStored(draft: Draft): boolean {
+      return !pendingWrite && isEqual(draft, getStoredDraft(get().slot));
     }
 
     function validateOpenDraft(): Button | undefined {
@@ -67,16 +81,15 @@ export function createEditorStore<Draft extends object, Button extends SlotButto
     }
 
     /** Edits made during the write, on this page or another, remain unsaved. */
-    function writeOpenSlot(button: Button | undefined): Promise<boolean> {
-      const { slot, unsavedDraft } = get();
-      lastWrite = slots
-        .getState()
-        .saveSlot(kind, slot, button)
-        .then((isWritten) => {
-          if (isWritten && get().unsavedDraft === unsavedDraft) set(UNEDITED_STATE);
-          return isWritten;
-        });
-      return lastWrite;
+    async function writeChange(change: SlotChange): Promise<boolean> {
+      const { unsavedDraft } = get();
+      const write = slots.getState().saveSlot(change);
+      pendingWrite = write;
+      const isWritten = await write;
+      if (pendingWrite === write) pendingWrite = undefined;
+      const isDraftWritten = isWritten && get().unsavedDraft === unsavedDraft;
+      if (isDraftWritten || isStored(getDraft())) set(UNEDITED_STATE);
+      return isWritten;
     }
 
     /** Joint Map can also ask to save, and the invalid field is not visible from there. */
@@ -92,11 +105,11 @@ export function createEditorStore<Draft extends object, Button extends SlotButto
       getDraft,
 
       updateDraft(changes) {
-        const { slot, errors } = get();
         const draft = { ...getDraft(), ...changes };
-        set({ unsavedDraft: isEqual(draft, getStoredDraft(slot)) ? undefined : draft });
-        if (!get().unsavedDraft) set(UNEDITED_STATE);
-        else if (errors.name || errors.text) validateOpenDraft();
+        if (isStored(draft)) return set(UNEDITED_STATE);
+        draftSetId = getOpenAddress().setId;
+        set({ unsavedDraft: draft });
+        if (get().errors.name || get().errors.text) validateOpenDraft();
       },
 
       async playDraft() {
@@ -108,23 +121,23 @@ export function createEditorStore<Draft extends object, Button extends SlotButto
 
       async saveDraft() {
         const button = validateOpenDraft();
-        return button ? writeOpenSlot(button) : false;
+        return button ? writeChange({ ...getOpenAddress(), button }) : false;
       },
 
       async clearSlot() {
-        const { slot } = get();
-        const values = { slotName: formatSlotName(i18n, kind, slot) };
+        const address = getOpenAddress();
+        const values = { slotName: formatSlotName(i18n, kind, address.slot) };
         const isConfirmed = await dialogs.getState().requestConfirmation({
           title: { key: 'authoring.setup.clearTitle', values },
           message: { key: 'authoring.setup.clearMessage' },
           confirmLabel: { key: 'authoring.setup.clear' },
         });
-        if (isConfirmed) await writeOpenSlot(undefined);
+        if (isConfirmed) await writeChange({ ...address, button: undefined });
       },
 
       async confirmLeave() {
         // Edits that are being saved or cleared need no prompt.
-        if (get().unsavedDraft) await lastWrite;
+        if (get().unsavedDraft) await pendingWrite;
         if (!get().unsavedDraft) return true;
         const values = { slotName: formatSlotName(i18n, kind, get().slot) };
         const choiceId = await dialogs.getState().showDialog({

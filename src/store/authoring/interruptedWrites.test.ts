@@ -3,7 +3,7 @@ import { listButtons } from '@/lib/slots/buttons';
 
 import { createFakeServices } from '../../../test/fakes/fakeServices';
 import { loadOfflineStores } from '../../../test/fixtures/authoringStores';
-import { createNamedSet, createSets, createSpeechButton } from '../../../test/fixtures/buttons';
+import { createNamedSet, createSets } from '../../../test/fixtures/buttons';
 import { readStoredSets } from '../../../test/fixtures/storedSets';
 import releasedValues from '../../../test/fixtures/version1/sparse-storage.json';
 import { createAppStores } from '../appStores';
@@ -108,14 +108,33 @@ test('an interrupted move leaves the button in at least one slot', async () => {
   expect(copyCounts).toEqual([1, 2, 1]);
 });
 
-test('nothing is written while the list of sets cannot be read', async () => {
-  const services = createFakeServices();
-  jest.spyOn(services.storage, 'getAllKeys').mockRejectedValue(new Error('I/O error'));
-  const { slots, buttonSets } = createAppStores(services);
-  await slots.getState().loadSlots();
+describe('after the list of sets could not be read', () => {
+  function failNextListRead({ storage }) {
+    jest.spyOn(storage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
+  }
 
-  await slots.getState().saveSlot('speech', 1, createSpeechButton());
-  await buttonSets.getState().renameCurrentSet('Expo');
+  test('nothing overwrites the buttons that were not shown', async () => {
+    const services = createFakeServices();
+    failNextListRead(services);
+    const { slots, speechEditor, buttonSets } = createAppStores(services);
+    await slots.getState().loadSlots();
 
-  expect(services.storage.values.size).toBe(0);
+    speechEditor.getState().updateDraft({ text: 'Draft' });
+    await speechEditor.getState().saveDraft();
+    await buttonSets.getState().renameCurrentSet('Expo');
+
+    expect(services.storage.values.size).toBe(0);
+  });
+
+  test('a save to the deleted set that is still shown is refused', async () => {
+    const { buttonSets, speechEditor, services, answerDialog, getMessageText } =
+      await loadOfflineStores({ sets: createSets(2) });
+    failNextListRead(services);
+    await answerDialog(buttonSets.getState().deleteCurrentSet(), 'confirm');
+
+    speechEditor.getState().updateDraft({ text: 'Draft' });
+
+    expect(await speechEditor.getState().saveDraft()).toBe(false);
+    expect(getMessageText()).toMatch(/Restart the app/);
+  });
 });

@@ -75,7 +75,8 @@ export function createScriptStore({
 
       const namedSets = nameScriptSets(i18n.t, sets, setName);
       if (!(await buttonSets.getState().addSets(namedSets))) return false;
-      set(EMPTY_DRAFT);
+      // Text typed during the write remains.
+      if (get().script === script) set(EMPTY_DRAFT);
       const buttonCount = sets.flatMap(({ lines }) => lines).length;
       messages
         .getState()

@@ -1,10 +1,16 @@
 import { loadOfflineStores } from '../../../test/fixtures/authoringStores';
-import { createSets } from '../../../test/fixtures/buttons';
-import { readCurrentSlots, readStoredSets } from '../../../test/fixtures/storedSets';
+import { createSets, createSpeechButton } from '../../../test/fixtures/buttons';
+import { readCurrentSlots } from '../../../test/fixtures/storedSets';
 
 jest.useFakeTimers();
 
-const DRAFT = { name: '', text: 'Good morning, everyone', animated: true };
+const FIELDS = { hasAutomaticName: true, text: 'Good morning, everyone', animated: true };
+
+function saveSpeech(slots, slot: number, fields: object) {
+  return slots
+    .getState()
+    .saveSlot({ setId: 1, kind: 'speech', slot, button: createSpeechButton(fields) });
+}
 
 function loadCorruptSlot() {
   return loadOfflineStores({ storedValues: { 'tiltpad.speech.4': '{' } });
@@ -13,16 +19,16 @@ function loadCorruptSlot() {
 test('saves an unnamed speech button under the start of its text', async () => {
   const { slots } = await loadOfflineStores();
 
-  await slots.getState().saveSpeechButton(4, DRAFT);
+  await saveSpeech(slots, 4, FIELDS);
 
-  expect(slots.getState().speechButtons[4]).toMatchObject({ ...DRAFT, name: 'Good morning' });
+  expect(slots.getState().speechButtons[4]).toMatchObject({ ...FIELDS, name: 'Good morning' });
 });
 
 test('reports no success while the write is pending', async () => {
   const { slots, services, getMessageText } = await loadOfflineStores();
   jest.spyOn(services.storage, 'setItem').mockReturnValue(new Promise(() => {}));
 
-  slots.getState().saveSpeechButton(4, DRAFT);
+  saveSpeech(slots, 4, FIELDS);
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(getMessageText()).toBeUndefined();
@@ -38,7 +44,7 @@ test('names an unreadable slot on load', async () => {
 test('saving over an unreadable slot makes it readable', async () => {
   const { slots } = await loadCorruptSlot();
 
-  await slots.getState().saveSpeechButton(4, DRAFT);
+  await saveSpeech(slots, 4, FIELDS);
 
   expect(slots.getState().unreadableSlots.speech).toEqual([]);
 });
@@ -46,8 +52,8 @@ test('saving over an unreadable slot makes it readable', async () => {
 test('stores different names for two unnamed lines that start alike', async () => {
   const { slots, services } = await loadOfflineStores();
 
-  await slots.getState().saveSpeechButton(1, { ...DRAFT, text: 'The show starts at three.' });
-  await slots.getState().saveSpeechButton(2, { ...DRAFT, text: 'The show starts at five.' });
+  await saveSpeech(slots, 1, { ...FIELDS, text: 'The show starts at three.' });
+  await saveSpeech(slots, 2, { ...FIELDS, text: 'The show starts at five.' });
 
   const expectedSlots = { speechButtons: { 1: { name: 'at three' }, 2: { name: 'at five' } } };
   expect(slots.getState()).toMatchObject(expectedSlots);
@@ -58,7 +64,7 @@ test('reports a failed save', async () => {
   const { slots, services, getMessageText } = await loadOfflineStores();
   services.storage.setWriteFailing(true);
 
-  await slots.getState().saveSpeechButton(4, DRAFT);
+  await saveSpeech(slots, 4, FIELDS);
 
   expect(getMessageText()).toMatch(/^Speech 4 could not be saved/);
   expect(services.reporter.errors).toHaveLength(1);
@@ -72,21 +78,11 @@ test('a slow save does not overwrite a later one', async () => {
     await setItem(key, value);
   });
 
-  slots.getState().saveSpeechButton(4, { ...DRAFT, text: 'First' });
-  slots.getState().saveSpeechButton(4, { ...DRAFT, text: 'Second' });
+  saveSpeech(slots, 4, { ...FIELDS, text: 'First' });
+  saveSpeech(slots, 4, { ...FIELDS, text: 'Second' });
   await jest.advanceTimersByTimeAsync(500);
 
   expect((await readCurrentSlots(services.storage)).speechButtons[4].text).toBe('Second');
-});
-
-test('a save during a switch goes to the set that was on the screen', async () => {
-  const { slots, services } = await loadOfflineStores({ sets: createSets(2) });
-
-  await Promise.all([slots.getState().selectSet(2), slots.getState().saveSpeechButton(1, DRAFT)]);
-
-  const sets = await readStoredSets(services.storage);
-  expect(sets.map(({ speechButtons }) => speechButtons[1].text)).toEqual([DRAFT.text, 'Set 2']);
-  expect(slots.getState().speechButtons[1].text).toBe('Set 2');
 });
 
 test('the current set survives a restart', async () => {

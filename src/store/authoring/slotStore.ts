@@ -3,9 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LocalizedText } from '@/i18n/localizedText';
 import type { AppServices } from '@/lib/services';
-import { countSlots, filterSlots, type SlotButton, type SlotKind } from '@/lib/slots/buttons';
+import { countSlots, filterSlots } from '@/lib/slots/buttons';
 import { EMPTY_BUTTON_SET, FIRST_SET_HEADER, type SetHeader } from '@/lib/slots/buttonSets';
-import { validateSpeechDraft, type SpeechDraft } from '@/lib/slots/drafts';
 import { createSerialQueue } from '@/lib/slots/serialQueue';
 import { readCurrentSetId, readSetHeaders, writeCurrentSetId } from '@/lib/slots/setStorage';
 import { applySlotChange, resolveNameChanges, type SlotChange } from '@/lib/slots/slotChanges';
@@ -14,18 +13,24 @@ import { readAllSlots, writeSlot, type StoredSlots } from '@/lib/slots/slotStora
 import type { MessageStore } from '../messageStore';
 import { formatSlotName, formatSlotNames } from './slotNames';
 
+/** No other write comes between the reads and the writes of one transaction. */
+export interface SlotTransaction {
+  readSlots: (setId: number) => Promise<StoredSlots>;
+  /** Writes `changes` in order with their final automatic names, and rejects at the first failure. */
+  writeChanges: (changes: SlotChange[]) => Promise<void>;
+  /** Writes one change, and tells the author that its slot is saved or cleared. */
+  saveChange: (change: SlotChange) => Promise<true>;
+}
+
 /** Each write shows its own failure, and resolves with true once it is in storage. */
 interface SlotState extends StoredSlots {
   sets: SetHeader[];
   currentSet: SetHeader;
   loadSlots: () => Promise<void>;
   readSlots: (setId: number) => Promise<StoredSlots>;
-  /** An undefined `button` empties the slot. An automatic name is replaced by the final one. */
-  saveSlot: (kind: SlotKind, slot: number, button: SlotButton | undefined) => Promise<boolean>;
-  /** Validates `draft` and saves it. */
-  saveSpeechButton: (slot: number, draft: SpeechDraft) => Promise<boolean>;
-  /** Writes `changes` in order, and stops at the first failure. */
-  changeSlots: (changes: SlotChange[], failureText: LocalizedText) => Promise<boolean>;
+  saveSlot: (change: SlotChange) => Promise<boolean>;
+  /** `writeSlots` resolves with false if it wrote nothing. */
+  changeSlots: (writeSlots: (transaction: SlotTransaction) => Promise<boolean>) => Promise<boolean>;
   selectSet: (setId: number) => Promise<boolean>;
   /** `writeSets` resolves with the id of the set to select, or undefined if it wrote nothing. */
   changeSets: (writeSets: () => Promise<number | undefined>) => Promise<boolean>;
@@ -39,6 +44,11 @@ interface Dependencies {
   i18n: I18n;
 }
 
+type SlotOutcome = 'saved' | 'cleared' | 'saveFailed' | 'clearFailed';
+
+const SAVE_FAILED_TEXT: LocalizedText = { key: 'authoring.sets.saveFailed' };
+const LOAD_FAILED_TEXT: LocalizedText = { key: 'authoring.sets.loadFailed' };
+
 /**
  * Mirrors the list of sets and the 20 slots of the current one. Storage operations run one at a
  * time, and the state changes only after storage has.
@@ -47,7 +57,15 @@ export function createSlotStore({ services, messages, i18n }: Dependencies): Slo
   const { storage } = services;
   const { showInfoMessage, showErrorMessage, handleError } = messages.getState();
   const enqueue = createSerialQueue();
-  let isLoaded = false;
+  /** The state may then show a deleted set or hide a button, so nothing is written. */
+  let isSetListUnreadable = false;
+
+  function getSlotText({ kind, slot }: SlotChange, outcome: SlotOutcome): LocalizedText {
+    return {
+      key: `authoring.slots.${outcome}`,
+      values: { slotName: formatSlotName(i18n, kind, slot) },
+    };
+  }
 
   return createStore<SlotState>((set, get) => {
     async function openSet(sets: SetHeader[], setId: number | undefined): Promise<void> {
@@ -60,9 +78,15 @@ export function createSlotStore({ services, messages, i18n }: Dependencies): Slo
       }
     }
 
+    async function readSets(): Promise<SetHeader[]> {
+      isSetListUnreadable = true;
+      const sets = await readSetHeaders(storage);
+      isSetListUnreadable = false;
+      return sets;
+    }
+
     async function loadSets(): Promise<void> {
-      await openSet(await readSetHeaders(storage), await readCurrentSetId(storage));
-      isLoaded = true;
+      await openSet(await readSets(), await readCurrentSetId(storage));
     }
 
     /** A full disk does not prevent the switch itself. */
@@ -74,36 +98,42 @@ export function createSlotStore({ services, messages, i18n }: Dependencies): Slo
       return true;
     }
 
-    function runWrite(write: () => Promise<boolean>, text: LocalizedText): Promise<boolean> {
+    function runWrite(write: () => Promise<boolean>, text = SAVE_FAILED_TEXT): Promise<boolean> {
       return enqueue(async () => {
         try {
-          // Until a load succeeds, `currentSet` may be a set that no longer exists.
-          if (!isLoaded) await loadSets();
-          return await write();
+          if (!isSetListUnreadable) return await write();
+          showErrorMessage(LOAD_FAILED_TEXT);
         } catch (error) {
-          handleError(error, { text });
-          return false;
+          handleError(error, { text: isSetListUnreadable ? LOAD_FAILED_TEXT : text });
         }
+        return false;
       });
     }
 
-    async function writeSlotChanges(changes: SlotChange[]): Promise<boolean> {
+    async function readSlots(setId: number): Promise<StoredSlots> {
+      if (!get().sets.some(({ id }) => id === setId)) {
+        throw new Error(`No stored set has setId=${setId}`);
+      }
+      return setId === get().currentSet.id ? get() : readAllSlots(storage, setId);
+    }
+
+    async function writeChanges(changes: SlotChange[]): Promise<void> {
       for (const change of changes) {
         const { setId } = change;
-        if (!get().sets.some(({ id }) => id === setId)) {
-          throw new Error(`No stored set has setId=${setId}`);
-        }
-        const isCurrentSet = setId === get().currentSet.id;
-        const storedSlots = isCurrentSet ? get() : await readAllSlots(storage, setId);
         // Names are derived from the outcome, so that a moved button does not collide with itself.
         const finalSlots = changes
           .filter((otherChange) => otherChange.setId === setId)
-          .reduce(applySlotChange, storedSlots);
+          .reduce(applySlotChange, await readSlots(setId));
         for (const namedChange of resolveNameChanges(finalSlots, change)) {
           await writeSlot(storage, namedChange, namedChange.button);
-          if (isCurrentSet) set(applySlotChange(get(), namedChange));
+          if (setId === get().currentSet.id) set(applySlotChange(get(), namedChange));
         }
       }
+    }
+
+    async function saveChange(change: SlotChange): Promise<true> {
+      await writeChanges([change]);
+      showInfoMessage(getSlotText(change, change.button ? 'saved' : 'cleared'));
       return true;
     }
 
@@ -116,48 +146,31 @@ export function createSlotStore({ services, messages, i18n }: Dependencies): Slo
       loadSlots: () =>
         enqueue(loadSets).catch((error: unknown) => {
           set({ unreadableSlots: filterSlots(() => true) });
-          handleError(error, { text: { key: 'authoring.sets.loadFailed' } });
+          handleError(error, { text: LOAD_FAILED_TEXT });
         }),
 
       readSlots: (setId) => enqueue(() => readAllSlots(storage, setId)),
 
-      async saveSlot(kind, slot, button) {
-        const values = { slotName: formatSlotName(i18n, kind, slot) };
-        const change = { setId: get().currentSet.id, kind, slot, button };
-        const isSaved = await get().changeSlots([change], {
-          key: `authoring.slots.${button ? 'saveFailed' : 'clearFailed'}`,
-          values,
-        });
-        if (isSaved) {
-          showInfoMessage({ key: `authoring.slots.${button ? 'saved' : 'cleared'}`, values });
-        }
-        return isSaved;
-      },
+      saveSlot: (change) =>
+        runWrite(
+          () => saveChange(change),
+          getSlotText(change, change.button ? 'saveFailed' : 'clearFailed'),
+        ),
 
-      async saveSpeechButton(slot, draft) {
-        const { button, errors } = validateSpeechDraft(slot, draft);
-        const errorCode = errors.text ?? errors.name;
-        if (errorCode) showErrorMessage({ key: `authoring.errors.${errorCode}` });
-        return button ? get().saveSlot('speech', slot, button) : false;
-      },
+      changeSlots: (writeSlots) =>
+        runWrite(() => writeSlots({ readSlots, writeChanges, saveChange })),
 
-      changeSlots: (changes, failureText) => runWrite(() => writeSlotChanges(changes), failureText),
-
-      selectSet: (setId) =>
-        runWrite(() => switchSet(get().sets, setId), { key: 'authoring.sets.loadFailed' }),
+      selectSet: (setId) => runWrite(() => switchSet(get().sets, setId)),
 
       changeSets: (writeSets) =>
-        runWrite(
-          async () => {
-            const setId = await writeSets().catch(async (error: unknown) => {
-              // A failed write can have added or removed a header.
-              await openSet(await readSetHeaders(storage), get().currentSet.id);
-              throw error;
-            });
-            return setId !== undefined && switchSet(await readSetHeaders(storage), setId);
-          },
-          { key: 'authoring.sets.saveFailed' },
-        ),
+        runWrite(async () => {
+          const setId = await writeSets().catch(async (error: unknown) => {
+            // A failed write can have added or removed a header.
+            await openSet(await readSets(), get().currentSet.id);
+            throw error;
+          });
+          return setId !== undefined && switchSet(await readSets(), setId);
+        }),
     };
   });
 }

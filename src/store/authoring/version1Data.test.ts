@@ -86,10 +86,11 @@ test('only the names that were cut inside a word become automatic', async () => 
 });
 
 test('cut names are replaced when one of their texts is edited', async () => {
-  const { slots } = await loadReleasedStorage('full');
-  const { speechButtons, saveSlot } = slots.getState();
+  const { slots, speechEditor } = await loadReleasedStorage('full');
+  await speechEditor.getState().openSlot(3);
 
-  await saveSlot('speech', 3, { ...speechButtons[3], text: 'The show starts at six.' });
+  speechEditor.getState().updateDraft({ text: 'The show starts at six.' });
+  await speechEditor.getState().saveDraft();
 
   expect(slots.getState().speechButtons).toMatchObject({
     2: { name: 'at three' },
@@ -101,7 +102,7 @@ test('a name that is typed like a cut one stays typed', async () => {
   const { slots, services } = await loadOfflineStores();
   const button = createSpeechButton({ name: 'Introduction', text: 'Introductions come first.' });
 
-  await slots.getState().saveSlot('speech', 1, button);
+  await slots.getState().saveSlot({ setId: 1, kind: 'speech', slot: 1, button });
 
   expect((await readCurrentSlots(services.storage)).speechButtons[1]).toEqual(button);
 });
