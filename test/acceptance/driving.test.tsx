@@ -128,7 +128,7 @@ test('a portrait window says how to drive again', async () => {
 
   act(() => services.tiltSensor.setReading({ status: 'portrait' }));
 
-  expect(screen.getByText('Turn the phone sideways to drive')).toBeOnTheScreen();
+  expect(screen.getByText('Turn sideways or widen the window')).toBeOnTheScreen();
 });
 
 test('the Raised setting drives from 30° toward the face', async () => {
