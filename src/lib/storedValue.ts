@@ -12,9 +12,8 @@ export function createRecordSchema<Value>(
   valueSchema: z.ZodType<Value>,
 ): z.ZodType<Value> {
   return z
-    .object({ version: z.literal(version), value: z.unknown() })
-    .transform((record): unknown => record.value)
-    .pipe(valueSchema);
+    .object({ version: z.literal(version), value: valueSchema })
+    .transform((record) => record.value);
 }
 
 /** Resolves with undefined if `key` is absent. Rejects if its record is unreadable or invalid. */

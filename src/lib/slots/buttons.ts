@@ -94,16 +94,6 @@ export function indexBySlot<Button extends { slot: number }>(
   return Object.fromEntries(buttons.map((button) => [button.slot, button]));
 }
 
-/** Returns those of the 20 slots that satisfy `predicate`, in ascending order. */
-export function filterSlots(
-  predicate: (kind: SlotKind, slot: number) => boolean,
-): SlotNumbersByKind {
-  return {
-    speech: SLOT_NUMBERS.filter((slot) => predicate('speech', slot)),
-    action: SLOT_NUMBERS.filter((slot) => predicate('action', slot)),
-  };
-}
-
 export function countSlots({ speech, action }: SlotNumbersByKind): number {
   return speech.length + action.length;
 }
@@ -112,8 +102,9 @@ export function isBlank(text: string): boolean {
   return text.trim() === '';
 }
 
+/** Counts a surrogate pair once. Spreading a long text into an array is slow on Hermes. */
 export function countCodePoints(text: string): number {
-  return [...text].length;
+  return text.replace(/[\ud800-\udbff][\udc00-\udfff]/g, ' ').length;
 }
 
 /**

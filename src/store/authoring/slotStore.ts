@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LocalizedText } from '@/i18n/localizedText';
 import type { AppServices } from '@/lib/services';
-import { countSlots, filterSlots } from '@/lib/slots/buttons';
+import { countSlots, SLOT_NUMBERS } from '@/lib/slots/buttons';
 import { EMPTY_BUTTON_SET, FIRST_SET_HEADER, type SetHeader } from '@/lib/slots/buttonSets';
 import { createSerialQueue } from '@/lib/slots/serialQueue';
 import { readCurrentSetId, readSetHeaders, writeCurrentSetId } from '@/lib/slots/setStorage';
@@ -57,8 +57,15 @@ export function createSlotStore({ services, messages, i18n }: Dependencies): Slo
   const { storage } = services;
   const { showInfoMessage, showErrorMessage, handleError } = messages.getState();
   const enqueue = createSerialQueue();
-  /** The state may then show a deleted set or hide a button, so nothing is written. */
+  /** The state may then show a deleted set or hide a button, so writes stop until a restart. */
   let isSetListUnreadable = false;
+
+  function readSets(): Promise<SetHeader[]> {
+    return readSetHeaders(storage).catch((error: unknown) => {
+      isSetListUnreadable = true;
+      throw error;
+    });
+  }
 
   function getSlotText({ kind, slot }: SlotChange, outcome: SlotOutcome): LocalizedText {
     return {
@@ -76,13 +83,6 @@ export function createSlotStore({ services, messages, i18n }: Dependencies): Slo
         const slotNames = formatSlotNames(i18n, storedSlots.unreadableSlots);
         showErrorMessage({ key: 'authoring.slots.unreadable', values: { slotNames } });
       }
-    }
-
-    async function readSets(): Promise<SetHeader[]> {
-      isSetListUnreadable = true;
-      const sets = await readSetHeaders(storage);
-      isSetListUnreadable = false;
-      return sets;
     }
 
     async function loadSets(): Promise<void> {
@@ -145,7 +145,7 @@ export function createSlotStore({ services, messages, i18n }: Dependencies): Slo
 
       loadSlots: () =>
         enqueue(loadSets).catch((error: unknown) => {
-          set({ unreadableSlots: filterSlots(() => true) });
+          set({ unreadableSlots: { speech: [...SLOT_NUMBERS], action: [...SLOT_NUMBERS] } });
           handleError(error, { text: LOAD_FAILED_TEXT });
         }),
 
