@@ -39,6 +39,12 @@ test.each([
   ['a name of 12 characters', 'Introduction\tHello', ['Introduction']],
   ['a longer name', 'Opening remarks\tHello', ['Opening']],
   [
+    'longer names that start alike',
+    'Product overview A\tHi\nProduct overview B\tHi',
+    ['overview A', 'overview B'],
+  ],
+  ['lines without words', '\\pau=400\\\n\\pau=800\\', ['…', '… 2']],
+  [
     'the parts of a named line',
     `Intro\t${'This is a sentence. '.repeat(15)}`,
     ['Intro', 'Intro 2'],
@@ -51,7 +57,7 @@ test.each([
   [20_000, undefined],
   [20_001, { code: 'tooLong' }],
 ])('a script of %d characters has the error %j', (length, expectedError) => {
-  expect(convertScript('あ'.repeat(length), OPTIONS).error).toEqual(expectedError);
+  expect(convertScript('🤖'.repeat(length), OPTIONS).error).toEqual(expectedError);
 });
 
 test('refuses more lines than the free sets hold', () => {
@@ -63,7 +69,7 @@ test('refuses more lines than the free sets hold', () => {
 
 test('any text becomes buttons that load again', () => {
   const unit = fc.oneof(
-    fc.constantFrom('\t', '\n', '"', ' ', '1.', '•', '\\pau=400\\', 'Word ', '長'.repeat(90)),
+    fc.constantFrom('\t', '\n', '"', ' ', '1.', '•', '\\vol=40\\', 'Word ', '長'.repeat(90)),
     fc.string({ unit: 'binary', maxLength: 2 }),
   );
   fc.assert(

@@ -1,12 +1,20 @@
-import { getAutomaticName } from '@/lib/slots/automaticNames';
+import {
+  chooseName,
+  createNameSource,
+  getButtonSource,
+  type NameSource,
+} from '@/lib/slots/automaticNames';
 import {
   countCodePoints,
   indexBySlot,
+  listButtons,
   MAX_NAME_LENGTH,
   SLOT_NUMBERS,
   type ButtonSet,
   type SpeechButton,
 } from '@/lib/slots/buttons';
+import { getComparisonKey } from '@/lib/slots/nameWords';
+import { getSpokenText } from '@/lib/speech/speechMarkup';
 
 import { normalizeScript, parseScript, type ScriptLine } from './parseScript';
 
@@ -35,31 +43,43 @@ export interface ScriptConversion {
   error?: ScriptError;
 }
 
-function getButtonName(buttonSet: ButtonSet, button: SpeechButton, line?: ScriptLine): string {
-  if (line?.name === undefined) return getAutomaticName(buttonSet, button);
-  if (!line.isContinuation && countCodePoints(line.name) <= MAX_NAME_LENGTH) return line.name;
-  // Shortens and numbers the given name as it would a text.
-  return getAutomaticName(buttonSet, { ...button, text: line.name });
+/** Returns the name that the script gives to `line`, unless it must be shortened or numbered. */
+function getFixedName({ name, isContinuation }: ScriptLine): string | undefined {
+  return isContinuation || countCodePoints(name ?? '') > MAX_NAME_LENGTH ? undefined : name;
 }
 
-function createScriptSet(lines: ScriptLine[], options: ScriptOptions): ScriptSet {
-  const { animated, language, actionButtons } = options;
-  const updatedAt = new Date().toISOString();
-  const buttons = lines.map(({ name, text }, index): SpeechButton => ({
-    slot: index + 1,
-    name: name ?? WORDLESS_NAME,
-    hasAutomaticName: name === undefined ? true : undefined,
-    text,
-    animated,
-    language,
-    updatedAt,
-  }));
-  const buttonSet = { speechButtons: indexBySlot(buttons), actionButtons };
-  // Each name depends on all the texts and on the names before it.
-  buttons.forEach((button, index) => {
-    button.name = getButtonName(buttonSet, button, lines[index]);
+function getLineSource(line: ScriptLine): NameSource {
+  const fixedName = getFixedName(line);
+  return createNameSource(getSpokenText(line.name ?? line.text) || WORDLESS_NAME, {
+    name: fixedName ?? '',
+    hasAutomaticName: fixedName === undefined,
   });
-  return { ...buttonSet, lines };
+}
+
+/** Each name depends on all the texts of the set and on the names before it. */
+function createSpeechButtons(
+  lines: ScriptLine[],
+  actionSources: NameSource[],
+  { animated, language }: ScriptOptions,
+): SpeechButton[] {
+  const updatedAt = new Date().toISOString();
+  const sources = lines.map((line) => ({ ...getLineSource(line), line }));
+  return sources.map((source, index) => {
+    const { line } = source;
+    const otherSources = [...sources, ...actionSources].filter((other) => other !== source);
+    const name = getFixedName(line) ?? chooseName(source, otherSources);
+    source.nameKey = getComparisonKey(name);
+    const hasAutomaticName = line.name === undefined ? true : undefined;
+    return {
+      slot: index + 1,
+      name,
+      hasAutomaticName,
+      text: line.text,
+      animated,
+      language,
+      updatedAt,
+    };
+  });
 }
 
 /** Fills as many sets as the lines of `script` need. */
@@ -74,8 +94,12 @@ export function convertScript(script: string, options: ScriptOptions): ScriptCon
   if (neededCount > freeCount) {
     return { sets: [], error: { code: 'tooManySets', neededCount, freeCount } };
   }
-  const sets = Array.from({ length: neededCount }, (_, index) =>
-    createScriptSet(lines.slice(index * slotCount, (index + 1) * slotCount), options),
-  );
+  const { actionButtons } = options;
+  const actionSources = listButtons({ speechButtons: {}, actionButtons }).map(getButtonSource);
+  const sets = Array.from({ length: neededCount }, (_, index) => {
+    const setLines = lines.slice(index * slotCount, (index + 1) * slotCount);
+    const speechButtons = indexBySlot(createSpeechButtons(setLines, actionSources, options));
+    return { speechButtons, actionButtons, lines: setLines };
+  });
   return { sets };
 }

@@ -26,6 +26,15 @@ test.each([
   ['Welcome!', 'Welcome!'],
   ['The show starts at three.', 'The show'],
   ['Good morning, everyone', 'Good morning'],
+  ['Welcome to our stand!', 'Welcome'],
+  ['Follow me to the exhibition.', 'Follow me'],
+  ['Come on in, everybody.', 'Come on in'],
+  ['Gate A is now open.', 'Gate A'],
+  ['Would you like a coffee?', 'a coffee'],
+  ['It’s a pleasure to meet you.', 'a pleasure'],
+  ['Please do not touch my head.', 'do not touch'],
+  ['Good afternoon, everyone', 'afternoon'],
+  ['Would you like some of that?', 'Would you'],
   ['  Hi\nthere', 'Hi there'],
   ['“Hello”, everybody said', 'Hello'],
   ['\\rspd=80\\ Good \\pau=400\\ day ^start(animations/Stand/Gestures/Hey_1)', 'Good day'],
@@ -34,6 +43,7 @@ test.each([
   ['🤖'.repeat(13), `${'🤖'.repeat(11)}…`],
   ['こんにちは。ペッパーと申します。', 'こんにちは'],
   ['受付で名札をお受け取りください。', '受付で名札を'],
+  ['新製品のご紹介をさせていただきます。', '新製品のご紹介を'],
   ['ガイドツアーは三時に始まります。'.normalize('NFD'), 'ガイドツアーは三時に'],
 ])('names the text %j as %j', (text, expectedName) => {
   expect(getNamesOfTexts([text])).toEqual([expectedName]);
@@ -46,11 +56,19 @@ test.each([
   ],
   [
     ['We are open until six today', 'We are open until five today', 'We are open until five daily'],
-    ['until six', 'five today', 'five daily'],
+    ['six today', 'five today', 'five daily'],
   ],
   [
     ['Thank you very much', 'Thank you.'],
-    ['you very', 'Thank you'],
+    ['very much', 'Thank you.'],
+  ],
+  [
+    ['Thank you for visiting us!', 'Thank you for your patience.'],
+    ['visiting us', 'patience'],
+  ],
+  [
+    ['次のデモは１４時３０分からです。', '次のデモは１６時からです。'],
+    ['１４時３０分からです', '次のデモは１６時からです'],
   ],
   [
     ['次のステージショーは午後三時に始まります。', '次のステージショーは午後五時に始まります。'],
@@ -68,12 +86,18 @@ test('numbers the names of identical texts', () => {
   ]);
 });
 
+test('keeps the identifying word of a name that a number shortens', () => {
+  const typedButton = createSpeechButton({ name: 'Good morning' });
+
+  const names = getNames([typedButton, createUnnamedButton('Good \\pau=400\\ morning', 2)]);
+
+  expect(names).toEqual(['Good morning', 'morning 2']);
+});
+
 test('follows an edit of the text', () => {
   const [savedButton] = putButtons([createUnnamedButton('The show starts at three.', 1)]);
 
-  expect(getNames([savedButton, { ...savedButton, text: 'Lunch is served' }])).toEqual([
-    'Lunch is',
-  ]);
+  expect(getNames([savedButton, { ...savedButton, text: 'Lunch is served' }])).toEqual(['Lunch']);
 });
 
 test('never changes a typed name', () => {

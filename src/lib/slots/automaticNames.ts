@@ -9,80 +9,99 @@ import {
   type ButtonSet,
   type SlotButton,
 } from './buttons';
-import { isSameWording, joinLeadingWords, joinWordsEndingAt, splitWords } from './nameWords';
+import { getComparisonKey, getPhrase, joinWords, splitWords, type Word } from './nameWords';
 
-/** A shorter start, such as "A" or "本日は", does not identify a line. */
-const MIN_NAME_LENGTH = 4;
-const CLAUSE_END = /[,!?、。！？] ?$/;
+/** A shorter phrase, such as "Good" or "本日は", does not identify a line. */
+const MIN_NAME_LENGTH = 5;
 
-/** Returns the name of a line that no other line resembles. */
-function getLeadingName(words: string[]): string {
-  const wholeText = words.join('');
-  if (countCodePoints(wholeText) <= MAX_NAME_LENGTH) return wholeText;
-  const firstClause = words.slice(0, words.findIndex((word) => CLAUSE_END.test(word)) + 1);
-  const names = [firstClause, words, words.slice(1)]
-    .filter((candidateWords) => candidateWords.length > 0)
-    .map((candidateWords) => joinLeadingWords(candidateWords));
-  return names.find((name) => countCodePoints(name) >= MIN_NAME_LENGTH) ?? joinLeadingWords(words);
+/** What naming needs to know about a button. A pasted script computes it once for each line. */
+export interface NameSource {
+  words: Word[];
+  /** The comparison key of the current name. */
+  nameKey: string;
+  /** Undefined for a typed name, which does not depend on the text. */
+  firstKeyword: string | undefined;
 }
 
-/** Returns the index of the first differing word, or of the last word if none differs. */
-function findDifferenceIndex(words: string[], otherWords: string[]): number {
-  const index = words.findIndex((word, index) => !isSameWording(word, otherWords[index] ?? ''));
-  return index === -1 ? words.length - 1 : index;
+export function createNameSource(
+  spokenText: string,
+  { name, hasAutomaticName }: Pick<SlotButton, 'name' | 'hasAutomaticName'>,
+): NameSource {
+  const words = splitWords(spokenText);
+  const firstKeyword = words.find(({ isKeyword }) => isKeyword) ?? words[0];
+  return {
+    words,
+    nameKey: getComparisonKey(name),
+    firstKeyword: hasAutomaticName ? firstKeyword?.key : undefined,
+  };
 }
 
 /** A button without spoken words is named after the default name that it was given. */
-function getNameWords(button: SlotButton): string[] {
-  const words = splitWords(getSpokenText(getButtonText(button)));
-  return words.length > 0 ? words : splitWords(button.name);
+export function getButtonSource(button: SlotButton): NameSource {
+  return createNameSource(getSpokenText(getButtonText(button)) || button.name, button);
 }
 
-function listOtherButtons(buttonSet: ButtonSet, button: SlotButton): SlotButton[] {
-  return listButtons(buttonSet).filter(
-    (other) => other.slot !== button.slot || getButtonKind(other) !== getButtonKind(button),
+/** Returns the first phrase around one of the keywords that the fewest `similarSources` share. */
+function choosePhrase(words: Word[], similarSources: NameSource[], maxLength: number): string {
+  const similarKeys = similarSources.map((source) => source.words.map(({ key }) => key));
+  const sharedCounts = words.map(({ key, isKeyword }) =>
+    isKeyword ? similarKeys.filter((keys) => keys.includes(key)).length : Infinity,
+  );
+  const minCount = Math.min(...sharedCounts);
+  const index = sharedCounts.findIndex(
+    (count, wordIndex) =>
+      count === minCount &&
+      countCodePoints(getPhrase(words, wordIndex, maxLength)) >= MIN_NAME_LENGTH,
+  );
+  return getPhrase(words, index === -1 ? sharedCounts.indexOf(minCount) : index, maxLength);
+}
+
+/** Returns the buttons that start like `source`, or have the name that it would have on its own. */
+function filterSimilarSources<Source extends NameSource>(
+  source: NameSource,
+  otherSources: Source[],
+): Source[] {
+  const nameKey = getComparisonKey(choosePhrase(source.words, [], MAX_NAME_LENGTH));
+  return otherSources.filter(
+    (other) => other.firstKeyword === source.firstKeyword || other.nameKey === nameKey,
   );
 }
 
-/** Lists the buttons that compete for the leading name of `button` and say something else. */
-function listSimilarButtons(buttonSet: ButtonSet, button: SlotButton): SlotButton[] {
-  const words = getNameWords(button);
-  const leadingName = getLeadingName(words);
-  return listOtherButtons(buttonSet, button).filter((other) => {
-    const otherName = other.hasAutomaticName ? getLeadingName(getNameWords(other)) : other.name;
-    return (
-      isSameWording(otherName, leadingName) &&
-      !isSameWording(getNameWords(other).join(''), words.join(''))
-    );
-  });
-}
+/** Returns whole words of `source` that name none of `otherSources`. The last resort is a number. */
+export function chooseName(source: NameSource, otherSources: NameSource[]): string {
+  const { words } = source;
+  const similarSources = filterSimilarSources(source, otherSources);
+  const usedKeys = otherSources.map(({ nameKey }) => nameKey);
 
-/**
- * Returns whole words of the button's text that no other button of `buttonSet` has as its name: the
- * first words, or those where it differs from similar lines. The last resort is a number.
- */
-export function getAutomaticName(buttonSet: ButtonSet, button: SlotButton): string {
-  const words = getNameWords(button);
-  const differenceIndexes = listSimilarButtons(buttonSet, button).map((other) =>
-    findDifferenceIndex(words, getNameWords(other)),
-  );
-  const preferredName =
-    differenceIndexes.length > 0
-      ? joinWordsEndingAt(words, Math.max(...differenceIndexes))
-      : getLeadingName(words);
-
-  const otherButtons = listOtherButtons(buttonSet, button);
-  let name = preferredName;
-  for (let number = 2; otherButtons.some((other) => isSameWording(other.name, name)); number += 1) {
+  let name = joinWords(words);
+  if (countCodePoints(name) > MAX_NAME_LENGTH) {
+    name = choosePhrase(words, similarSources, MAX_NAME_LENGTH);
+  }
+  for (let number = 2; usedKeys.includes(getComparisonKey(name)); number += 1) {
     const suffix = ` ${number}`;
-    name = joinLeadingWords(splitWords(preferredName), MAX_NAME_LENGTH - suffix.length) + suffix;
+    name = choosePhrase(words, similarSources, MAX_NAME_LENGTH - suffix.length) + suffix;
   }
   return name;
 }
 
-function putNamedButton(buttonSet: ButtonSet, source: SlotButton): ButtonSet {
-  const name = source.hasAutomaticName ? getAutomaticName(buttonSet, source) : source.name;
-  const button = { ...source, name };
+function listOtherSources(
+  buttonSet: ButtonSet,
+  button: SlotButton,
+): (NameSource & { button: SlotButton })[] {
+  return listButtons(buttonSet)
+    .filter((other) => other.slot !== button.slot || getButtonKind(other) !== getButtonKind(button))
+    .map((other) => ({ ...getButtonSource(other), button: other }));
+}
+
+/** Returns the name that `button`, which has an automatic one, gets in `buttonSet`. */
+export function getAutomaticName(buttonSet: ButtonSet, button: SlotButton): string {
+  return chooseName(getButtonSource(button), listOtherSources(buttonSet, button));
+}
+
+function putNamedButton(buttonSet: ButtonSet, unnamedButton: SlotButton): ButtonSet {
+  const button = unnamedButton.hasAutomaticName
+    ? { ...unnamedButton, name: getAutomaticName(buttonSet, unnamedButton) }
+    : unnamedButton;
   const { speechButtons, actionButtons } = buttonSet;
   return 'text' in button
     ? { speechButtons: { ...speechButtons, [button.slot]: button }, actionButtons }
@@ -91,7 +110,11 @@ function putNamedButton(buttonSet: ButtonSet, source: SlotButton): ButtonSet {
 
 /** Puts `button` in its slot, and updates its automatic name and those of similar lines. */
 export function putButton(buttonSet: ButtonSet, button: SlotButton): ButtonSet {
-  const similarButtons = button.hasAutomaticName ? listSimilarButtons(buttonSet, button) : [];
+  if (!button.hasAutomaticName) return putNamedButton(buttonSet, button);
+  const similarButtons = filterSimilarSources(
+    getButtonSource(button),
+    listOtherSources(buttonSet, button),
+  ).map((source) => source.button);
   // `button` comes last again, because a similar line may have given up the name that it needs.
   return [button, ...similarButtons, button].reduce(putNamedButton, buttonSet);
 }

@@ -3,7 +3,7 @@ import { getButtonKind, getButtons, listButtons, type ButtonSet, type SlotButton
 import type { SlotAddress, StoredSlots } from './slotStorage';
 
 export interface SlotChange extends SlotAddress {
-  /** Undefined empties the slot. */
+  /** Undefined empties the slot. The address replaces the button's own `slot`. */
   button: SlotButton | undefined;
 }
 
@@ -29,7 +29,7 @@ export function applySlotChange(
   const { unreadableSlots } = storedSlots;
   return {
     ...storedSlots,
-    [listName]: { ...storedSlots[listName], [slot]: button },
+    [listName]: { ...storedSlots[listName], [slot]: button && { ...button, slot } },
     unreadableSlots: {
       ...unreadableSlots,
       [kind]: unreadableSlots[kind].filter((otherSlot) => otherSlot !== slot),

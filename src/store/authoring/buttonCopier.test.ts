@@ -1,5 +1,10 @@
 import { loadOfflineStores } from '../../../test/fixtures/authoringStores';
-import { createActionButton, createSets, createSpeechButton } from '../../../test/fixtures/buttons';
+import {
+  createActionButton,
+  createNamedSet,
+  createSets,
+  createSpeechButton,
+} from '../../../test/fixtures/buttons';
 import { readStoredSets } from '../../../test/fixtures/storedSets';
 
 jest.useFakeTimers();
@@ -37,6 +42,18 @@ test('an action that is named after its slot takes the name of the new slot', as
   await buttonCopier.copyButton({ ...REQUEST, kind: 'action' });
 
   expect(slots.getState().actionButtons[4].name).toBe('Action 4');
+});
+
+test('a copy of an unnamed button to another set changes no other button there', async () => {
+  const speechButtons = [createSpeechButton({ hasAutomaticName: true })];
+  const { buttonCopier, services } = await loadOfflineStores({
+    sets: [{ speechButtons }, createNamedSet('Expo')],
+  });
+
+  await buttonCopier.copyButton({ ...REQUEST, targetSet: { id: 2 } });
+
+  const [, targetSet] = await readStoredSets(services.storage);
+  expect(targetSet.speechButtons).toMatchObject({ 1: { text: 'Expo' }, 4: { text: 'Welcome!' } });
 });
 
 test('a move to its own slot keeps the button', async () => {
