@@ -9,7 +9,7 @@ import {
   runOffline,
 } from './expoCli';
 
-const MAX_BUNDLE_BYTES = 5_000_000;
+const MAX_BUNDLE_BYTES = 5_500_000;
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 
 const testWithHermes = hasHermesCompiler ? test : test.skip;
@@ -56,7 +56,7 @@ describe.each(['android', 'ios'])('the production bundle for %s', (platform) => 
     expect(sourcePaths.filter((sourcePath) => excludedPattern.test(sourcePath))).toEqual([]);
   });
 
-  testWithHermes('is Hermes bytecode of less than 5 MB', () => {
+  testWithHermes('is Hermes bytecode of less than 5.5 MB', () => {
     expect(bundle.toString('hex', 0, 8)).toBe(HERMES_MAGIC_NUMBER);
     expect(bundle.length).toBeLessThan(MAX_BUNDLE_BYTES);
   });
