@@ -1,6 +1,6 @@
-// Hermes has these globals, and React Native's types omit them.
+// React Native's types omit these globals. Hermes has `btoa` and `TextEncoder`, and Expo installs
+// the others before the entry point runs.
 
-declare function atob(base64Text: string): string;
 declare function btoa(binaryText: string): string;
 
 declare class TextEncoder {

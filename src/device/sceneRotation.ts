@@ -9,6 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import type { WindowRotation } from '@/lib/tilt/tiltEstimator';
 
+/** The sensor runs on every screen. Its samples are unused, and only trigger the read. */
 const SAMPLE_INTERVAL_MS = 50;
 
 const rotationChanges = createEmitter<WindowRotation>();

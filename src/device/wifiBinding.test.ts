@@ -2,12 +2,12 @@ import { Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
 
 import { createEmitter } from '@/lib/emitter';
+import { createRobotConnector } from '@/lib/robot/connectRobot';
 import { COMMAND_TIMEOUT_MS } from '@/lib/robot/robotClient';
 import { RobotError } from '@/lib/robot/robotError';
 import { waitForDuration } from '@/lib/timers';
 
 import { createDeviceServices } from './deviceServices';
-import { createDeviceRobotConnector } from './robotConnector';
 import { setNetworkState } from '../../test/device/fakeNetwork';
 import { createFakeReporter } from '../../test/fakes/fakeReporter';
 
@@ -16,8 +16,9 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-wifi-reborn', () => ({ forceWifiUsageWithOptions: jest.fn() }));
-jest.mock('./robotConnector', () => ({ createDeviceRobotConnector: jest.fn() }));
+jest.mock('@/lib/robot/connectRobot', () => ({ createRobotConnector: jest.fn() }));
 jest.mock('./tiltSensor', () => ({ createTiltSensor: jest.fn() }));
+jest.mock('./tlsSocket', () => ({ connectTls: jest.fn() }));
 
 const WIFI_ADDRESS = '192.168.1.7';
 const ROBOT_IP = '192.168.1.40';
@@ -34,7 +35,7 @@ function createPhone(requestNetwork = async () => {}) {
     if (isBound) await requestNetwork();
     phone.isBound = isBound;
   });
-  jest.mocked(createDeviceRobotConnector).mockReturnValue(async (ip, signal, password) => {
+  jest.mocked(createRobotConnector).mockReturnValue(async (ip, signal, password) => {
     phone.attempts.push({ isBound: phone.isBound, password });
     if (ip === ROBOT_IP) {
       const closeConnection = () => (phone.closeCount += 1);

@@ -54,12 +54,8 @@ export interface KeyValueStorage {
   multiRemove: (keys: string[]) => Promise<void>;
 }
 
-/** Encrypted by the system and left out of backups. */
-export interface SecureStorage {
-  getItem: (key: string) => Promise<string | null>;
-  setItem: (key: string, value: string) => Promise<void>;
-  removeItem: (key: string) => Promise<void>;
-}
+/** Encrypted by the system, with a key that no backup or transfer includes. */
+export type SecureStorage = Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem'>;
 
 export interface Reporter {
   /** True if the reports leave the phone. */
