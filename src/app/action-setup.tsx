@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionOptionsDialog } from '@/components/setup/ActionOptions';
+import { ActionOptionsDialog } from '@/components/setup/ActionOptionsDialog';
 import { ActionPage } from '@/components/setup/ActionPage';
 import { PreviewDialog } from '@/components/setup/PreviewDialog';
 import { SetupScreen } from '@/components/setup/SetupScreen';

@@ -7,7 +7,7 @@ import { ScriptOptions } from '@/components/script/ScriptOptions';
 import { ScriptPreview } from '@/components/script/ScriptPreview';
 import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
 import { TitleHeader } from '@/components/shell/TitleHeader';
-import { SpeechLanguageDialog } from '@/components/speech/SpeechLanguagePicker';
+import { SpeechLanguageDialog } from '@/components/speech/SpeechLanguageDialog';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { LcdPanel } from '@/components/ui/LcdPanel';
 import { LcdTextField } from '@/components/ui/LcdTextField';

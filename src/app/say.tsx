@@ -5,7 +5,7 @@ import { SayForm } from '@/components/say/SayForm';
 import { UtteranceHistory } from '@/components/say/UtteranceHistory';
 import { ConsoleScreen } from '@/components/shell/ConsoleScreen';
 import { TitleHeader } from '@/components/shell/TitleHeader';
-import { SpeechLanguageDialog } from '@/components/speech/SpeechLanguagePicker';
+import { SpeechLanguageDialog } from '@/components/speech/SpeechLanguageDialog';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { LcdPanel } from '@/components/ui/LcdPanel';
 import { useSayStore } from '@/hooks/stores/editorStores';

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { SetupScreen } from '@/components/setup/SetupScreen';
 import { SpeechPage } from '@/components/setup/SpeechPage';
-import { SpeechLanguageDialog } from '@/components/speech/SpeechLanguagePicker';
+import { SpeechLanguageDialog } from '@/components/speech/SpeechLanguageDialog';
 import { useSpeechEditorStore } from '@/hooks/stores/editorStores';
 import { useSpeechDraft } from '@/hooks/useDrafts';
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { describeError } from '@/i18n/describeError';
+import type { LocalizedText } from '@/i18n/localizedText';
 import { RobotError, type RobotErrorCode } from '@/lib/robot/robotError';
 import { getSessionError } from '@/lib/session/session';
 
@@ -9,14 +8,12 @@ import { useSessionStore } from './stores/coreStores';
 interface ConnectionError {
   /** Undefined for an unexpected error. */
   code: RobotErrorCode | undefined;
-  text: string;
+  text: LocalizedText;
 }
 
 /** Returns why the last connection attempt failed, if it did. */
 export function useConnectionError(): ConnectionError | undefined {
-  const { t } = useTranslation();
   const error = useSessionStore(({ session }) => getSessionError(session));
   if (error === undefined) return undefined;
-  const { key, values } = describeError(error);
-  return { code: error instanceof RobotError ? error.code : undefined, text: t(key, values) };
+  return { code: error instanceof RobotError ? error.code : undefined, text: describeError(error) };
 }

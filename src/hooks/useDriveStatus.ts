@@ -37,7 +37,8 @@ export function useDriveStatus(idleHint: string): DriveStatus {
 function useStatusTexts(idleHint: string): DriveStatus {
   const { t } = useTranslation();
   const { blockReason, pads, phase, tilt, velocity } = useDriveStore((state) => state);
-  const playbackTitle = usePlaybackStatus();
+  const playbackStatus = usePlaybackStatus();
+  const playbackTitle = playbackStatus && t(playbackStatus.key, playbackStatus.values);
   const healthTitle = useHealthTitle();
   const [direction = 'none'] = getDriveDirections(velocity);
   const [tiltDirection = 'none'] = getDriveDirections(computeVelocity(tilt, 'normal'));

@@ -20,8 +20,8 @@ export const colors = {
   stopButtonShadow: '#801711',
   warning: '#FFC933',
   warningShadow: '#A87C00',
-  connectedIndicator: '#35D05B',
-  connectedIndicatorShadow: '#1B7F35',
+  success: '#35D05B',
+  successShadow: '#1B7F35',
 
   lcdBackground: '#C6D49A',
   lcdShadow: '#A0AD7B',
@@ -41,17 +41,29 @@ export const fonts = {
 } as const;
 
 export const fontSizes = { small: 12, body: 14, large: 16, title: 22 } as const;
+export type FontSizeName = keyof typeof fontSizes;
+
+export const LINE_HEIGHT_RATIO = 1.2;
 
 /** Gaps, paddings and margins. */
-export const spacing = { xxs: 2, xs: 3, sm: 4, md: 6, lg: 8, xl: 12, xxl: 16 } as const;
+export const spacing = {
+  hairline: 1,
+  xxs: 2,
+  xs: 3,
+  sm: 4,
+  md: 6,
+  lg: 8,
+  xl: 12,
+  xxl: 16,
+} as const;
 
 export const sizes = {
   touchTarget: 44,
   /** How far a button travels when pressed. */
   buttonDepth: 4,
+  icon: 24,
   stopButtonWidth: 76,
   lcdLineWidth: 2,
-  headerGap: 6,
 } as const;
 
 export const DISABLED_OPACITY = 0.45;

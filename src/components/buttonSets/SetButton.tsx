@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { PixelText } from '@/components/ui/PixelText';
@@ -9,12 +9,12 @@ import { useCurrentSetName } from '@/hooks/useCurrentSetName';
 import { colors } from '@/theme';
 
 /** Names the current set on Remote. Its picker is a route, so opening it ends a drive. */
-export function SetButton({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+export function SetButton(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const label = t('authoring.sets.remoteButton', { name: useCurrentSetName() });
   return (
-    <ConsoleButton aria-label={label} onPress={() => router.navigate('/choose-set')} style={style}>
+    <ConsoleButton aria-label={label} onPress={() => router.navigate('/choose-set')}>
       <PixelText
         size="small"
         color={colors.buttonText}

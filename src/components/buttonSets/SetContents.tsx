@@ -54,5 +54,9 @@ const useStyles = createScaledStyles({
   content: { gap: spacing.md },
   section: { gap: spacing.xxs },
   names: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  name: { paddingHorizontal: spacing.sm, paddingVertical: 1, backgroundColor: colors.lcdInput },
+  name: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.hairline,
+    backgroundColor: colors.lcdInput,
+  },
 });

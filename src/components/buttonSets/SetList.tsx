@@ -51,7 +51,6 @@ export function SetList({ layout, onSelected }: SetListProps): ReactNode {
                 aria-checked={isCurrent}
                 label={formatSetName(t, header)}
                 labelSize={isGrid ? 'large' : 'body'}
-                appearance={isCurrent ? 'inverted' : 'raised'}
                 onPress={() => handlePress(header.id)}
                 style={styles.button}
               />

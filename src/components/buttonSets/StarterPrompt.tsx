@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
@@ -11,7 +11,7 @@ import { colors, sizes, spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
 /** Offers the starter set, and renders nothing once the phone has a button or a second set. */
-export function StarterPrompt({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+export function StarterPrompt(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isVisible = useSlotStore(hasNoButtons);
@@ -19,7 +19,7 @@ export function StarterPrompt({ style }: { style?: StyleProp<ViewStyle> }): Reac
   if (!isVisible) return null;
 
   return (
-    <View style={[styles.prompt, style]}>
+    <View style={styles.prompt}>
       <PixelText>{t('authoring.starter.promptTitle')}</PixelText>
       <LcdButton
         icon="plus"

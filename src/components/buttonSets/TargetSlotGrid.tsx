@@ -32,7 +32,7 @@ export function TargetSlotGrid({
   function getSlotName(slot: number): string | undefined {
     if (!storedSlots) return undefined;
     return getStoredSlotStatus(storedSlots, kind, slot) === 'unreadable'
-      ? t('authoring.copy.unreadableSlot')
+      ? t('authoring.setup.status.unreadable')
       : getButtons(storedSlots, kind)[slot]?.name;
   }
 
@@ -40,19 +40,18 @@ export function TargetSlotGrid({
     <View role="radiogroup" style={styles.grid}>
       {SLOT_NUMBERS.map((slot) => {
         const name = getSlotName(slot);
-        const uncheckedAppearance = name === undefined ? 'dotted' : 'raised';
         return (
           <LcdButton
             key={slot}
             role="radio"
             aria-label={t('authoring.copy.slotOption', {
               slot,
-              name: name ?? t('authoring.copy.emptySlot'),
+              name: name ?? t('remote.emptySlot'),
             })}
             aria-checked={slot === targetSlot}
             label={`${slot}\n${name ?? '—'}`}
             labelSize="small"
-            appearance={slot === targetSlot ? 'inverted' : uncheckedAppearance}
+            isDotted={name === undefined}
             disabled={!storedSlots || slot === sourceSlot}
             isRepeatable
             onPress={() => onSelect(slot)}

@@ -9,7 +9,7 @@ import { PixelText } from '@/components/ui/PixelText';
 import { useConnectFormStore } from '@/hooks/stores/coreStores';
 import { useScreenClass } from '@/hooks/useScreenClass';
 import { useVisibleMessage } from '@/hooks/useVisibleMessage';
-import { fonts, spacing } from '@/theme';
+import { fonts, sizes, spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
 import { ConnectStatus } from './ConnectStatus';
@@ -42,6 +42,7 @@ export function ConnectForm(): ReactNode {
       <LcdTextField
         label={t('connect.addressLabel')}
         value={address}
+        placeholder={t('connect.addressPlaceholder')}
         errorMessage={isAddressInvalid ? t('connect.invalidAddress') : undefined}
         textSize="title"
         keyboardType={ADDRESS_KEYBOARD_TYPE}
@@ -75,7 +76,7 @@ export function ConnectForm(): ReactNode {
 const useStyles = createScaledStyles({
   form: { flex: 1, maxWidth: 480, gap: spacing.lg },
   wordmark: { fontFamily: fonts.display },
-  message: { flexDirection: 'row' },
+  message: { height: sizes.touchTarget, flexDirection: 'row' },
   recent: { gap: spacing.xxs },
   chips: { flexDirection: 'row', gap: spacing.xs },
   chip: { width: '33.3%', flexShrink: 1, paddingHorizontal: 0 },

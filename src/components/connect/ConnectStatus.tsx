@@ -24,7 +24,9 @@ export function ConnectStatus(): ReactNode {
   const error = useConnectionError();
   const networkHint = useNetworkHint();
   const requestPassword = useConnectFormStore((state) => state.requestPassword);
-  useAnnouncement(error?.text);
+  const errorText = error && t(error.text.key, error.text.values);
+  const hintText = networkHint && t(networkHint.key);
+  useAnnouncement([errorText, hintText].filter(Boolean).join(' '));
 
   return (
     <View style={styles.status}>
@@ -35,12 +37,12 @@ export function ConnectStatus(): ReactNode {
         <PixelText size="large">{t(`status.${status}`)}</PixelText>
         {error && (
           <PixelText role="alert" color={colors.lcdErrorText} style={styles.flexibleText}>
-            {error.text}
+            {errorText}
           </PixelText>
         )}
       </View>
-      {networkHint !== undefined && <PixelText size="small">{networkHint}</PixelText>}
-      {networkHint === undefined && !error && (
+      {networkHint && <PixelText size="small">{hintText}</PixelText>}
+      {!networkHint && !error && (
         <>
           <PixelText size="small">{t('connect.hint')}</PixelText>
           <PixelText size="small">{t('connect.addressHint')}</PixelText>

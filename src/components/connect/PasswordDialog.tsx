@@ -6,7 +6,6 @@ import { ConsoleDialog } from '@/components/ui/ConsoleDialog';
 import { LcdButton } from '@/components/ui/LcdButton';
 import { LcdTextField } from '@/components/ui/LcdTextField';
 import { useConnectFormStore } from '@/hooks/stores/coreStores';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { PasswordPrompt } from '@/store/connectFormStore';
 import { spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
@@ -19,7 +18,6 @@ export function PasswordDialog({ prompt }: { prompt: PasswordPrompt }): ReactNod
   const [password, setPassword] = useState('');
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const errorMessage = prompt.status === 'refused' ? t('connect.password.refused') : undefined;
-  useAnnouncement(errorMessage);
 
   const connectAction = {
     label: t('connect.connect'),

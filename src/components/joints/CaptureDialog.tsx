@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { STATUS_SUFFIXES } from '@/components/setup/SlotTab';
 import { ConsoleDialog } from '@/components/ui/ConsoleDialog';
-import { LcdButton, type LcdButtonProps } from '@/components/ui/LcdButton';
+import { LcdButton } from '@/components/ui/LcdButton';
 import { LcdNotice } from '@/components/ui/LcdNotice';
 import { PixelText } from '@/components/ui/PixelText';
 import { useSlotStore } from '@/hooks/stores/buttonSetStores';
@@ -78,12 +78,13 @@ export function CaptureDialog({
       <PixelText>{resultText}</PixelText>
       <View role="radiogroup" style={styles.options}>
         {POSE_NUMBERS.map((poseNumber) => (
-          <TargetOption
+          <LcdButton
+            role="radio"
             key={poseNumber}
             aria-label={t('authoring.capture.position', { poseNumber })}
             label={String(poseNumber)}
-            isChecked={poseNumber === target.poseNumber}
-            isOccupied={poseNumber <= poses.length}
+            aria-checked={poseNumber === target.poseNumber}
+            isDotted={poseNumber > poses.length}
             onPress={() => setPoseNumbersBySlot({ ...poseNumbersBySlot, [targetSlot]: poseNumber })}
             style={styles.position}
           />
@@ -107,12 +108,13 @@ function SlotOption({ slot, isChecked, onPress }: SlotOptionProps): ReactNode {
   const { poses } = useActionDraft(slot);
   const status = useSlotStatus('action', slot);
   return (
-    <TargetOption
+    <LcdButton
+      role="radio"
       aria-label={t('authoring.setup.slotTab', { slot })}
       accessibilityHint={t(`authoring.setup.status.${status}`)}
       label={`${slot}${STATUS_SUFFIXES[status]}`}
-      isChecked={isChecked}
-      isOccupied={status !== 'empty'}
+      aria-checked={isChecked}
+      isDotted={status === 'empty'}
       onPress={onPress}
       style={styles.slot}
     >
@@ -121,24 +123,7 @@ function SlotOption({ slot, isChecked, onPress }: SlotOptionProps): ReactNode {
           {`(${poses.length}/${MAX_POSE_COUNT})`}
         </PixelText>
       )}
-    </TargetOption>
-  );
-}
-
-interface TargetOptionProps extends LcdButtonProps {
-  isChecked: boolean;
-  isOccupied: boolean;
-}
-
-function TargetOption({ isChecked, isOccupied, ...buttonProps }: TargetOptionProps): ReactNode {
-  const uncheckedAppearance = isOccupied ? 'raised' : 'dotted';
-  return (
-    <LcdButton
-      role="radio"
-      aria-checked={isChecked}
-      appearance={isChecked ? 'inverted' : uncheckedAppearance}
-      {...buttonProps}
-    />
+    </LcdButton>
   );
 }
 

@@ -27,7 +27,6 @@ export function JointPanel(): ReactNode {
             role="tab"
             aria-selected={group === selectedGroup}
             label={t(`authoring.jointMap.groups.${group}`)}
-            appearance={group === selectedGroup ? 'inverted' : 'raised'}
             isRepeatable
             onPress={() => selectGroup(group)}
             style={styles.tab}
@@ -52,6 +51,6 @@ const useStyles = createScaledStyles({
   tabs: { flexDirection: 'row', gap: spacing.xs },
   tab: { flex: 1, paddingHorizontal: 0 },
   content: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm },
-  diagrams: { width: '32%', justifyContent: 'center' },
+  diagrams: { width: '29%', justifyContent: 'center' },
   sliders: { flex: 1, justifyContent: 'center' },
 });

@@ -10,7 +10,7 @@ import { useJointMapStore } from '@/hooks/stores/editorStores';
 import { useRepeatingPress } from '@/hooks/useRepeatingPress';
 import { JOINT_LIMITS, type JointName } from '@/lib/joints/jointLimits';
 import { formatJointPosition } from '@/lib/joints/poseSummary';
-import { colors, DISABLED_OPACITY, sizes } from '@/theme';
+import { colors, DISABLED_OPACITY, sizes, spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 import { useFontScale } from '@/theme/fontScale';
 
@@ -30,7 +30,7 @@ export function JointSliderRow({ jointName }: { jointName: JointName }): ReactNo
   const valueText = formatJointPosition(jointName, position);
   return (
     <View style={styles.row}>
-      <View style={{ width: captionWidth }}>
+      <View style={[styles.caption, { width: captionWidth }]}>
         <PixelText size="small">{joint}</PixelText>
         <PixelText size="large">{valueText}</PixelText>
       </View>
@@ -102,7 +102,8 @@ function StepButton({ label, icon, limitText, disabled, onPress }: StepButtonPro
 
 const useStyles = createScaledStyles({
   row: { flexGrow: 1, maxHeight: 72, flexDirection: 'row', alignItems: 'center' },
-  caption: { width: 98 },
+  // The margin keeps a finger on the end of the longest name off the button beside it.
+  caption: { width: 98, marginRight: spacing.xl },
   slider: { flex: 1 },
   stepButton: {
     minWidth: sizes.touchTarget,

@@ -7,17 +7,18 @@ import { useSlotStore } from '@/hooks/stores/buttonSetStores';
 import { useAppStores } from '@/hooks/useAppContext';
 import { useIsPlaying } from '@/hooks/useIsPlaying';
 import { getButtons, type SlotKind } from '@/lib/slots/buttons';
-import { colors } from '@/theme';
+import { colors, type FontSizeName } from '@/theme';
 
 import { SlotName } from './SlotName';
 
 interface SlotButtonProps {
   kind: SlotKind;
   slot: number;
+  nameSize: FontSizeName;
   disabled: boolean;
 }
 
-export function SlotButton({ kind, slot, disabled }: SlotButtonProps): ReactNode {
+export function SlotButton({ kind, slot, nameSize, disabled }: SlotButtonProps): ReactNode {
   const { t } = useTranslation();
   const { playback } = useAppStores();
   const button = useSlotStore((state) => getButtons(state, kind)[slot]);
@@ -29,7 +30,6 @@ export function SlotButton({ kind, slot, disabled }: SlotButtonProps): ReactNode
     void ('poses' in button ? playAction(button) : playSpeech(button));
   }
 
-  const idleAppearance = button ? 'raised' : 'dotted';
   return (
     <LcdButton
       aria-label={t(`remote.slotLabel.${kind}`, {
@@ -37,7 +37,7 @@ export function SlotButton({ kind, slot, disabled }: SlotButtonProps): ReactNode
         name: button?.name ?? t('remote.emptySlot'),
       })}
       aria-selected={isRunning}
-      appearance={isRunning ? 'inverted' : idleAppearance}
+      isDotted={!button}
       disabled={disabled || !button}
       isRepeatable
       onPress={playButton}
@@ -45,6 +45,7 @@ export function SlotButton({ kind, slot, disabled }: SlotButtonProps): ReactNode
     >
       <SlotName
         name={button?.name ?? '—'}
+        size={nameSize}
         color={isRunning ? colors.lcdBackground : colors.lcdText}
       />
     </LcdButton>

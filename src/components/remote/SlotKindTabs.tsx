@@ -24,7 +24,6 @@ export function SlotKindTabs({ selectedKind, onSelect }: SlotKindTabsProps): Rea
           aria-selected={kind === selectedKind}
           label={t(`remote.gridTitle.${kind}`)}
           labelSize="small"
-          appearance={kind === selectedKind ? 'inverted' : 'raised'}
           onPress={() => onSelect(kind)}
           style={styles.tab}
         />

@@ -3,19 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MessageBar } from '@/components/shell/MessageBar';
+import { ReconnectBanner } from '@/components/shell/ReconnectBanner';
+import { FittedText } from '@/components/ui/FittedText';
 import { PixelIcon } from '@/components/ui/PixelIcon';
-import { PixelText } from '@/components/ui/PixelText';
 import { useDriveStatus } from '@/hooks/useDriveStatus';
+import { useIsConnected } from '@/hooks/useIsConnected';
 import { useVisibleMessage } from '@/hooks/useVisibleMessage';
-import { spacing } from '@/theme';
+import { fontSizes, LINE_HEIGHT_RATIO, spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
 import { SlowModeLabel, SpeedReadout } from './SpeedReadout';
+import { StatusHint } from './StatusHint';
 import { TiltIndicator } from './TiltIndicator';
 
 export const STATUS_STRIP_HEIGHT = 48;
 
 export function StatusStrip(): ReactNode {
+  const styles = useStyles();
+  const isConnected = useIsConnected();
+  return <View style={styles.strip}>{isConnected ? <DriveStatus /> : <ReconnectBanner />}</View>;
+}
+
+function DriveStatus(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { title, hint, canDrive, hasReadout } = useDriveStatus(t('drive.readyHint'));
@@ -23,23 +32,21 @@ export function StatusStrip(): ReactNode {
 
   if (message) {
     return (
-      <View style={styles.strip}>
+      <>
         {canDrive && <TiltIndicator />}
-        <MessageBar message={message} hint={hint} />
-      </View>
+        <MessageBar message={message}>
+          <StatusHint text={hint} />
+        </MessageBar>
+      </>
     );
   }
 
   return (
-    <View style={styles.strip}>
+    <>
       {canDrive ? <TiltIndicator /> : <PixelIcon name="alert" />}
       <View accessible style={styles.status}>
-        <PixelText size="large" numberOfLines={1} allowFontScaling={false}>
-          {title}
-        </PixelText>
-        <PixelText size="small" numberOfLines={2} allowFontScaling={false}>
-          {hint}
-        </PixelText>
+        <FittedText text={title} maxLineCount={1} style={styles.title} />
+        <StatusHint text={hint} />
       </View>
       {hasReadout && (
         <View style={styles.readout}>
@@ -47,7 +54,7 @@ export function StatusStrip(): ReactNode {
           <SlowModeLabel />
         </View>
       )}
-    </View>
+    </>
   );
 }
 
@@ -59,5 +66,6 @@ const useStyles = createScaledStyles({
     gap: spacing.lg,
   },
   status: { flex: 1 },
+  title: { height: Math.ceil(fontSizes.large * LINE_HEIGHT_RATIO) },
   readout: { alignItems: 'flex-end' },
 });

@@ -8,7 +8,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { ValueSlider } from '@/components/ui/ValueSlider';
 import { useSessionStore, useVolumeStore } from '@/hooks/stores/coreStores';
 import { getOpenSession } from '@/lib/session/session';
-import { colors, spacing } from '@/theme';
+import { colors, sizes, spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
 export function VolumeControl({ disabled }: { disabled: boolean }): ReactNode {
@@ -59,7 +59,7 @@ export function VolumeControl({ disabled }: { disabled: boolean }): ReactNode {
 
 const useStyles = createScaledStyles({
   control: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  icon: { width: 24, alignItems: 'center' },
+  icon: { width: sizes.icon, alignItems: 'center' },
   slider: { flex: 1 },
   value: { width: 28, textAlign: 'center' },
 });

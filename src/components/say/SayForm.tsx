@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DroppedMarkupNotice } from '@/components/speech/DroppedMarkupNotice';
-import { SpeechLanguageButton } from '@/components/speech/SpeechLanguagePicker';
+import { SpeechOptions } from '@/components/speech/SpeechOptions';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
-import { LcdSwitch } from '@/components/ui/LcdSwitch';
 import { LcdTextField } from '@/components/ui/LcdTextField';
-import { PixelText } from '@/components/ui/PixelText';
 import { useSayStore } from '@/hooks/stores/editorStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { useScreenClass } from '@/hooks/useScreenClass';
 import { MAX_TEXT_LENGTH } from '@/lib/slots/buttons';
 import { getUtteranceError } from '@/store/sayStore';
 import { spacing } from '@/theme';
@@ -20,6 +19,7 @@ export function SayForm({ onChooseLanguage }: { onChooseLanguage: () => void }):
   const { t } = useTranslation();
   const styles = useStyles();
   const isConnected = useIsConnected();
+  const isSmallPhone = useScreenClass() === 'smallPhone';
   const draft = useSayStore((state) => state.draft);
   const updateDraft = useSayStore((state) => state.updateDraft);
   const speakDraft = useSayStore((state) => state.speakDraft);
@@ -34,24 +34,19 @@ export function SayForm({ onChooseLanguage }: { onChooseLanguage: () => void }):
           lengthLimit={MAX_TEXT_LENGTH}
           errorMessage={errorCode === 'textTooLong' ? t('authoring.errors.textTooLong') : undefined}
           errorPosition="label"
+          textSize={isSmallPhone ? 'body' : 'large'}
           returnKeyType="send"
           submitBehavior="submit"
           onChangeText={(text) => updateDraft({ text })}
           onSubmitEditing={isConnected ? speakDraft : undefined}
           style={styles.field}
         />
-        <View style={styles.option}>
-          <PixelText size="small">{t('authoring.language.label')}</PixelText>
-          <SpeechLanguageButton language={draft.language} onPress={onChooseLanguage} />
-        </View>
-        <View style={styles.option}>
-          <PixelText size="small">{t('authoring.setup.animated')}</PixelText>
-          <LcdSwitch
-            label={t('authoring.setup.animated')}
-            value={draft.animated}
-            onChange={(animated) => updateDraft({ animated })}
-          />
-        </View>
+        <SpeechOptions
+          language={draft.language}
+          isAnimated={draft.animated}
+          onChooseLanguage={onChooseLanguage}
+          onChangeAnimated={(animated) => updateDraft({ animated })}
+        />
         <ConsoleButton
           variant="primary"
           shape="square"
@@ -69,6 +64,5 @@ export function SayForm({ onChooseLanguage }: { onChooseLanguage: () => void }):
 const useStyles = createScaledStyles({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.lg },
   field: { flex: 1 },
-  option: { gap: spacing.xxs },
   speakButton: { width: 76 },
 });

@@ -8,6 +8,7 @@ import { useSlotStore } from '@/hooks/stores/buttonSetStores';
 import { useSayStore } from '@/hooks/stores/editorStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useIsPlaying } from '@/hooks/useIsPlaying';
+import { speechLanguages } from '@/i18n/ja/speechLanguages';
 import type { Utterance } from '@/lib/robot/robotClient';
 import { formatSlotName } from '@/store/authoring/slotNames';
 import { findUtteranceSlot } from '@/store/sayStore';
@@ -40,7 +41,6 @@ export function UtteranceRow({ utterance }: { utterance: Utterance }): ReactNode
         aria-valuetext={details}
         aria-selected={isPlaying}
         icon="play"
-        appearance={isPlaying ? 'inverted' : 'raised'}
         disabled={!isConnected}
         isRepeatable
         onPress={() => repeatUtterance(utterance)}

@@ -23,7 +23,7 @@ export function ScriptLineRow({ line, buttonName }: ScriptLineRowProps): ReactNo
   } else if (name !== undefined && name !== buttonName) {
     notices.push(t('authoring.script.nameShortened', { name }));
   }
-  if (markup !== '') notices.push(t('authoring.script.droppedMarkup', { markup }));
+  if (markup !== '') notices.push(t('authoring.setup.droppedMarkup', { markup }));
 
   return (
     <View accessible>

@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SpeechLanguageButton } from '@/components/speech/SpeechLanguagePicker';
-import { LcdSwitch } from '@/components/ui/LcdSwitch';
+import { SpeechOptions } from '@/components/speech/SpeechOptions';
 import { LcdTextField } from '@/components/ui/LcdTextField';
-import { PixelText } from '@/components/ui/PixelText';
 import { useScriptStore } from '@/hooks/stores/buttonSetStores';
 import { getSetNameError, MAX_SET_NAME_LENGTH } from '@/lib/slots/buttonSets';
 import { spacing } from '@/theme';
@@ -33,22 +31,12 @@ export function ScriptOptions({ onChooseLanguage }: { onChooseLanguage: () => vo
         onChangeText={(text) => updateDraft({ setName: text })}
         style={styles.nameField}
       />
-      <View style={styles.option}>
-        <PixelText size="small">{t('authoring.language.label')}</PixelText>
-        <SpeechLanguageButton
-          language={language}
-          onPress={onChooseLanguage}
-          style={styles.languageButton}
-        />
-      </View>
-      <View style={styles.option}>
-        <PixelText size="small">{t('authoring.setup.animated')}</PixelText>
-        <LcdSwitch
-          label={t('authoring.setup.animated')}
-          value={isAnimated}
-          onChange={(animated) => updateDraft({ animated })}
-        />
-      </View>
+      <SpeechOptions
+        language={language}
+        isAnimated={isAnimated}
+        onChooseLanguage={onChooseLanguage}
+        onChangeAnimated={(animated) => updateDraft({ animated })}
+      />
     </View>
   );
 }
@@ -56,6 +44,4 @@ export function ScriptOptions({ onChooseLanguage }: { onChooseLanguage: () => vo
 const useStyles = createScaledStyles({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
   nameField: { flexBasis: 150, flexGrow: 1 },
-  option: { gap: spacing.xxs },
-  languageButton: { minWidth: 130 },
 });

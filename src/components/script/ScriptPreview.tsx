@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LcdScrollView } from '@/components/ui/LcdScrollView';
+import { LcdTitleBar } from '@/components/ui/LcdTitleBar';
 import { PixelText } from '@/components/ui/PixelText';
 import { useScriptStore, useSlotStore } from '@/hooks/stores/buttonSetStores';
 import type { ScriptConversion } from '@/lib/script/scriptSets';
@@ -47,9 +48,7 @@ export function ScriptPreview({ sets, error }: ScriptConversion): ReactNode {
         )}
         {namedSets.map(({ name, lines, speechButtons }, setIndex) => (
           <View key={setIndex} style={styles.list}>
-            <PixelText role="heading" size="small" color={colors.lcdBackground} style={styles.name}>
-              {name}
-            </PixelText>
+            <LcdTitleBar title={name} />
             {lines.map((line, index) => (
               <ScriptLineRow key={index} line={line} buttonName={speechButtons[index + 1]?.name} />
             ))}
@@ -64,5 +63,4 @@ const useStyles = createScaledStyles({
   preview: { flex: 1, gap: spacing.xxs },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   list: { gap: spacing.sm },
-  name: { paddingHorizontal: spacing.sm, paddingVertical: 1, backgroundColor: colors.lcdText },
 });

@@ -6,6 +6,7 @@ import { LcdSwitch } from '@/components/ui/LcdSwitch';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Spinner } from '@/components/ui/Spinner';
 import { usePowerStore } from '@/hooks/stores/coreStores';
+import { useIsLinkLost } from '@/hooks/useIsLinkLost';
 import { useRobotClient } from '@/hooks/useRobotClient';
 import { useRobotState } from '@/hooks/useRobotState';
 
@@ -50,12 +51,14 @@ function AutonomousLifeRow(): ReactNode {
 function MotorsRow(): ReactNode {
   const { t } = useTranslation();
   const isAwake = useRobotState((state) => state.awake);
+  const isLinkLost = useIsLinkLost();
   const pendingChange = usePowerStore((state) => state.pendingChange);
   const requestPowerChange = usePowerStore((state) => state.requestPowerChange);
   const isPending = pendingChange === 'sleep' || pendingChange === 'wake';
   const disabled = isAwake === undefined || pendingChange !== undefined;
 
   function describeMotors(): string {
+    if (isLinkLost) return t('settings.needsReconnection');
     if (isAwake === undefined) return t('settings.needsConnection');
     if (isPending) return t(`power.pending.${pendingChange}`);
     return t(isAwake ? 'settings.awake' : 'settings.asleep');

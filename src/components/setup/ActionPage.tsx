@@ -11,7 +11,7 @@ import { formatSlotName } from '@/store/authoring/slotNames';
 import { spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
-import { ActionOptionsButton } from './ActionOptions';
+import { ActionOptionsButton } from './ActionOptionsButton';
 import { AnimationCard } from './AnimationCard';
 import { DraftNotices } from './DraftNotices';
 import { DraftTextFields } from './DraftTextFields';

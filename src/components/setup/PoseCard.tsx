@@ -43,7 +43,7 @@ export function PoseCard({
       (name) => !(excludesHead && JOINT_GROUPS.head.includes(name)),
     );
     if (jointName) {
-      return `${t(`authoring.shortJoints.${jointName}`)} ${formatJointPosition(jointName, angles[jointName])}`;
+      return `${t(`authoring.joints.${jointName}`)} ${formatJointPosition(jointName, angles[jointName])}`;
     }
     if (previousPose) return t('authoring.poses.hold');
     return t(startAngles === STAND_POSTURE ? 'authoring.jointMap.stand' : 'authoring.poses.zero');
@@ -57,7 +57,7 @@ export function PoseCard({
     <LcdButton
       aria-label={t('authoring.poses.label', { poseNumber, duration, summary })}
       aria-selected={isSelected}
-      appearance={isSelected ? 'outlined' : 'raised'}
+      selectedAppearance="outlined"
       isRepeatable
       onPress={() => selectPose(poseNumber)}
       style={[styles.card, !isSelected && styles.unselected, isTall && styles.tallCard]}

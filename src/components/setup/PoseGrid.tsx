@@ -47,7 +47,7 @@ export function PoseGrid({ draft, selectedPoseId }: PoseGridProps): ReactNode {
           label={t('authoring.poses.add')}
           labelSize="small"
           icon="plus"
-          appearance="dotted"
+          isDotted
           onPress={() => router.navigate('/joint-map')}
           style={styles.addButton}
         />

@@ -2,17 +2,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ButtonColumnTitle } from '@/components/ui/ButtonColumnTitle';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
+import { StatusLight } from '@/components/ui/StatusLight';
 import { useSlotStore } from '@/hooks/stores/buttonSetStores';
 import { useEditorStore } from '@/hooks/stores/editorStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useIsPlaying } from '@/hooks/useIsPlaying';
 import { useSlotStatus } from '@/hooks/useSlotStatus';
 import { getButtons, type SlotKind } from '@/lib/slots/buttons';
+import { formatSlotName } from '@/store/authoring/slotNames';
 import { spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
-import { EditStatusLabel } from './EditStatusLabel';
+const LIGHT_STATES = {
+  empty: 'off',
+  saved: 'success',
+  unsaved: 'warning',
+  unreadable: 'error',
+} as const;
 
 interface SetupButtonsProps {
   kind: SlotKind;
@@ -22,7 +30,7 @@ interface SetupButtonsProps {
 
 /** The status of the open slot and the commands that act on it. */
 export function SetupButtons({ kind, extraButtons, onCopy }: SetupButtonsProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useStyles();
   const slot = useEditorStore(kind, (state) => state.slot);
   const clearSlot = useEditorStore(kind, (state) => state.clearSlot);
@@ -36,7 +44,11 @@ export function SetupButtons({ kind, extraButtons, onCopy }: SetupButtonsProps):
 
   return (
     <>
-      <EditStatusLabel title={t(`authoring.slots.${kind}`, { slots: slot })} status={status} />
+      <ButtonColumnTitle
+        title={formatSlotName(i18n, kind, slot)}
+        subtitle={t(`authoring.setup.status.${status}`)}
+        light={<StatusLight state={LIGHT_STATES[status]} />}
+      />
       <View style={styles.pair}>
         <ConsoleButton
           label={t('authoring.copy.open')}

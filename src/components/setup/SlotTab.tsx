@@ -26,7 +26,6 @@ export function SlotTab({ kind, slot, onLayout }: SlotTabProps): ReactNode {
   const openSlot = useEditorStore(kind, (state) => state.openSlot);
   const name = useSlotStore((state) => getButtons(state, kind)[slot]?.name);
   const status = useSlotStatus(kind, slot);
-  const closedAppearance = status === 'empty' ? 'dotted' : 'raised';
   return (
     <LcdButton
       role="tab"
@@ -36,7 +35,7 @@ export function SlotTab({ kind, slot, onLayout }: SlotTabProps): ReactNode {
       accessibilityHint={t(`authoring.setup.status.${status}`)}
       label={`${slot}${STATUS_SUFFIXES[status]}`}
       labelSize="body"
-      appearance={isOpen ? 'inverted' : closedAppearance}
+      isDotted={status === 'empty'}
       isRepeatable
       onLayout={({ nativeEvent }) => onLayout(nativeEvent.layout)}
       onPress={() => openSlot(slot)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BodyDiagram } from '@/components/joints/BodyDiagram';
-import { SpeechLanguageButton } from '@/components/speech/SpeechLanguagePicker';
+import { SpeechLanguageButton } from '@/components/speech/SpeechLanguageButton';
 import { LcdSwitch } from '@/components/ui/LcdSwitch';
 import { PixelText } from '@/components/ui/PixelText';
 import { useSpeechEditorStore } from '@/hooks/stores/editorStores';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PoseThumbnail } from '@/components/joints/PoseThumbnail';
-import { ConsoleDialog } from '@/components/ui/ConsoleDialog';
+import { ConsoleDialog, type DialogAction } from '@/components/ui/ConsoleDialog';
 import { LcdButton } from '@/components/ui/LcdButton';
 import { PixelText } from '@/components/ui/PixelText';
 import { usePoseEditorStore } from '@/hooks/stores/editorStores';
@@ -29,9 +29,9 @@ export function TemplateDialog({ animationId, onClose }: TemplateDialogProps): R
   const hasLargeText = useHasLargeText();
   const applyTemplate = usePoseEditorStore((state) => state.applyTemplate);
   const getInstalledAnimations = useRobotClient()?.getInstalledAnimations;
-  const [showsAnimations, setShowsAnimations] = useState(false);
+  const [isChoosingAnimation, setIsChoosingAnimation] = useState(false);
 
-  if (showsAnimations && getInstalledAnimations) {
+  if (isChoosingAnimation && getInstalledAnimations) {
     return (
       <AnimationDialog
         currentId={animationId}
@@ -41,9 +41,10 @@ export function TemplateDialog({ animationId, onClose }: TemplateDialogProps): R
     );
   }
 
-  const animationsAction = {
+  const animationsAction: DialogAction = {
     label: t('authoring.animations.title'),
-    onPress: () => setShowsAnimations(true),
+    variant: 'secondary',
+    onPress: () => setIsChoosingAnimation(true),
   };
   return (
     <ConsoleDialog

@@ -3,11 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PixelText } from '@/components/ui/PixelText';
+import { StatusLight } from '@/components/ui/StatusLight';
 import { useSessionStore } from '@/hooks/stores/coreStores';
 import { useRobotIp } from '@/hooks/useRobotIp';
 import { getDisplayStatus } from '@/lib/session/session';
 import { colors, spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
+
+const LIGHT_STATES = {
+  disconnected: 'error',
+  connecting: 'warning',
+  connected: 'success',
+  error: 'error',
+} as const;
 
 export function ConnectionIndicator(): ReactNode {
   const styles = useStyles();
@@ -16,13 +24,7 @@ export function ConnectionIndicator(): ReactNode {
   const ip = useRobotIp();
   return (
     <View accessible style={styles.indicator}>
-      <View
-        style={[
-          styles.dot,
-          status === 'connecting' && styles.connecting,
-          status === 'connected' && styles.connected,
-        ]}
-      />
+      <StatusLight state={LIGHT_STATES[status]} />
       <View>
         <PixelText size="small" color={colors.primaryText}>
           {t(`status.${status}`)}
@@ -39,17 +41,4 @@ export function ConnectionIndicator(): ReactNode {
 
 const useStyles = createScaledStyles({
   indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  dot: {
-    width: 12,
-    height: 12,
-    backgroundColor: colors.stopButton,
-    borderColor: colors.stopButtonShadow,
-    borderRadius: 6,
-    borderWidth: 2,
-  },
-  connecting: { backgroundColor: colors.warning, borderColor: colors.warningShadow },
-  connected: {
-    backgroundColor: colors.connectedIndicator,
-    borderColor: colors.connectedIndicatorShadow,
-  },
 });

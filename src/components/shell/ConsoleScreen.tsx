@@ -56,10 +56,8 @@ export function ConsoleScreen({ header, dialog, children }: ConsoleScreenProps):
 
 const useStyles = createScaledStyles({
   screen: { flex: 1, backgroundColor: colors.screenBackground },
-  content: { flex: 1, gap: sizes.headerGap },
+  content: { flex: 1, gap: spacing.md },
   header: {
-    // A long message extends over the content below.
-    zIndex: 1,
     height: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { PixelText } from '@/components/ui/PixelText';
-import { usePlaybackStore, useSessionStore } from '@/hooks/stores/coreStores';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { usePlaybackStore } from '@/hooks/stores/coreStores';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useLinkLossText } from '@/hooks/useLinkLossText';
+import { useIsLinkLost } from '@/hooks/useIsLinkLost';
 import { usePlaybackStatus } from '@/hooks/usePlaybackStatus';
 import { useVisibleMessage } from '@/hooks/useVisibleMessage';
-import { colors, spacing } from '@/theme';
-import { createScaledStyles } from '@/theme/consoleScale';
+import { colors } from '@/theme';
 
 import { ConnectionIndicator } from './ConnectionIndicator';
 import { MessageBar } from './MessageBar';
-import { ReconnectButton } from './ReconnectButton';
+import { NoticeBar } from './NoticeBar';
+import { ReconnectBanner } from './ReconnectBanner';
 
 interface TitleHeaderProps {
   title: string;
@@ -27,8 +26,7 @@ interface TitleHeaderProps {
 export function TitleHeader({ title, isSheet = false }: TitleHeaderProps): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const message = useVisibleMessage();
-  const isLinkLost = useSessionStore(({ session }) => session.status === 'lost');
+  const isLinkLost = useIsLinkLost();
 
   return (
     <>
@@ -38,50 +36,30 @@ export function TitleHeader({ title, isSheet = false }: TitleHeaderProps): React
         shape="square"
         onPress={goBack}
       />
-      {message ? <MessageBar message={message} /> : <ScreenTitle title={title} />}
-      {isLinkLost && <ReconnectButton />}
+      {isLinkLost ? <ReconnectBanner /> : <TitleOrNotice title={title} />}
       <ConnectionIndicator />
     </>
   );
 }
 
-function ScreenTitle({ title }: { title: string }): ReactNode {
-  const styles = useStyles();
-  const linkLossText = useLinkLossText();
+function TitleOrNotice({ title }: { title: string }): ReactNode {
+  const message = useVisibleMessage();
   const playbackStatus = usePlaybackStatus();
   const isWaiting = usePlaybackStore((state) => state.isWaiting);
-  const notice = linkLossText ?? (isWaiting ? playbackStatus : undefined);
-  useAnnouncement(notice);
 
+  if (message) return <MessageBar message={message} />;
+  if (isWaiting && playbackStatus) return <NoticeBar text={playbackStatus} type="pending" />;
   return (
-    <View style={styles.area}>
-      <PixelText
-        role="heading"
-        size={notice ? 'small' : 'title'}
-        color={colors.primaryText}
-        numberOfLines={1}
-        allowFontScaling={!notice}
-        style={styles.title}
-      >
-        {title}
-      </PixelText>
-      {notice !== undefined && (
-        <PixelText
-          role="alert"
-          size="small"
-          numberOfLines={2}
-          allowFontScaling={false}
-          style={styles.notice}
-        >
-          {notice}
-        </PixelText>
-      )}
-    </View>
+    <PixelText
+      role="heading"
+      size="title"
+      color={colors.primaryText}
+      numberOfLines={1}
+      style={styles.title}
+    >
+      {title}
+    </PixelText>
   );
 }
 
-const useStyles = createScaledStyles({
-  area: { flex: 1, gap: spacing.xxs },
-  title: { textTransform: 'uppercase' },
-  notice: { paddingHorizontal: spacing.sm, backgroundColor: colors.warning },
-});
+const styles = StyleSheet.create({ title: { flex: 1, textTransform: 'uppercase' } });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { colors, DISABLED_OPACITY, type fontSizes, sizes, spacing } from '@/theme';
+import { colors, DISABLED_OPACITY, sizes, spacing, type FontSizeName } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
 import type { IconName } from './iconPaths';
@@ -21,7 +21,7 @@ const BORDER_RADII = { round: 999, square: 10 };
 
 export interface ConsoleButtonProps extends TouchableProps {
   label?: string;
-  labelSize?: keyof typeof fontSizes;
+  labelSize?: FontSizeName;
   icon?: IconName;
   variant?: keyof typeof VARIANT_COLORS;
   shape?: keyof typeof BORDER_RADII;
@@ -65,7 +65,11 @@ export function ConsoleButton({
               isPressed && styles.pressed,
             ]}
           >
-            {isPending && <Spinner color={contentColor} />}
+            {isPending && (
+              <View style={icon && styles.iconArea}>
+                <Spinner color={contentColor} />
+              </View>
+            )}
             {!isPending && icon && <PixelIcon name={icon} color={contentColor} />}
             {label !== undefined && (
               <PixelText size={labelSize} color={contentColor} style={styles.label}>
@@ -97,5 +101,7 @@ const useStyles = createScaledStyles({
     paddingHorizontal: spacing.lg,
   },
   pressed: { transform: [{ translateY: sizes.buttonDepth }] },
+  // The button keeps its width while the spinner replaces its icon.
+  iconArea: { width: sizes.icon, alignItems: 'center' },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -22,6 +22,8 @@ export interface DialogAction {
   onPress: () => void;
   disabled?: boolean;
   isPending?: boolean;
+  /** For a last action that is not the dialog's purpose. */
+  variant?: 'secondary';
 }
 
 interface ConsoleDialogProps {
@@ -143,7 +145,7 @@ const useStyles = createScaledStyles({
   },
   compactDisplay: { flex: 1, padding: spacing.md },
   // The padding leaves room for the outline of a focused text field.
-  content: { gap: spacing.lg, padding: 1 },
+  content: { gap: spacing.lg, padding: spacing.hairline },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.lg },
   compactActions: { flexDirection: 'column-reverse' },
   action: { minWidth: 112, flexShrink: 1 },

@@ -3,13 +3,13 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useScrollMetrics } from '@/hooks/useScrollMetrics';
+import { spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
 import { SCROLL_BAR_WIDTH, ScrollBar } from './ScrollBar';
 
 /** The height below the header on the smallest supported screen, less a home indicator. */
 const MIN_FORM_HEIGHT = 279;
-const KEYBOARD_GAP = 16;
 
 interface FormScrollViewProps {
   style?: StyleProp<ViewStyle>;
@@ -26,7 +26,7 @@ export function FormScrollView({ style, children }: FormScrollViewProps): ReactN
   return (
     <View style={styles.container}>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_GAP}
+        bottomOffset={spacing.xxl}
         keyboardShouldPersistTaps="handled"
         bounces={false}
         contentContainerStyle={styles.scrollContent}

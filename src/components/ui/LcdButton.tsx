@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { colors, DISABLED_OPACITY, type fontSizes, sizes, spacing } from '@/theme';
+import { colors, DISABLED_OPACITY, sizes, spacing, type FontSizeName } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
 import type { IconName } from './iconPaths';
@@ -10,24 +10,30 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface LcdButtonProps extends TouchableProps {
   label?: string;
-  labelSize?: keyof typeof fontSizes;
+  labelSize?: FontSizeName;
   icon?: IconName;
-  /** `inverted` marks the running or current item, `outlined` a selection, `dotted` an empty one. */
-  appearance?: 'raised' | 'inverted' | 'outlined' | 'dotted';
+  /** Marks an empty or missing item. */
+  isDotted?: boolean;
+  /** `outlined` keeps a drawing visible. */
+  selectedAppearance?: 'inverted' | 'outlined';
   children?: ReactNode;
 }
 
-/** A button drawn on the LCD. */
+/** A button drawn on the LCD. `aria-selected` and `aria-checked` also draw it as selected. */
 export function LcdButton({
   label,
   labelSize = 'large',
   icon,
-  appearance = 'raised',
+  isDotted = false,
+  selectedAppearance = 'inverted',
   children,
   style,
   ...touchableProps
 }: LcdButtonProps): ReactNode {
   const styles = useStyles();
+  const isSelected = touchableProps['aria-selected'] || touchableProps['aria-checked'];
+  const unselectedAppearance = isDotted ? 'dotted' : 'raised';
+  const appearance = isSelected ? selectedAppearance : unselectedAppearance;
   const contentColor = appearance === 'inverted' ? colors.lcdBackground : colors.lcdText;
   return (
     <Touchable

@@ -30,22 +30,19 @@ export function LcdOptionGrid<Value>({
   const width = useFontScale() > 1 ? '32.5%' : '24.2%';
   return (
     <View role="radiogroup" style={styles.grid}>
-      {options.map((option) => {
-        const uncheckedAppearance = option.warning === undefined ? 'raised' : 'dotted';
-        return (
-          <LcdButton
-            key={option.label}
-            role="radio"
-            aria-checked={option.value === value}
-            accessibilityHint={option.warning}
-            label={option.label}
-            labelSize="small"
-            appearance={option.value === value ? 'inverted' : uncheckedAppearance}
-            onPress={() => onSelect(option.value)}
-            style={[styles.option, { width }]}
-          />
-        );
-      })}
+      {options.map((option) => (
+        <LcdButton
+          key={option.label}
+          role="radio"
+          aria-checked={option.value === value}
+          accessibilityHint={option.warning}
+          label={option.label}
+          labelSize="small"
+          isDotted={option.warning !== undefined}
+          onPress={() => onSelect(option.value)}
+          style={[styles.option, { width }]}
+        />
+      ))}
     </View>
   );
 }

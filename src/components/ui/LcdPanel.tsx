@@ -4,6 +4,8 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { colors, spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
+const BEZEL_WIDTH = 7;
+
 interface LcdPanelProps {
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -22,7 +24,7 @@ export function LcdPanel({ contentStyle, children }: LcdPanelProps): ReactNode {
 const useStyles = createScaledStyles({
   bezel: {
     flex: 1,
-    padding: 7,
+    padding: BEZEL_WIDTH,
     backgroundColor: colors.panelBorder,
     borderRadius: 10,
     borderBottomRightRadius: 24,

@@ -31,7 +31,6 @@ export function LcdRadioGroup<Value extends string>({
           aria-checked={option === value}
           label={getOptionLabel(option)}
           labelSize="body"
-          appearance={option === value ? 'inverted' : 'raised'}
           isRepeatable
           onPress={() => onChange(option)}
         />

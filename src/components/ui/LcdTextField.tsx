@@ -1,12 +1,14 @@
 import { type ReactNode, use, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useUncontrolledText } from '@/hooks/useUncontrolledText';
 import { countCodePoints } from '@/lib/slots/buttons';
-import { colors, fonts, fontSizes, sizes, spacing } from '@/theme';
+import { colors, fonts, fontSizes, sizes, spacing, type FontSizeName } from '@/theme';
 import { createScaledStyles, useConsoleScale } from '@/theme/consoleScale';
 import { MaxFontScaleContext, useFontScale } from '@/theme/fontScale';
 
+import { MultilineInput } from './MultilineInput';
 import { PixelText } from './PixelText';
 
 interface LcdTextFieldProps extends Omit<
@@ -21,7 +23,7 @@ interface LcdTextFieldProps extends Omit<
   errorMessage?: string;
   /** `label` shows the error instead of the label, so that the field keeps its height. */
   errorPosition?: 'below' | 'label';
-  textSize?: keyof typeof fontSizes;
+  textSize?: FontSizeName;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -42,16 +44,34 @@ export function LcdTextField({
   const maxFontScale = use(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(autoFocus);
   const fontSize = fontSizes[textSize] * scale;
-  const { inputKey, defaultValue, recordTypedText } = useUncontrolledText(
-    value,
-    fontSize * useFontScale(),
-  );
+  const renderedFontSize = fontSize * useFontScale();
+  const { inputKey, defaultValue, recordTypedText } = useUncontrolledText(value, renderedFontSize);
+  useAnnouncement(errorMessage);
 
   function handleChangeText(text: string): void {
     recordTypedText(text);
     onChangeText?.(text);
   }
 
+  const textInputProps: TextInputProps = {
+    'aria-label': label,
+    defaultValue,
+    autoFocus: isFocused,
+    disableFullscreenUI: true,
+    maxFontSizeMultiplier: maxFontScale,
+    placeholderTextColor: colors.lcdPlaceholderText,
+    cursorColor: colors.lcdText,
+    onChangeText: handleChangeText,
+    onFocus: () => setIsFocused(true),
+    onBlur: () => setIsFocused(false),
+    ...inputProps,
+  };
+  const frameStyle = [
+    styles.frame,
+    isFocused && styles.focused,
+    errorMessage !== undefined && styles.invalid,
+  ];
+  const textStyle = [styles.text, { fontSize }, textSize === 'small' && styles.narrow];
   const length = countCodePoints(value);
   const error = errorMessage !== undefined && (
     <PixelText role="alert" size="small" color={colors.lcdErrorText} style={styles.label}>
@@ -77,28 +97,17 @@ export function LcdTextField({
           </PixelText>
         )}
       </View>
-      <TextInput
-        key={inputKey}
-        aria-label={label}
-        defaultValue={defaultValue}
-        autoFocus={isFocused}
-        onChangeText={handleChangeText}
-        disableFullscreenUI
-        maxFontSizeMultiplier={maxFontScale}
-        placeholderTextColor={colors.lcdPlaceholderText}
-        cursorColor={colors.lcdText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={[
-          styles.input,
-          { fontSize },
-          textSize === 'small' && styles.narrow,
-          inputProps.multiline && styles.multiline,
-          isFocused && styles.focused,
-          errorMessage !== undefined && styles.invalid,
-        ]}
-        {...inputProps}
-      />
+      {inputProps.multiline ? (
+        <MultilineInput
+          key={inputKey}
+          renderedFontSize={renderedFontSize}
+          frameStyle={frameStyle}
+          style={textStyle}
+          {...textInputProps}
+        />
+      ) : (
+        <TextInput key={inputKey} style={[frameStyle, textStyle]} {...textInputProps} />
+      )}
       {errorPosition === 'below' && error}
     </View>
   );
@@ -108,18 +117,19 @@ const useStyles = createScaledStyles({
   field: { gap: spacing.xxs },
   labelRow: { flexDirection: 'row', justifyContent: 'space-between' },
   label: { flexShrink: 1 },
-  input: {
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 0,
+  frame: {
     backgroundColor: colors.lcdInput,
     borderColor: colors.lcdText,
     borderWidth: sizes.lcdLineWidth,
+  },
+  text: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 0,
     color: colors.lcdText,
     fontFamily: fonts.text,
   },
   narrow: { paddingHorizontal: spacing.xs },
-  multiline: { flex: 1, paddingVertical: spacing.md, textAlignVertical: 'top' },
   focused: { outlineColor: colors.lcdText, outlineStyle: 'solid', outlineWidth: 1 },
   invalid: { borderColor: colors.lcdErrorText },
 });

@@ -51,7 +51,6 @@ export function ListPickerDialog<Value>({
               role="radio"
               aria-label={option.label}
               aria-checked={isCurrent}
-              appearance={isCurrent ? 'inverted' : 'raised'}
               onLayout={isCurrent ? scrollToOption : undefined}
               onPress={() => onSelect(option.value)}
             >

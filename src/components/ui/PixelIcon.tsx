@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { colors } from '@/theme';
+import { colors, sizes } from '@/theme';
 import { useConsoleScale } from '@/theme/consoleScale';
 
 import { ICON_PATHS, type IconName } from './iconPaths';
@@ -12,7 +12,11 @@ interface PixelIconProps {
   color?: string;
 }
 
-export function PixelIcon({ name, size = 24, color = colors.lcdText }: PixelIconProps): ReactNode {
+export function PixelIcon({
+  name,
+  size = sizes.icon,
+  color = colors.lcdText,
+}: PixelIconProps): ReactNode {
   const length = size * useConsoleScale();
   return (
     <Svg

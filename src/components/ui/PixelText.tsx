@@ -1,14 +1,12 @@
 import { type ReactNode, use } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { colors, fonts, fontSizes } from '@/theme';
+import { colors, fonts, fontSizes, LINE_HEIGHT_RATIO, type FontSizeName } from '@/theme';
 import { useConsoleScale } from '@/theme/consoleScale';
 import { MaxFontScaleContext } from '@/theme/fontScale';
 
-const LINE_HEIGHT_RATIO = 1.2;
-
 interface PixelTextProps extends TextProps {
-  size?: keyof typeof fontSizes;
+  size?: FontSizeName;
   color?: string;
 }
 

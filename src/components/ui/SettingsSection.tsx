@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { colors, sizes, spacing } from '@/theme';
+import { sizes } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
 
-import { PixelText } from './PixelText';
+import { LcdTitleBar } from './LcdTitleBar';
 
 interface SettingsSectionProps {
   title: string;
@@ -16,9 +16,7 @@ export function SettingsSection({ title, children }: SettingsSectionProps): Reac
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <PixelText role="heading" size="small" color={colors.lcdBackground} style={styles.title}>
-        {title}
-      </PixelText>
+      <LcdTitleBar title={title} />
       <View style={styles.rows}>{children}</View>
     </View>
   );
@@ -28,9 +26,4 @@ const useStyles = createScaledStyles({
   section: { flexGrow: 1, overflow: 'hidden' },
   // Clips the separator of the last row.
   rows: { flexGrow: 1, marginBottom: -sizes.lcdLineWidth },
-  title: {
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 1,
-    backgroundColor: colors.lcdMutedText,
-  },
 });

@@ -7,7 +7,6 @@ export const commonTexts = {
     off: 'OFF',
     stop: 'STOP',
     loading: 'Loading',
-    dismissHint: 'Dismisses the message',
   },
   settingsSections: { robot: 'ROBOT', driving: 'DRIVING', buttons: 'BUTTONS', app: 'APP' },
   crash: {

@@ -1,6 +1,7 @@
 export const connectTexts = {
   connect: {
     addressLabel: 'Robot IP address',
+    addressPlaceholder: 'e.g. 192.168.1.40',
     connect: 'Connect',
     recent: 'Recent',
     hint: 'The phone must be on the same Wi-Fi network as the robot.',
@@ -15,7 +16,7 @@ export const connectTexts = {
       title: 'Log in to {{ip}}',
       hint: 'Whoever set the robot up knows its password. This phone will remember it.',
       label: 'Robot password',
-      placeholder: 'Password of user "nao"',
+      placeholder: 'Password of user “nao”',
       refused: 'Password refused',
       show: 'Show password',
       hide: 'Hide password',

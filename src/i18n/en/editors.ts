@@ -162,6 +162,4 @@ export const editorTexts = {
     replace: 'Replace',
   },
   joints: jointNames,
-  /** For the pose cards, whose lines hold ten letters or five full-width characters. */
-  shortJoints: jointNames,
 };

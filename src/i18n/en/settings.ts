@@ -12,6 +12,7 @@ export const settingsTexts = {
     awake: 'The robot is awake',
     asleep: 'The robot is asleep',
     needsConnection: 'Connect to a robot first',
+    needsReconnection: 'Reconnect first',
     speed: 'Driving speed',
     speedHint: 'Slow is half speed',
     speedMode: { normal: 'Normal', slow: 'Slow' },

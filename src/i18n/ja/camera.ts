@@ -13,6 +13,8 @@ export const cameraTexts: typeof englishTexts = {
     button: 'ライブ',
     picture: 'ライブ映像',
     lookHint: 'タップした方を向く',
+    pendingHint: '映像を待っています',
+    oldHint: 'この映像に頼らない',
     old: '古い映像',
     oldWhileDriving: '古い映像。Wi-Fiが遅いため走行中は更新されません',
     oldAfterFailure: '古い映像。再試行しています',

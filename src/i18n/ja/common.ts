@@ -9,12 +9,11 @@ export const commonTexts: typeof englishTexts = {
     off: 'オフ',
     stop: 'STOP',
     loading: '読み込み中',
-    dismissHint: 'メッセージを閉じます',
   },
   settingsSections: { robot: 'ロボット', driving: '走行', buttons: 'ボタン', app: 'アプリ' },
   crash: {
     title: '問題が発生しました',
-    message: '接続中のロボットには停止を指示しました。保存済みのボタンは残っています。',
+    message: '接続していたロボットには停止を指示しました。保存済みのボタンは残っています。',
     restart: '再起動',
   },
 };

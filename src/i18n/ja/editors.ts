@@ -1,20 +1,21 @@
 import { animationNames } from './animationNames';
 import type { editorTexts as englishTexts } from '../en/editors';
 
+/** A line of a pose card holds five full-width characters. */
 const jointNames = {
   HeadYaw: '頭の左右',
   HeadPitch: '頭の上下',
   LShoulderPitch: '左肩の上下',
   LShoulderRoll: '左肩の開き',
-  LElbowYaw: '左ひじの回転',
-  LElbowRoll: '左ひじの曲げ',
-  LWristYaw: '左手首の回転',
+  LElbowYaw: '左肘の回転',
+  LElbowRoll: '左肘の曲げ',
+  LWristYaw: '左手首回転',
   LHand: '左手の開き',
   RShoulderPitch: '右肩の上下',
   RShoulderRoll: '右肩の開き',
-  RElbowYaw: '右ひじの回転',
-  RElbowRoll: '右ひじの曲げ',
-  RWristYaw: '右手首の回転',
+  RElbowYaw: '右肘の回転',
+  RElbowRoll: '右肘の曲げ',
+  RWristYaw: '右手首回転',
   RHand: '右手の開き',
   HipRoll: '腰の左右',
   HipPitch: '腰の前後',
@@ -135,7 +136,7 @@ export const editorTexts: typeof englishTexts = {
       hands: '手',
       hips: '腰',
     },
-    stand: '基本姿勢',
+    stand: '直立',
     mirror: '左右コピー',
     mirrorMessage: 'ロボットの片方の腕と手の形を、反対側にコピーします。',
     mirrorRightToLeft: '右から左へ',
@@ -163,13 +164,4 @@ export const editorTexts: typeof englishTexts = {
     replace: '置き換える',
   },
   joints: jointNames,
-  shortJoints: {
-    ...jointNames,
-    LElbowYaw: '左肘の回転',
-    LElbowRoll: '左肘の曲げ',
-    LWristYaw: '左手首回転',
-    RElbowYaw: '右肘の回転',
-    RElbowRoll: '右肘の曲げ',
-    RWristYaw: '右手首回転',
-  },
 };

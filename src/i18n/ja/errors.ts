@@ -11,7 +11,7 @@ export const errorTexts: typeof englishTexts = {
     invalidReply: 'ロボットの応答を読み取れません。',
     invalidField: 'ロボットの「{{event}}」の「{{field}}」を読み取れません。',
     languageUnavailable: 'このロボットは$t(speechLanguages.{{language}})を話せません。',
-    animationUnavailable: 'このボタンのPepper用アニメーションは、このロボットにありません。',
+    animationUnavailable: 'このボタンで使うPepperのモーションは、このロボットにありません。',
     blockedByObstacle: 'ロボットの進路に障害物があります。',
     chargingFlapOpen: '走行するには充電フラップを閉じてください。',
     driveInterrupted: '障害物の報告なしにロボットが停止しました。もう一度お試しください。',

@@ -3,7 +3,7 @@ import type { operationTexts as englishTexts } from '../en/operation';
 export const operationTexts: typeof englishTexts = {
   status: {
     disconnected: '未接続',
-    connecting: '接続中',
+    connecting: '接続しています',
     connected: '接続済み',
     error: 'エラー',
   },
@@ -65,11 +65,8 @@ export const operationTexts: typeof englishTexts = {
     slowMode: '低速',
     blocked: {
       noSensor: { title: 'モーションセンサーなし', hint: 'この端末では走行できません' },
-      unsupported: {
-        title: 'このロボットは走行不可',
-        hint: '速度を制限できません。ほかのボタンは使えます',
-      },
-      portrait: { title: '画面が縦向きです', hint: '横向きにするかウィンドウを広げてください' },
+      unsupported: { title: '速度を制限できず走行不可', hint: 'ほかのボタンは使えます' },
+      portrait: { title: '画面が縦向きです', hint: '横向きにするか、幅を広げてください' },
       sideUnknown: { title: '画面の向きが不明です', hint: '画面を横向きにすると走行できます' },
       asleep: { title: 'ロボットはスリープ中', hint: '設定で起こすと走行できます' },
       powerChangePending: { title: 'ロボットを待っています', hint: '終わるまでお待ちください' },

@@ -1,48 +1,13 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ConsoleDialog } from '@/components/ui/ConsoleDialog';
-import { LcdButton } from '@/components/ui/LcdButton';
 import { LcdOptionGrid } from '@/components/ui/LcdOptionGrid';
-import { PixelIcon } from '@/components/ui/PixelIcon';
-import { PixelText } from '@/components/ui/PixelText';
 import { useRobotClient } from '@/hooks/useRobotClient';
 import { useRobotQuery } from '@/hooks/useRobotQuery';
 import { SPEECH_LANGUAGES, type SpeechLanguage } from '@/lib/speech/speechLanguages';
 
-function getLanguageName(t: TFunction, language: SpeechLanguage | undefined): string {
-  return t(language ? `speechLanguages.${language}` : 'authoring.language.robotDefault');
-}
-
-interface SpeechLanguageButtonProps {
-  /** Undefined for the robot's own language. */
-  language: SpeechLanguage | undefined;
-  onPress: () => void;
-  style?: StyleProp<ViewStyle>;
-}
-
-/** Shows the chosen language. The caller shows the visible label and opens the dialog. */
-export function SpeechLanguageButton({
-  language,
-  onPress,
-  style,
-}: SpeechLanguageButtonProps): ReactNode {
-  const { t } = useTranslation();
-  const languageName = getLanguageName(t, language);
-  return (
-    <LcdButton
-      aria-label={t('authoring.language.label')}
-      aria-valuetext={languageName}
-      onPress={onPress}
-      style={[styles.button, style]}
-    >
-      <PixelText style={styles.languageName}>{languageName}</PixelText>
-      <PixelIcon name="chevronDown" />
-    </LcdButton>
-  );
-}
+import { getLanguageName } from './languageName';
 
 interface SpeechLanguageDialogProps {
   language: SpeechLanguage | undefined;
@@ -87,8 +52,3 @@ export function SpeechLanguageDialog({
     </ConsoleDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { justifyContent: 'space-between', gap: 0, paddingRight: 0 },
-  languageName: { flexShrink: 1 },
-});
