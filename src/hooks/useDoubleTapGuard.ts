@@ -7,10 +7,12 @@ const DOUBLE_TAP_RADIUS = 44;
 export interface TouchPoint {
   x: number;
   y: number;
+  /** When the system reported the touch. A gesture's events lack it. */
+  eventTimeMs?: number;
 }
 
 interface Press extends TouchPoint {
-  timeMs: number;
+  handledAtMs: number;
   /** The press is meant to be repeated, and normally leaves every control where it is. */
   isRepeatable: boolean;
 }
@@ -20,20 +22,29 @@ interface DoubleTapGuard {
   beginTouch: (point: TouchPoint) => void;
   /** Returns that decision for the control's latest touch. */
   isTouchIgnored: () => boolean;
+  /** Also covers a touch that began on the control that this one replaced. */
+  isPressIgnored: (point: TouchPoint) => boolean;
   recordPress: (point: TouchPoint, isRepeatable: boolean) => void;
 }
 
 /** Shared by all controls, because the second tap often lands on another one. */
 let lastPress: Press | undefined;
 
+/** Rendering the new screen can delay the handling of the second tap, but not its event time. */
+function getElapsedMs(press: Press, point: TouchPoint): number {
+  return press.eventTimeMs !== undefined && point.eventTimeMs !== undefined
+    ? point.eventTimeMs - press.eventTimeMs
+    : Date.now() - press.handledAtMs;
+}
+
 function isDoubleTap(press: Press, point: TouchPoint): boolean {
   return (
-    Math.abs(Date.now() - press.timeMs) <= DOUBLE_TAP_INTERVAL_MS &&
+    Math.abs(getElapsedMs(press, point)) <= DOUBLE_TAP_INTERVAL_MS &&
     Math.hypot(point.x - press.x, point.y - press.y) <= DOUBLE_TAP_RADIUS
   );
 }
 
-function createDoubleTapGuard(): DoubleTapGuard {
+export function createDoubleTapGuard(): DoubleTapGuard {
   const lastPressBeforeMount = lastPress;
   let isIgnored = false;
 
@@ -42,14 +53,18 @@ function createDoubleTapGuard(): DoubleTapGuard {
     return !press.isRepeatable || press === lastPressBeforeMount;
   }
 
+  function isSecondTap(point: TouchPoint): boolean {
+    return lastPress !== undefined && hasChangedScreen(lastPress) && isDoubleTap(lastPress, point);
+  }
+
   return {
     beginTouch(point) {
-      isIgnored =
-        lastPress !== undefined && hasChangedScreen(lastPress) && isDoubleTap(lastPress, point);
+      isIgnored = isSecondTap(point);
     },
     isTouchIgnored: () => isIgnored,
+    isPressIgnored: (point) => isIgnored || isSecondTap(point),
     recordPress(point, isRepeatable) {
-      lastPress = { ...point, timeMs: Date.now(), isRepeatable };
+      lastPress = { ...point, handledAtMs: Date.now(), isRepeatable };
     },
   };
 }

@@ -8,7 +8,6 @@ import { useSlotStore } from '@/hooks/stores/buttonSetStores';
 import { useSayStore } from '@/hooks/stores/editorStores';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useIsPlaying } from '@/hooks/useIsPlaying';
-import { speechLanguages } from '@/i18n/ja/speechLanguages';
 import type { Utterance } from '@/lib/robot/robotClient';
 import { formatSlotName } from '@/store/authoring/slotNames';
 import { findUtteranceSlot } from '@/store/sayStore';

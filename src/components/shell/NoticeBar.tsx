@@ -7,7 +7,6 @@ import { PixelIcon } from '@/components/ui/PixelIcon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDialogStore } from '@/hooks/stores/coreStores';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { LocalizedText } from '@/i18n/localizedText';
 import { colors, sizes, spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
@@ -27,7 +26,6 @@ export function NoticeBar({ text, type, onOpen, children }: NoticeBarProps): Rea
   const styles = useStyles();
   const showDialog = useDialogStore((state) => state.showDialog);
   const sentence = t(text.key, text.values);
-  useAnnouncement(sentence);
 
   function openDialog(): void {
     onOpen?.();

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { useConnectFormStore, useSessionStore } from '@/hooks/stores/coreStores';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useConnectionError } from '@/hooks/useConnectionError';
 import { useNetworkHint } from '@/hooks/useNetworkHint';
 import { useVisibleMessage } from '@/hooks/useVisibleMessage';
@@ -25,6 +26,7 @@ export function ReconnectBanner(): ReactNode {
   );
   const reconnect = useConnectFormStore((state) => state.reconnect);
   const reason = networkHint ?? error?.text ?? { key: 'errors.disconnected' };
+  useAnnouncement(t(reason.key, reason.values));
 
   return (
     <View style={styles.banner}>

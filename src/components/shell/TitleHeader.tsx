@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ConsoleButton } from '@/components/ui/ConsoleButton';
 import { PixelText } from '@/components/ui/PixelText';
 import { usePlaybackStore } from '@/hooks/stores/coreStores';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsLinkLost } from '@/hooks/useIsLinkLost';
 import { usePlaybackStatus } from '@/hooks/usePlaybackStatus';
@@ -43,12 +44,15 @@ export function TitleHeader({ title, isSheet = false }: TitleHeaderProps): React
 }
 
 function TitleOrNotice({ title }: { title: string }): ReactNode {
+  const { t } = useTranslation();
   const message = useVisibleMessage();
   const playbackStatus = usePlaybackStatus();
   const isWaiting = usePlaybackStore((state) => state.isWaiting);
+  const waitingText = isWaiting ? playbackStatus : undefined;
+  useAnnouncement(waitingText && t(waitingText.key, waitingText.values));
 
   if (message) return <MessageBar message={message} />;
-  if (isWaiting && playbackStatus) return <NoticeBar text={playbackStatus} type="pending" />;
+  if (waitingText) return <NoticeBar text={waitingText} type="pending" />;
   return (
     <PixelText
       role="heading"

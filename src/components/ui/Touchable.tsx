@@ -33,8 +33,8 @@ interface BaseButtonProps extends TouchableProps {
   children: ReactNode | ((isPressed: boolean) => ReactNode);
 }
 
-function getTouchPoint({ nativeEvent }: GestureResponderEvent): TouchPoint {
-  return { x: nativeEvent.pageX, y: nativeEvent.pageY };
+function getTouchPoint({ nativeEvent, timeStamp }: GestureResponderEvent): TouchPoint {
+  return { x: nativeEvent.pageX, y: nativeEvent.pageY, eventTimeMs: timeStamp };
 }
 
 /** The base of every button. */
@@ -53,7 +53,7 @@ export function Touchable({
   const [isTapPressed, setIsTapPressed] = useState(false);
 
   function handleTap(point: TouchPoint): void {
-    if (guard.isTouchIgnored() && !isUnguarded) return;
+    if (guard.isPressIgnored(point) && !isUnguarded) return;
     guard.recordPress(point, isRepeatable || isUnguarded);
     onPress();
   }
