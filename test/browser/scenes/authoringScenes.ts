@@ -23,7 +23,7 @@ function enterSpokenText(app, text) {
 
 export const AUTHORING_SCENE_GROUPS = [
   {
-    title: 'Speech Setup',
+    title: 'Speech Setup and Action Setup',
     async showScenes(app, captureScene) {
       await openSetupScreen(app, 'settings.speechSetup');
       await captureScene('speech-setup');
@@ -39,12 +39,9 @@ export const AUTHORING_SCENE_GROUPS = [
       await app.pressButton('common.back');
       await app.waitForDialog();
       await captureScene('speech-setup-unsaved-dialog');
-    },
-  },
-  {
-    title: 'Action Setup',
-    async showScenes(app, captureScene) {
-      await openSetupScreen(app, 'settings.actionSetup');
+      await app.pressButton('authoring.setup.discard');
+
+      await app.pressButtonContaining('settings.actionSetup');
       await captureScene('action-setup');
       await app.pressButton('authoring.setup.play');
       await captureScene('action-setup-pending');
@@ -57,7 +54,7 @@ export const AUTHORING_SCENE_GROUPS = [
   },
   {
     title: 'Joint Map',
-    options: { robot: { awake: false } },
+    options: { robot: { awake: false, wakeDurationMs: Infinity } },
     async showScenes(app, captureScene) {
       await openSetupScreen(app, 'settings.actionSetup');
       await app.pressButton('authoring.poses.recapture');
@@ -71,6 +68,8 @@ export const AUTHORING_SCENE_GROUPS = [
       await app.pressButton('authoring.jointMap.send');
       await app.waitForDialog();
       await captureScene('joint-map-wake-dialog');
+      await app.pressButton('power.prompts.wakeBeforeMove.confirm');
+      await captureScene('joint-map-waiting');
     },
   },
   {

@@ -1,32 +1,12 @@
 const REFUSAL = { type: 'refuse', refusalText: 'The camera is in use.' };
 
-async function startLive(app) {
-  await app.connectToRobot();
-  await app.pressButton('live.button');
-  await app.page.locator('img[src^="data:image"]').first().waitFor();
-}
-
 export const CAMERA_SCENE_GROUPS = [
   {
-    title: 'Camera',
+    title: 'Live and Camera',
     async showScenes(app, captureScene) {
       await app.connectToRobot();
-      await app.pressButton('remote.image');
-      await app.getControl('img', 'camera.frame').first().waitFor();
-      await captureScene('camera');
-      app.simulator.faults.setFault('getImage', REFUSAL);
-      await app.pressButton('camera.refresh');
-      await app.waitForText('camera.unavailable');
-      await captureScene('camera-error');
-      app.simulator.faults.setFault('getImage', { type: 'drop' });
-      await app.pressButton('camera.retry');
-      await captureScene('camera-pending');
-    },
-  },
-  {
-    title: 'Live',
-    async showScenes(app, captureScene) {
-      await startLive(app);
+      await app.pressButton('live.button');
+      await app.waitForText('live.lookHint');
       await captureScene('remote-live');
       await app.setTilt({ pitchDeg: 20, rollDeg: 20 });
       await app.touchControl('remote.pad.left');
@@ -40,6 +20,19 @@ export const CAMERA_SCENE_GROUPS = [
       app.simulator.faults.setFault('getImage', REFUSAL);
       await app.waitForText('live.oldAfterFailure');
       await captureScene('live-error');
+      await app.pressButton('live.button');
+      app.simulator.faults.clearFault('getImage');
+
+      await app.pressButton('remote.image');
+      await app.getControl('img', 'camera.frame').first().waitFor();
+      await captureScene('camera');
+      app.simulator.faults.setFault('getImage', REFUSAL);
+      await app.pressButton('camera.refresh');
+      await app.waitForText('camera.unavailable');
+      await captureScene('camera-error');
+      app.simulator.faults.setFault('getImage', { type: 'drop' });
+      await app.pressButton('camera.retry');
+      await captureScene('camera-pending');
     },
   },
 ];

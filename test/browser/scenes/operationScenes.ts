@@ -11,6 +11,17 @@ const PHONE_WITHOUT_SENSOR = `{ tiltSensor: {
   subscribeToTilt: () => () => {},
 } }`;
 
+const RENDER_FAULT_TEXT = 'Injected render fault';
+
+/** Settings reads `sendsReports` while it renders. */
+const FAULTY_REPORTER = `{ reporter: {
+  reportError() {},
+  get sendsReports() {
+    if (globalThis.isRenderFaultEnabled) throw new Error('${RENDER_FAULT_TEXT}');
+    return true;
+  },
+} }`;
+
 export const OPERATION_SCENE_GROUPS = [
   {
     title: 'Connect',
@@ -22,6 +33,8 @@ export const OPERATION_SCENE_GROUPS = [
       app.simulator.faults.cutLink();
       await app.submitAddress();
       await captureScene('connect-pending');
+      // Ends the attempt before its timeout.
+      await app.simulator.close();
       await app.waitForText('errors.unreachable');
       await captureScene('connect-error');
     },
@@ -106,7 +119,11 @@ export const OPERATION_SCENE_GROUPS = [
   },
   {
     title: 'Settings',
-    options: { robot: { restDurationMs: Infinity } },
+    options: {
+      robot: { restDurationMs: Infinity },
+      servicesScript: FAULTY_REPORTER,
+      expectedErrors: [RENDER_FAULT_TEXT],
+    },
     async showScenes(app, captureScene) {
       await app.connectToRobot();
       await app.pressButton('settings.open');
@@ -126,12 +143,20 @@ export const OPERATION_SCENE_GROUPS = [
       await app.pressButton('common.cancel');
       app.simulator.robot.updateStatus({ awake: true });
       await app.getControl('radio', 'settings.speedMode.slow').click();
+      await app.scrollToText('about.withCrashReports');
+      await captureScene('settings-privacy');
       await app.pressButton('common.back');
       await app.waitForText('drive.readyHint');
       await app.setTilt({ pitchDeg: 30, rollDeg: 30 });
       await app.touchControl('remote.pad.left');
       await app.waitForText('drive.onePadHint');
       await captureScene('remote-slow-one-pad');
+      await app.releaseControl('remote.pad.left');
+
+      await app.page.evaluate('isRenderFaultEnabled = true');
+      await app.pressButton('settings.open');
+      await app.waitForText('crash.title');
+      await captureScene('crash');
     },
   },
 ];

@@ -1,6 +1,9 @@
-import { readdirSync } from 'node:fs';
-
+import { AUTHORING_SCENE_GROUPS } from './authoringScenes';
 import { FULL_BUTTONS } from './buttonSets';
+import { BUTTON_SET_SCENE_GROUPS } from './buttonSetScenes';
+import { CAMERA_SCENE_GROUPS } from './cameraScenes';
+import { OPERATION_SCENE_GROUPS } from './operationScenes';
+import { PEPPER_SCENE_GROUPS } from './pepperScenes';
 
 /** The longest values that a user can store. A group's own options take precedence. */
 export const FULL_CONTENT = {
@@ -11,10 +14,12 @@ export const FULL_CONTENT = {
 
 /**
  * A scene is one screen in one state. Each group starts on Connect in a new app instance and calls
- * `captureScene(name)` for each of its scenes. Every `*Scenes.ts` file in this directory exports
- * one array of groups.
+ * `captureScene(name)` for each of its scenes.
  */
-export const SCENE_GROUPS = readdirSync(__dirname)
-  .filter((fileName) => fileName.endsWith('Scenes.ts'))
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest collects tests synchronously.
-  .flatMap((fileName) => Object.values(require(`./${fileName}`)).flat());
+export const SCENE_GROUPS = [
+  ...OPERATION_SCENE_GROUPS,
+  ...CAMERA_SCENE_GROUPS,
+  ...PEPPER_SCENE_GROUPS,
+  ...AUTHORING_SCENE_GROUPS,
+  ...BUTTON_SET_SCENE_GROUPS,
+];

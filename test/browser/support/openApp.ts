@@ -33,20 +33,23 @@ const WAIT_FOR_LAYOUT_SCRIPT = `(async () => {
 })()`;
 
 /**
- * Playwright clicks faster than a person, which the app would take for double taps. Without its
- * mousedown, a click presses a button as a screen reader does. Touch input is unaffected.
+ * Playwright clicks faster than a person, which the app would take for double taps. Without a
+ * position, a click presses a button as a screen reader does. Touch input is unaffected.
  */
-const SUPPRESS_MOUSE_DOWN_SCRIPT = `addEventListener('mousedown', (event) => event.stopPropagation(), true)`;
+const REMOVE_CLICK_POSITION_SCRIPT = `addEventListener('click', (event) => {
+  if (event.pointerType === 'mouse') Object.defineProperty(event, 'pageX', { value: undefined });
+}, true)`;
 
 /** Opens the dev entry in a new browser context with its own storage and its own simulator. */
 export async function openApp({ browser, url }, options = {}) {
   const { language = 'en', deviceScaleFactor = 1, robot, servicesScript = '{}' } = options;
   const t = createI18n().getFixedT(language);
-  // Chromium logs a console error for each refused port.
-  const simulator = await startSimulator({ unusedPortBehavior: 'drop', ...robot });
+  const simulator = await startSimulator(robot);
   const page = await browser.newPage({ locale: language, hasTouch: true, deviceScaleFactor });
   const devTools = await page.context().newCDPSession(page);
   const pageErrors = [];
+  // Chromium logs an error for the port of each protocol that the robot does not use.
+  const expectedErrors = ['net::ERR_CONNECTION_REFUSED', ...(options.expectedErrors ?? [])];
   const touchPoints = new Map();
 
   async function setViewport({ width, height, insets }) {
@@ -69,8 +72,14 @@ export async function openApp({ browser, url }, options = {}) {
     await pressButton('connect.connect');
   }
 
+  function recordConsoleError(message) {
+    const isExpected = expectedErrors.some((text) => message.text().includes(text));
+    if (message.type() === 'error' && !isExpected) pageErrors.push(message.text());
+  }
+
   page.on('pageerror', (error) => pageErrors.push(error.message));
-  page.on('console', (message) => message.type() === 'error' && pageErrors.push(message.text()));
+  page.on('console', recordConsoleError);
+
   const ports = simulator.getRobotPorts(simulator.browserPort);
   await page.addInitScript(
     `devOverrides = { ports: ${JSON.stringify(ports)}, services: ${servicesScript} }`,
@@ -79,7 +88,7 @@ export async function openApp({ browser, url }, options = {}) {
     (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
     await createStorageEntries(options),
   );
-  await page.addInitScript(SUPPRESS_MOUSE_DOWN_SCRIPT);
+  await page.addInitScript(REMOVE_CLICK_POSITION_SCRIPT);
   await page.addInitScript({ path: path.join(__dirname, 'layoutAudit.js') });
   await setViewport(VIEWPORTS.phone);
   await page.goto(url);
@@ -98,6 +107,7 @@ export async function openApp({ browser, url }, options = {}) {
       page.getByRole('button', { name: t(key, values) }).click(),
     waitForText: (key, values) =>
       page.getByText(t(key, values)).filter({ visible: true }).first().waitFor(),
+    scrollToText: (key) => page.getByText(t(key)).scrollIntoViewIfNeeded(),
     waitForDialog: () => page.getByRole('dialog').waitFor(),
     setTilt: (tilt) => page.evaluate((value) => globalThis.setDevTilt(value), tilt),
     async connectToRobot() {
