@@ -56,8 +56,8 @@ const useStyles = createScaledStyles({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xl,
-    paddingHorizontal: spacing.xxl,
+    paddingHorizontal: spacing.xl,
   },
-  robot: { width: '25%', aspectRatio: 0.62 },
+  robot: { width: '21%', aspectRatio: 0.62 },
   controls: { alignItems: 'flex-end', justifyContent: 'space-between' },
 });

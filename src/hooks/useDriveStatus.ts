@@ -19,12 +19,16 @@ interface DriveStatus {
 }
 
 /** Returns the condition that may make the robot slump, for as long as it lasts. */
-function useHealthTitle(): string | undefined {
+function useHealthStatus(): Pick<DriveStatus, 'title' | 'hint'> | undefined {
   const { t } = useTranslation();
   const hotPart = useRobotState((state) => state.hotParts?.[0]);
   const isInSafeguard = useRobotState((state) => state.isInSafeguard);
-  if (hotPart) return t('health.overheating', { part: hotPart });
-  return isInSafeguard ? t('health.safeguard') : undefined;
+  if (hotPart) {
+    return { title: t('health.overheating', { part: hotPart }), hint: t('health.overheatingHint') };
+  }
+  return isInSafeguard
+    ? { title: t('health.safeguard'), hint: t('health.safeguardHint') }
+    : undefined;
 }
 
 /** Returns and announces the two lines of Remote's status. `idleHint` applies with no pad held. */
@@ -39,7 +43,7 @@ function useStatusTexts(idleHint: string): DriveStatus {
   const { blockReason, pads, phase, tilt, velocity } = useDriveStore((state) => state);
   const playbackStatus = usePlaybackStatus();
   const playbackTitle = playbackStatus && t(playbackStatus.key, playbackStatus.values);
-  const healthTitle = useHealthTitle();
+  const healthStatus = useHealthStatus();
   const [direction = 'none'] = getDriveDirections(velocity);
   const [tiltDirection = 'none'] = getDriveDirections(computeVelocity(tilt, 'normal'));
 
@@ -68,8 +72,8 @@ function useStatusTexts(idleHint: string): DriveStatus {
         hasReadout: true,
       };
     case 'idle': {
-      const title = playbackTitle ?? healthTitle;
-      const hint = isAnyPadHeld(pads) ? t('drive.onePadHint') : idleHint;
+      const title = playbackTitle ?? healthStatus?.title;
+      const hint = isAnyPadHeld(pads) ? t('drive.onePadHint') : (healthStatus?.hint ?? idleHint);
       return { title: title ?? t('drive.ready'), hint, canDrive: true, hasReadout: !title };
     }
   }

@@ -19,7 +19,12 @@ export function CameraDisplay(): ReactNode {
 
   return (
     <LcdPanel contentStyle={styles.display}>
-      {status === 'loading' && <Spinner size={40} />}
+      {status === 'loading' && (
+        <>
+          <Spinner size={40} />
+          <PixelText>{t('camera.pending')}</PixelText>
+        </>
+      )}
       {status === 'failed' && (
         <>
           <PixelIcon name="camera" size={48} />
@@ -52,6 +57,6 @@ export function CameraDisplay(): ReactNode {
 }
 
 const useStyles = createScaledStyles({
-  display: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  display: { alignItems: 'center', justifyContent: 'center', gap: spacing.md },
   frame: { flex: 1, alignSelf: 'stretch' },
 });

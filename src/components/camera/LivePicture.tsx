@@ -11,6 +11,8 @@ import { LivePictureNotice } from './LivePictureNotice';
 import { LookTargetMarker } from './LookTargetMarker';
 
 export const PICTURE_ASPECT_RATIO = 4 / 3;
+/** Without a limit, a finger that brushes across the picture would turn the head. */
+const MAX_TAP_DISTANCE = 16;
 
 /** Fills the width, and loses its top if the area is too low. The floor matters more for driving. */
 export function LivePicture(): ReactNode {
@@ -25,6 +27,7 @@ export function LivePicture(): ReactNode {
   const tap = Gesture.Tap()
     .withTestId('live-picture')
     .enabled(hasFrame && area.width > 0)
+    .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
     .onBegin(({ absoluteX, absoluteY }) => guard.beginTouch({ x: absoluteX, y: absoluteY }))
     .onStart(({ x, y }) => {

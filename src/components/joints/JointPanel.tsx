@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { LcdButton } from '@/components/ui/LcdButton';
 import { LcdPanel } from '@/components/ui/LcdPanel';
 import { useJointMapStore } from '@/hooks/stores/editorStores';
+import { useScreenClass } from '@/hooks/useScreenClass';
 import { JOINT_GROUP_NAMES, JOINT_GROUPS } from '@/lib/joints/jointGroups';
 import { spacing } from '@/theme';
 import { createScaledStyles } from '@/theme/consoleScale';
@@ -12,10 +13,13 @@ import { createScaledStyles } from '@/theme/consoleScale';
 import { BodyViews } from './BodyViews';
 import { JointSliderRow } from './JointSliderRow';
 
+const DIAGRAM_WIDTHS = { smallPhone: '29%', phone: '32%', tablet: '38%' } as const;
+
 /** The display of Joint Map: group tabs, the body diagram and the selected group's sliders. */
 export function JointPanel(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const diagramWidth = DIAGRAM_WIDTHS[useScreenClass()];
   const selectedGroup = useJointMapStore((state) => state.selectedGroup);
   const selectGroup = useJointMapStore((state) => state.selectGroup);
   return (
@@ -34,7 +38,7 @@ export function JointPanel(): ReactNode {
         ))}
       </View>
       <View style={styles.content}>
-        <View style={styles.diagrams}>
+        <View style={[styles.diagrams, { width: diagramWidth }]}>
           <BodyViews highlightedGroup={selectedGroup} />
         </View>
         <View style={styles.sliders}>
@@ -51,6 +55,6 @@ const useStyles = createScaledStyles({
   tabs: { flexDirection: 'row', gap: spacing.xs },
   tab: { flex: 1, paddingHorizontal: 0 },
   content: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingTop: spacing.sm },
-  diagrams: { width: '29%', justifyContent: 'center' },
+  diagrams: { justifyContent: 'center' },
   sliders: { flex: 1, justifyContent: 'center' },
 });

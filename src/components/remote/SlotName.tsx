@@ -34,7 +34,9 @@ export function SlotName({ name, size, color }: SlotNameProps): ReactNode {
         style={[
           styles.name,
           { lineHeight },
-          scaleX < 1 && { width: layoutWidth, transform: [{ scaleX }] },
+          scaleX < 1
+            ? { width: layoutWidth, transform: [{ scaleX }] }
+            : { paddingHorizontal: spacing.xxs * scale },
         ]}
       >
         {name}

@@ -82,7 +82,7 @@ const useStyles = createScaledStyles({
   card: { flex: 1, gap: spacing.xxs, paddingHorizontal: 0 },
   // Selecting a card widens its border, which must not move its content.
   unselected: { paddingTop: spacing.xxs, paddingHorizontal: spacing.xxs },
-  tallCard: { flexDirection: 'column' },
+  tallCard: { flexDirection: 'column', paddingBottom: spacing.xs },
   centered: { textAlign: 'center' },
   thumbnail: { flex: 1, alignSelf: 'stretch', marginVertical: spacing.sm },
   // Three lines of ten letters, so that every card has a thumbnail of the same size.

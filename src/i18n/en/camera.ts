@@ -3,6 +3,7 @@ export const cameraTexts = {
     title: 'Camera',
     frame: 'What the robot sees',
     takenAt: 'Taken at {{time}}',
+    pending: 'Fetching the image…',
     refresh: 'Refresh',
     retry: 'Retry',
     unavailable: 'Image unavailable',

@@ -85,7 +85,9 @@ export const operationTexts = {
       battery: 'battery',
     },
     overheating: 'Overheating: $t(health.parts.{{part}})',
+    overheatingHint: 'Put the robot to sleep in Settings',
     safeguard: 'Robot in safeguard mode',
+    safeguardHint: 'Check for a push or a fault',
     warnings: {
       lowBattery: "The robot's battery is low. Charge it soon.",
       slowLink: 'The Wi-Fi link is slow. The robot may react late.',

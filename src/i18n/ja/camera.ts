@@ -5,6 +5,7 @@ export const cameraTexts: typeof englishTexts = {
     title: 'カメラ',
     frame: 'ロボットが見ている画像',
     takenAt: '撮影時刻 {{time}}',
+    pending: '画像を取得しています…',
     refresh: '更新',
     retry: '再試行',
     unavailable: '画像を取得できません',

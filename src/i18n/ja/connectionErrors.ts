@@ -1,7 +1,7 @@
 import type { connectionErrorTexts as englishTexts } from '../en/connectionErrors';
 
 export const connectionErrorTexts: typeof englishTexts = {
-  unreachable: 'ロボットに接続できません。同じWi-Fiですか？',
+  unreachable: '接続できません。同じWi-Fiですか？',
   unauthorized: 'このロボットのログイン方式には対応していません。',
   passwordRequired: 'このロボットにはパスワードが必要です。',
   passwordRefused: 'パスワードが違います。',

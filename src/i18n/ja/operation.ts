@@ -87,7 +87,9 @@ export const operationTexts: typeof englishTexts = {
       battery: 'バッテリー',
     },
     overheating: '過熱：$t(health.parts.{{part}})',
+    overheatingHint: '設定でスリープさせてください',
     safeguard: 'セーフガード作動中',
+    safeguardHint: '衝突や故障を確認してください',
     warnings: {
       lowBattery: 'バッテリーが残りわずかです。ロボットを充電してください。',
       slowLink: 'Wi-Fiが遅く、ロボットの反応が遅れることがあります。',
@@ -128,8 +130,8 @@ export const operationTexts: typeof englishTexts = {
       },
     },
     pending: {
-      sleep: 'スリープに移行しています…',
-      wake: 'ロボットを起こしています…',
+      sleep: 'スリープに移行中…',
+      wake: '起こしています…',
       enableAutonomousLife: '自律モードをオンにしています…',
       disableAutonomousLife: '自律モードをオフにしています…',
     },
