@@ -28,8 +28,7 @@ describe('input', () => {
 
   async function driveWithTwoTouchPoints() {
     await app.setTilt({ pitchDeg: 15, rollDeg: 0 });
-    await app.touchControl('remote.pad.left');
-    await app.touchControl('remote.pad.right');
+    await app.holdBothPads();
   }
 
   beforeEach(async () => {

@@ -67,5 +67,5 @@ const useStyles = createScaledStyles({
     borderWidth: sizes.lcdLineWidth,
   },
   warning: { backgroundColor: colors.warning },
-  text: { flex: 1, alignSelf: 'stretch' },
+  text: { flex: 1, alignSelf: 'stretch', marginVertical: spacing.hairline },
 });

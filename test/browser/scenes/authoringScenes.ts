@@ -1,6 +1,6 @@
 import { SLOT_NUMBERS } from '@/lib/slots/buttons';
 
-import { FULL_BUTTONS, LONGEST_TEXT } from './buttonSets';
+import { LONGEST_TEXT } from './buttonSets';
 import { getFirstSetSlotKey } from '../../fixtures/storedSets';
 
 async function openSetupScreen(app, rowKey) {
@@ -74,7 +74,6 @@ export const AUTHORING_SCENE_GROUPS = [
   },
   {
     title: 'Pose capture',
-    options: { buttons: FULL_BUTTONS },
     async showScenes(app, captureScene) {
       await openSetupScreen(app, 'settings.jointMap');
       await app.pressButton('authoring.jointMap.capture');

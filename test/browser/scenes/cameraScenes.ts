@@ -9,13 +9,11 @@ export const CAMERA_SCENE_GROUPS = [
       await app.waitForText('live.lookHint');
       await captureScene('remote-live');
       await app.setTilt({ pitchDeg: 20, rollDeg: 20 });
-      await app.touchControl('remote.pad.left');
-      await app.touchControl('remote.pad.right');
+      await app.holdBothPads();
       app.simulator.faults.setFault('getImage', { type: 'delay', delayMs: 600 });
       await app.waitForText('live.oldWhileDriving');
       await captureScene('live-held');
-      await app.releaseControl('remote.pad.right');
-      await app.releaseControl('remote.pad.left');
+      await app.releaseBothPads();
       await app.getControl('tab', 'remote.gridTitle.action').click();
       app.simulator.faults.setFault('getImage', REFUSAL);
       await app.waitForText('live.oldAfterFailure');

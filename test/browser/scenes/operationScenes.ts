@@ -46,8 +46,7 @@ export const OPERATION_SCENE_GROUPS = [
       await app.connectToRobot();
       await captureScene('remote-ready');
       await app.setTilt({ pitchDeg: -40, rollDeg: 0 });
-      await app.touchControl('remote.pad.left');
-      await app.touchControl('remote.pad.right');
+      await app.holdBothPads();
       await app.waitForText('drive.levelingHint.backward');
       await captureScene('remote-leveling');
       await app.setTilt({ pitchDeg: 0, rollDeg: 0 });
@@ -63,8 +62,7 @@ export const OPERATION_SCENE_GROUPS = [
       await app.releaseControl('common.stop');
       await app.waitForText('drive.stopped');
       await captureScene('remote-stopped');
-      await app.releaseControl('remote.pad.right');
-      await app.releaseControl('remote.pad.left');
+      await app.releaseBothPads();
       await app.pressButtonContaining('remote.slotLabel.speech', { slot: 1, name: '' });
       await captureScene('remote-playing');
       app.simulator.faults.setFault('setJoints', REFUSAL);

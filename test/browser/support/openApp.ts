@@ -40,6 +40,9 @@ const REMOVE_CLICK_POSITION_SCRIPT = `addEventListener('click', (event) => {
   if (event.pointerType === 'mouse') Object.defineProperty(event, 'pageX', { value: undefined });
 }, true)`;
 
+/** Chromium logs one of these for the port of each protocol that the robot does not use. */
+const CONNECTION_ERRORS = ['net::ERR_CONNECTION_', 'WebSocket connection to'];
+
 /** Opens the dev entry in a new browser context with its own storage and its own simulator. */
 export async function openApp({ browser, url }, options = {}) {
   const { language = 'en', deviceScaleFactor = 1, robot, servicesScript = '{}' } = options;
@@ -48,8 +51,7 @@ export async function openApp({ browser, url }, options = {}) {
   const page = await browser.newPage({ locale: language, hasTouch: true, deviceScaleFactor });
   const devTools = await page.context().newCDPSession(page);
   const pageErrors = [];
-  // Chromium logs an error for the port of each protocol that the robot does not use.
-  const expectedErrors = ['net::ERR_CONNECTION_REFUSED', ...(options.expectedErrors ?? [])];
+  const expectedErrors = [...CONNECTION_ERRORS, ...(options.expectedErrors ?? [])];
   const touchPoints = new Map();
 
   async function setViewport({ width, height, insets }) {
@@ -70,6 +72,24 @@ export async function openApp({ browser, url }, options = {}) {
   async function submitAddress(address = options.robotAddress ?? '127.0.0.1') {
     await getControl('textbox', 'connect.addressLabel').fill(address);
     await pressButton('connect.connect');
+  }
+
+  async function touchControl(key) {
+    const { x, y, width, height } = await getControl('button', key).boundingBox();
+    touchPoints.set(key, { id: touchPoints.size, x: x + width / 2, y: y + height / 2 });
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [...touchPoints.values()],
+    });
+  }
+
+  async function releaseControl(key) {
+    // touchEnd lists the points to release, not the remaining ones.
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [touchPoints.get(key)],
+    });
+    touchPoints.delete(key);
   }
 
   function recordConsoleError(message) {
@@ -102,6 +122,8 @@ export async function openApp({ browser, url }, options = {}) {
     getControl,
     pressButton,
     submitAddress,
+    touchControl,
+    releaseControl,
     /** Presses the button whose accessible name contains the translation of `key`. */
     pressButtonContaining: (key, values) =>
       page.getByRole('button', { name: t(key, values) }).click(),
@@ -114,21 +136,13 @@ export async function openApp({ browser, url }, options = {}) {
       await submitAddress();
       await getControl('button', 'remote.image').waitFor();
     },
-    async touchControl(key) {
-      const { x, y, width, height } = await getControl('button', key).boundingBox();
-      touchPoints.set(key, { id: touchPoints.size, x: x + width / 2, y: y + height / 2 });
-      await devTools.send('Input.dispatchTouchEvent', {
-        type: 'touchStart',
-        touchPoints: [...touchPoints.values()],
-      });
+    async holdBothPads() {
+      await touchControl('remote.pad.left');
+      await touchControl('remote.pad.right');
     },
-    async releaseControl(key) {
-      // touchEnd lists the points to release, not the remaining ones.
-      await devTools.send('Input.dispatchTouchEvent', {
-        type: 'touchEnd',
-        touchPoints: [touchPoints.get(key)],
-      });
-      touchPoints.delete(key);
+    async releaseBothPads() {
+      await releaseControl('remote.pad.right');
+      await releaseControl('remote.pad.left');
     },
     async close() {
       await page.close();
