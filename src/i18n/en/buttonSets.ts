@@ -71,8 +71,6 @@ export const buttonSetTexts = {
     title: 'Copy or move “{{name}}” to',
     chooseSet: 'Copy or move to which set?',
     slotOption: 'Slot {{slot}}: {{name}}',
-    emptySlot: 'empty',
-    unreadableSlot: 'unreadable',
     copy: 'Copy',
     move: 'Move',
     copied: 'Copied to {{slotName}} of “{{setName}}”',
@@ -94,7 +92,6 @@ export const buttonSetTexts = {
     hint: 'Paste text from a mail, a document or a spreadsheet. Each line becomes a speech button, and every ten fill a new set with a copy of your actions. Two columns give the name and the text.',
     continuation: 'Continues the line above',
     nameShortened: 'Shortened from “{{name}}”',
-    droppedMarkup: 'A Pepper leaves out {{markup}}',
     tooLong: 'The script is longer than 20,000 characters. Paste it in parts.',
   },
   backup: {

@@ -76,8 +76,6 @@ export const buttonSetTexts: typeof englishTexts = {
     title: '「{{name}}」のコピー・移動先',
     chooseSet: 'どのセットにコピー・移動しますか？',
     slotOption: 'スロット{{slot}}：{{name}}',
-    emptySlot: '空き',
-    unreadableSlot: '読込不可',
     copy: 'コピー',
     move: '移動',
     copied: '「{{setName}}」の{{slotName}}にコピーしました',
@@ -99,7 +97,6 @@ export const buttonSetTexts: typeof englishTexts = {
     hint: 'メール、文書、表計算から貼り付けてください。1行が1つのセリフになり、10行ごとに今のアクションを含む新しいセットができます。2列なら名前とセリフになります。',
     continuation: '上の行の続き',
     nameShortened: '「{{name}}」を短縮',
-    droppedMarkup: 'Pepperでは{{markup}}を省きます',
     tooLong: '台本が20,000文字を超えています。分けて貼り付けてください。',
   },
   backup: {
