@@ -66,6 +66,24 @@ export function hasVoiceSetting(text: string): boolean {
   );
 }
 
+/** Returns the UTF-16 range of each tag and instruction in `text`. */
+export function findMarkupRanges(text: string): { startIndex: number; endIndex: number }[] {
+  return [...text.matchAll(MARKUP_PATTERN)].map((match) => ({
+    startIndex: match.index,
+    endIndex: match.index + match[0].length,
+  }));
+}
+
+/** Returns the tags of the speed, pitch and volume that are in effect at the end of `text`. */
+export function getFinalVoiceTags(text: string): string[] {
+  const tagsByName = new Map<string, string>();
+  for (const tag of getSegmentTexts(text, 'voiceTag')) {
+    if (tag === VOICE_RESET_TAG) tagsByName.clear();
+    else if (!isPauseTag(tag)) tagsByName.set(tag.replace(/\d/g, ''), tag);
+  }
+  return [...tagsByName.values()];
+}
+
 function isPauseTag(tag: string): boolean {
   return tag.startsWith('\\pau=');
 }
