@@ -26,7 +26,12 @@ export interface Actuators {
   stopEverything: (isPowerChangePending: boolean) => void;
 }
 
-export function createActuators(client: RobotClient, listeners: MotionListeners): Actuators {
+/** Calls `onResumeError` if a move that a stop has halted cannot be sent again. */
+export function createActuators(
+  client: RobotClient,
+  listeners: MotionListeners,
+  onResumeError: (error: unknown) => void,
+): Actuators {
   const wheels = createWheelControl(client);
   const joints = createJointControl(client);
 
@@ -39,11 +44,7 @@ export function createActuators(client: RobotClient, listeners: MotionListeners)
   }
 
   function resumeJointsAfter(stop: Promise<void>): Promise<void> {
-    joints.resumeMovesAfter(stop).catch((error: unknown) => {
-      const wasPostureMoving = joints.cancelMoves('posture');
-      sendStops({ joints: joints.cancelMoves('playback') || wasPostureMoving });
-      listeners.onError(error, 'joints');
-    });
+    joints.resumeMovesAfter(stop).catch(onResumeError);
     return stop;
   }
 

@@ -85,13 +85,14 @@ export function createJointControl(client: RobotClient): JointControl {
     const targets = limitJointTargets(request.targets, endAngles);
     const entries = getJointEntries(targets);
     const distance = Math.max(...entries.map(([name, target]) => getMaxDistance(name, target)));
-    const retargetJoints = maxRetargetDegPerSec && distance > 0 && client.retargetJoints;
+    const { retargetJoints } = client;
+    const isRetarget = retargetJoints && maxRetargetDegPerSec !== undefined && distance > 0;
     const durationSec = Math.max(
       request.durationSec,
-      retargetJoints ? distance / maxRetargetDegPerSec : 0,
+      isRetarget ? distance / maxRetargetDegPerSec : 0,
       ...entries.map(([name, target]) => getMinDurationSec(name, getMaxDistance(name, target))),
     );
-    const command = retargetJoints
+    const command = isRetarget
       ? retargetJoints(targets, distance / durationSec, durationSec)
       : client.setJoints(targets, durationSec);
 

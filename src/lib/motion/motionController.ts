@@ -226,8 +226,8 @@ export function createMotionController(dependencies: MotionDependencies): Motion
     prompt: PowerPrompt | undefined,
   ): Promise<void> {
     if (prompt && !(await listeners.confirmPowerChange(prompt, signal))) return;
-    if (!signal.aborted && !power.getPendingChange())
-      void power.startChange(actuators.client, change);
+    if (signal.aborted || power.getPendingChange()) return;
+    void power.startChange(actuators.client, change);
   }
 
   function handlePowerChange(): void {
@@ -246,7 +246,9 @@ export function createMotionController(dependencies: MotionDependencies): Motion
 
   function handleSessionStart(ip: string, { client, initialState }: RobotConnection): void {
     power.handleSessionStart(ip);
-    const actuators = createActuators(client, listeners);
+    const actuators = createActuators(client, listeners, (error) =>
+      handleRobotError(error, 'joints'),
+    );
     robot = {
       actuators,
       playback: createPlaybackActivity(actuators, {

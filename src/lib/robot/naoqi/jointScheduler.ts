@@ -1,6 +1,6 @@
 import type { RobotError } from '../robotError';
 import { createCallGroup, STOP_TIMEOUT_MS, type ReportError } from './callGroup';
-import { combineCalls, ignoreRobotError } from './callResults';
+import { combineCalls, ignoreCallFailure, ignoreRobotError } from './callResults';
 import type { NaoqiJointName } from './jointHardware';
 import type { NaoqiCall, NaoqiService } from './naoqiConnection';
 
@@ -83,8 +83,13 @@ export function createJointScheduler(
 
   async function sendRemainingJoints(move: JointMove): Promise<void> {
     if (move.jointNames.size === 0) return;
-    const call = move.sendMove();
-    if (!('acceptance' in call)) return call;
+    const result = move.sendMove();
+    if (!('acceptance' in result)) return result;
+    // A killed move fails, and on qi that failure can precede its acceptance.
+    const call = ignoreCallFailure(
+      result,
+      ({ code }) => code === 'refused' && move.jointNames.size === 0,
+    );
     const sentMove = { move, call, lockedJointNames: [...move.jointNames] };
     sentMoves.add(sentMove);
     void calls.trackCall(call).then(() => sentMoves.delete(sentMove));

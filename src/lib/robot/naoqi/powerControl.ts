@@ -57,7 +57,8 @@ export function createPowerControl(
       readOptionalResult(autonomousLife && readLifeState(autonomousLife)),
       readTransition(),
     ]);
-    hasWokenUp = isStiff && (hasWokenUp || transition !== 'wakeUp');
+    // A connection that opens during a rest must not move the robot either.
+    hasWokenUp = isStiff && (hasWokenUp || transition === undefined);
     if (lifeState === undefined) return { awake: hasWokenUp };
 
     if (!transition || isLifeEnabled === undefined) isLifeEnabled = lifeState !== 'disabled';

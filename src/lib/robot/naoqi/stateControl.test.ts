@@ -114,6 +114,15 @@ test('stays awake during a wake-up of an awake robot', async () => {
   expect(await advanceUntilSettled(client.getState())).toMatchObject({ awake: true });
 });
 
+test('is not awake on a connection that opens during a rest', async () => {
+  const { client } = await connectToPepper();
+  await advanceUntilSettled(client.setAutonomousLife(false));
+
+  const { initialState } = await connectClient();
+
+  expect(initialState.awake).toBe(false);
+});
+
 test("trusts the stiff legs when another connection's wake-up reports no end for 60 s", async () => {
   const { client } = await connectToPepper({ awake: false, wakeDurationMs: Infinity });
   await advanceUntilSettled(client.setAwake(true));
