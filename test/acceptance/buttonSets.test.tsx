@@ -33,7 +33,7 @@ describe('from a fresh install', () => {
     const sets = await readStoredSets(services.storage);
     const buttons = sets.flatMap(({ speechButtons }) => Object.values(speechButtons));
     expect(buttons.map(({ text }) => text)).toEqual(lines);
-    expect(screen.getByLabelText('Speech 1: Stand 1 is')).toBeEnabled();
+    expect(screen.getByLabelText('Speech 1: Stand 1')).toBeEnabled();
     expect(tapCount).toBeLessThanOrEqual(8);
   });
 

@@ -58,7 +58,7 @@ test('saves an utterance to the first empty slot', async () => {
   await pressControl('Save as a button: Mind the step, please');
   await pressControl('Close');
 
-  expect(screen.getByLabelText('Speech 2: Mind the')).toBeEnabled();
+  expect(screen.getByLabelText('Speech 2: the step')).toBeEnabled();
 });
 
 test('replaces no button when all slots are in use', async () => {
