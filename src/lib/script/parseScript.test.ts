@@ -93,6 +93,12 @@ test.each([
   expect(getNamesAndTexts(script)).toEqual([['Photo', 'Say "cheese" now']]);
 });
 
+test('keeps the lines of a list that follows a table', () => {
+  const script = 'No.\tName\tText\n1\tHi\tHello\n\n•\tThank you\nBye\tGoodbye';
+
+  expect(getTexts(script)).toEqual(['Hello', 'Thank you', 'Goodbye']);
+});
+
 describe('a long line', () => {
   const start = `Hello ${'very '.repeat(30)}good`;
   const japaneseStart = 'あ'.repeat(150);
@@ -101,12 +107,34 @@ describe('a long line', () => {
     ['a sentence end', `${start} people.`, ' ', `Well, ${start} people.`],
     ['a closing quote', `${start} “people!”`, ' ', `${start}.`],
     ['a sentence end, not a title', `${start}.`, ' ', `Meet Dr. Ito at 10.30 a.m. in ${start}.`],
+    ['a sentence end, not a date', `${start}.`, ' ', `On Jan. 15 approx. 30 ${start}.`],
+    ['a sentence end after a contraction', `${start}, I can't.`, ' ', `${start}.`],
+    ['a sentence end that touches a tag', `${start}.`, '', `\\pau=400\\ ${start}.`],
+    ['the start of a tag that spans the limit', 'あ'.repeat(195), '', '\\pau=400\\はい'],
+    ['the start of an instruction with spaces', start, ' ', `^call(${'1, '.repeat(20)}) Bye`],
+    ['the start of a joined emoji', 'あ'.repeat(198), '', '👩\u200d🔬'],
     ['a Japanese sentence end', `「${japaneseStart}。」`, '', `はい、${japaneseStart}！`],
     ['a comma if it is one sentence', `${start},`, ' ', `${start}.`],
     ['a space if it has no punctuation', 'word '.repeat(40).trim(), ' ', 'word'],
     ['200 code points if it has no space', '🤖'.repeat(200), '', '🤖'],
   ])('is split at %s', (_, firstPart, separator, secondPart) => {
     expect(getTexts(firstPart + separator + secondPart)).toEqual([firstPart, secondPart]);
+  });
+
+  test.each([
+    ['\\rspd=80\\ \\pau=400\\', '\\rspd=80\\ '],
+    ['\\vol=50\\ \\vct=120\\ \\vol=90\\', '\\vol=90\\ \\vct=120\\ '],
+    ['\\rspd=80\\ \\rst\\', ''],
+  ])('that starts with %j continues with %j', (tags, expectedPrefix) => {
+    const texts = getTexts(`${tags} ${start}. ${start}. ${start}.`);
+
+    expect(texts.slice(1)).toEqual(Array(2).fill(`${expectedPrefix}${start}.`));
+  });
+
+  test('makes no button of its final tags alone', () => {
+    const line = `${start}. ^wait(animations/Stand/Gestures/Hey_1) \\rst\\`;
+
+    expect(getTexts(line)).toEqual([`${start}.`]);
   });
 
   test('of exactly 200 characters stays whole', () => {

@@ -5,8 +5,9 @@
 const CELL = /(?:"([^"]*(?:""[^"]*)*)"|([^\t\n]*))(\t|\n|$)/g;
 
 const NUMBER_TITLE = /^(#|no\.?|number|slot|番号)$/i;
-const NAME_TITLE = /^((button )?name|button|label|title|名前|ボタン名?|タイトル)$/i;
-const TEXT_TITLE = /^((spoken )?text|line|script|speech|セリフ|台詞|台本|テキスト|内容)$/i;
+const NAME_TITLE = /^((button )?name|button|label|title|topic|名前|名称|項目|ボタン名?|タイトル)$/i;
+const TEXT_TITLE =
+  /^((spoken )?text|line|script|speech|message|content|セリフ|台詞|台本|本文|テキスト|(発話)?内容|発話)$/i;
 
 /** `nameIndex` is -1 in a table without names. */
 interface ColumnIndexes {
@@ -49,7 +50,7 @@ export function splitRows(script: string): string[][] {
     const headerColumns = parseHeaderRow(cells);
     if (headerColumns) {
       columns = headerColumns;
-    } else if (columns && cells.length > 1) {
+    } else if (columns && cells.length > Math.max(columns.textIndex, 1)) {
       const text = cells[columns.textIndex];
       if (text) rows.push([cells[columns.nameIndex] ?? '', text]);
     } else if (cells.some(Boolean)) {
