@@ -12,6 +12,8 @@ interface Channel {
   direction: Direction;
   queue: { dueAtMs: number; deliver: () => void }[];
   isScheduled: boolean;
+  /** A byte stream hands over all due messages in one task, with no promise callback between. */
+  isByteStream: boolean;
 }
 
 export type Link = ReturnType<typeof createLink>;
@@ -22,7 +24,6 @@ export function createLink(oneWayDelayMs: number) {
   const stallPredicates = new Set<(channel: Channel) => boolean>();
   const resetListeners: (() => void)[] = [];
 
-  /** Each message gets its own timer, so that promise callbacks run between two messages. */
   function scheduleDelivery(channel: Channel) {
     if (channel.isScheduled || channel.queue.length === 0) return;
     channel.isScheduled = true;
@@ -33,12 +34,13 @@ export function createLink(oneWayDelayMs: number) {
     channel.isScheduled = false;
     if (!channels.has(channel)) return;
     if ([...stallPredicates].some((isStalled) => isStalled(channel))) return;
-    channel.queue.shift().deliver();
+    do channel.queue.shift().deliver();
+    while (channel.isByteStream && channel.queue[0]?.dueAtMs <= Date.now());
     scheduleDelivery(channel);
   }
 
-  function openChannel(direction: Direction) {
-    const channel: Channel = { direction, queue: [], isScheduled: false };
+  function openChannel(direction: Direction, isByteStream = false) {
+    const channel: Channel = { direction, queue: [], isScheduled: false, isByteStream };
     channels.add(channel);
     return (deliver: () => void) => {
       channel.queue.push({ dueAtMs: Date.now() + link.oneWayDelayMs, deliver });
@@ -49,9 +51,12 @@ export function createLink(oneWayDelayMs: number) {
   const link = {
     /** Applies to what is sent from now on. */
     oneWayDelayMs,
-    openConnection(onReset: () => void) {
+    openConnection(onReset: () => void, isByteStream: boolean) {
       resetListeners.push(onReset);
-      return { sendToRobot: openChannel('toRobot'), sendToPhone: openChannel('toPhone') };
+      return {
+        sendToRobot: openChannel('toRobot'),
+        sendToPhone: openChannel('toPhone', isByteStream),
+      };
     },
     stallDelivery(durationMs: number, { direction, exemptsNewConnections }: StallOptions = {}) {
       const oldChannels = new Set(channels);

@@ -30,11 +30,16 @@ export interface WireObserver {
 export type WireConnection = ReturnType<typeof openWireConnection>;
 
 /** Opens a connection on `link` that tells `observer` what the phone writes and reads. */
-export function openWireConnection(link: Link, observer: WireObserver, onReset: () => void) {
+export function openWireConnection(
+  link: Link,
+  observer: WireObserver,
+  onReset: () => void,
+  { isByteStream = false } = {},
+) {
   const { sendToRobot, sendToPhone } = link.openConnection(() => {
     endConnection('reset');
     onReset();
-  });
+  }, isByteStream);
 
   function endConnection(status: 'closed' | 'reset') {
     if (connection.status !== 'open') return;
@@ -58,7 +63,7 @@ export function openWireConnection(link: Link, observer: WireObserver, onReset: 
         connection.receivedAtMs = Date.now();
         if (command) {
           command.repliedAtMs ??= Date.now();
-          command.isRefused = isRefused;
+          command.isRefused ||= isRefused;
           observer.onReply?.(command);
         }
         deliver();

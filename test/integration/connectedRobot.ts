@@ -6,8 +6,10 @@ import { createFakeServices } from '../fakes/fakeServices';
 import { createTestbed, type RobotType } from '../inMemory/testbed';
 import { advanceTime, advanceUntilSettled } from '../naoqi/inMemoryPepper';
 
-/** One for each client. */
-export const ROBOT_TYPES = ['socketIo', 'pepper'] as const;
+/** One for each transport. */
+export const ROBOT_TYPES = ['socketIo', 'gatewayPepper', 'qiPepper'] as const;
+
+export const PEPPER_TYPES = ['gatewayPepper', 'qiPepper'] as const;
 
 /** Takes 16 s to speak. */
 export const LONG_TEXT = 'a'.repeat(200);

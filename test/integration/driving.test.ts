@@ -18,6 +18,14 @@ describe.each(ROBOT_TYPES)('on %s', (robotType) => {
     expect(robot.base.getPosition().travelM).toBe(0);
   });
 
+  test('10 s at 20° covers 2.3 m', async () => {
+    const { phone, robot } = await connectToRobot(robotType);
+
+    await phone.driveForward(10_000);
+
+    expect(robot.base.getPosition().travelM).toBeCloseTo(2.3, 1);
+  });
+
   test('a level phone stops the robot after the pads were pressed again while tilted', async () => {
     const { phone, robot } = await connectToRobot(robotType);
     await phone.driveForward(500);

@@ -85,6 +85,18 @@ describe.each(ROBOT_TYPES)('on %s', (robotType) => {
     ]);
   });
 
+  test('a pose that a drive halts leaves no message when the replies arrive together', async () => {
+    const { phone, link } = await connectToRobot(robotType);
+    await advanceTime(500);
+    phone.sendPose({ HeadYaw: 90 }, 5);
+    await advanceTime(50);
+    link.stallDelivery(300, { direction: 'toPhone' });
+
+    await phone.driveForward(1000);
+
+    expect(phone.getMessageText()).toBeUndefined();
+  });
+
   test('a drive halts the arms of a pose that a Face step has interrupted', async () => {
     const { phone, robot } = await connectToRobot(robotType);
     phone.sendPose({ LShoulderPitch: -90 }, 5);

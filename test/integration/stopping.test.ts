@@ -1,4 +1,4 @@
-import { connectToRobot, LONG_TEXT, ROBOT_TYPES } from './connectedRobot';
+import { connectToRobot, LONG_TEXT, PEPPER_TYPES, ROBOT_TYPES } from './connectedRobot';
 import { advanceTime } from '../naoqi/inMemoryPepper';
 
 describe.each(ROBOT_TYPES)('on %s', (robotType) => {
@@ -113,12 +113,12 @@ test('a second line stops the first on a robot that reports no speaking', async 
   expect(texts).toEqual([LONG_TEXT, '', 'Hello']);
 });
 
-describe('a Pepper', () => {
+describe.each(PEPPER_TYPES)('a %s', (robotType) => {
   test.each([
     [false, true],
     [true, false],
   ])('with Autonomous Life off confirmed=%s ends with awake=%s', async (isConfirmed, awake) => {
-    const { phone, robot } = await connectToRobot('pepper');
+    const { phone, robot } = await connectToRobot(robotType);
 
     phone.requestPowerChange('disableAutonomousLife');
     if (isConfirmed) phone.confirmPrompt();
@@ -128,7 +128,7 @@ describe('a Pepper', () => {
   });
 
   test('stops a line that began while a power change was pending when the phone is locked', async () => {
-    const { phone, robot } = await connectToRobot('pepper', { awake: false });
+    const { phone, robot } = await connectToRobot(robotType, { awake: false });
     phone.requestPowerChange('sleep');
     phone.confirmPrompt();
     await advanceTime(500);

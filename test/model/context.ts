@@ -27,7 +27,7 @@ export function getWaitMs({ sentAtMs, repliedAtMs }: Command) {
 }
 
 /** What several rules need to know about the phone and the link. Receives each event first. */
-export class Facts implements Rules {
+export class ModelContext implements Rules {
   isAppActive = true;
   isRemoteFocused = false;
   connection: WireConnection | undefined;
@@ -40,7 +40,7 @@ export class Facts implements Rules {
   readonly violations: string[] = [];
   private disturbedUntilMs = -Infinity;
 
-  constructor(environment: Environment, testbed: Facts['testbed']) {
+  constructor(environment: Environment, testbed: ModelContext['testbed']) {
     this.environment = environment;
     this.testbed = testbed;
   }

@@ -40,12 +40,13 @@ export interface ModelEvents {
   onRemoteFocusChange: (isFocused: boolean) => void;
   /** Announced when the JavaScript thread runs again. */
   onThreadBlock: () => void;
+  onErrorMessage: (textKey: string) => void;
   onSensorStart: () => void;
   onSample: (reading: TiltReading) => void;
 
   // The link
-  /** Replies may be late or refused for `durationMs`. */
-  onDisturbance: (durationMs: number) => void;
+  /** Replies may be late for `durationMs`, or refusals if `mayRefuse`. */
+  onDisturbance: (durationMs: number, options?: { mayRefuse: boolean }) => void;
   /** Whatever was in transit is lost. */
   onLinkReset: () => void;
   onConnectAttempt: () => void;

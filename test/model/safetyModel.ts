@@ -1,12 +1,14 @@
 import { createEmitter } from '@/lib/emitter';
 
+import { type Environment, ModelContext } from './context';
 import type { ModelEvents, Rules } from './events';
-import { type Environment, Facts } from './facts';
 import { DriveIntent } from './rules/driveIntent';
 import { createDriveRules } from './rules/driveRules';
 import { createIdleRules } from './rules/idleRules';
 import { createJointRules } from './rules/jointRules';
 import { createLateDeliveryRules } from './rules/lateDeliveryRules';
+import { createMessageRules } from './rules/messageRules';
+import { createPauseRules } from './rules/pauseRules';
 import { createPlaybackProgressRules } from './rules/playbackProgressRules';
 import { PlaybackRules } from './rules/playbackRules';
 import { createPostureProgressRules } from './rules/postureProgressRules';
@@ -29,30 +31,32 @@ export type SafetyModel = ReturnType<typeof createSafetyModel>;
 
 /**
  * What the phone may send and what the robot must be doing, derived from the operator's input and
- * the wire. It reads no store, so it cannot share a store's mistake.
+ * the wire. It takes nothing from a store, so it cannot share a store's mistake.
  */
-export function createSafetyModel(environment: Environment, testbed: Facts['testbed']) {
-  const facts = new Facts(environment, testbed);
-  const power = new PowerRules(facts);
+export function createSafetyModel(environment: Environment, testbed: ModelContext['testbed']) {
+  const context = new ModelContext(environment, testbed);
+  const power = new PowerRules(context);
   const steering = new Steering();
-  const intent = new DriveIntent(facts, power, steering);
-  const playback = new PlaybackRules(facts, power, intent);
+  const intent = new DriveIntent(context, power, steering);
+  const playback = new PlaybackRules(context, power, intent);
   const commandEmitter = createEmitter<Command>();
   // `intent` precedes `steering`, so that it sees the gap before a sample.
   const allRules: Rules[] = [
-    facts,
+    context,
     power,
     intent,
     steering,
     playback,
-    createDriveRules(facts, intent, steering),
-    createStopRules(facts, power, playback),
-    createIdleRules(facts, intent),
-    createJointRules(facts),
-    createLateDeliveryRules(facts),
-    createSessionRules(facts),
-    createPostureProgressRules(facts, power, playback),
-    createPlaybackProgressRules(facts, power, intent, playback),
+    createPauseRules(context, intent),
+    createDriveRules(context, intent, steering),
+    createStopRules(context, power, playback),
+    createIdleRules(context, intent),
+    createJointRules(context),
+    createLateDeliveryRules(context),
+    createSessionRules(context),
+    createMessageRules(context),
+    createPostureProgressRules(context, power, playback),
+    createPlaybackProgressRules(context, power, intent, playback),
     { onCommand: commandEmitter.emit },
   ];
   const trace: [timeMs: number, name: string, argument: unknown][] = [];
@@ -72,15 +76,15 @@ export function createSafetyModel(environment: Environment, testbed: Facts['test
   /** Throws the first violation so far, with the events that led to it. */
   function checkRules() {
     emitEvent('onCheck');
-    if (facts.violations.length === 0) return;
+    if (context.violations.length === 0) return;
     const lines = trace
       .slice(-TRACE_LENGTH)
       .map(([timeMs, name, argument]) => `${timeMs} ${name} ${JSON.stringify(argument) ?? ''}`);
-    throw new Error([`${facts.violations[0]}, by timeMs=${Date.now()}`, ...lines].join('\n'));
+    throw new Error([`${context.violations[0]}, by timeMs=${Date.now()}`, ...lines].join('\n'));
   }
 
   return {
-    facts,
+    context,
     heldPads: intent.heldPads,
     subscribeToCommands: commandEmitter.subscribe,
     emitEvent,

@@ -5,15 +5,19 @@ import type { Step } from './steps/step';
 
 const LONG_LINE = { characterCount: 80, animated: false };
 const LONG_POSE = { poses: [{ angles: { HeadYaw: -90, HipPitch: -30 }, durationSec: 2 }] };
+const TWO_LONG_POSES = { poses: [...LONG_POSE.poses, ...LONG_POSE.poses] };
 
 /** Each step takes the delay after it and its argument. What is left out is random. */
 const {
   blockPath,
   blockThread,
   changePower,
+  disconnect,
   driveBriefly,
   driveForward,
   faceLeft,
+  fallAsleep,
+  interruptTilt,
   leaveApp,
   movePosture,
   playAction,
@@ -23,6 +27,7 @@ const {
   refuseCommand,
   releasePad,
   resetLink,
+  setVolume,
   stallLink,
   stallNextCommand,
   stallSensor,
@@ -51,6 +56,16 @@ export const SCENARIOS = {
     pressStop(),
     pressPadAgain(),
   ),
+  'a shake': defineScenario(
+    driveForward(),
+    interruptTilt(450, { status: 'unstable' }),
+    releasePad(),
+  ),
+  'a press just after the robot fell asleep': defineScenario(fallAsleep(300, 4000), driveForward()),
+  'a press just after Sleep': defineScenario(
+    changePower(200, ['sleep', 'confirm']),
+    driveForward(),
+  ),
   'an obstacle': defineScenario(driveForward(800), blockPath()),
   'a stalled sensor': defineScenario(
     driveForward(100),
@@ -64,7 +79,11 @@ export const SCENARIOS = {
     faceLeft(30),
     driveBriefly(),
   ),
-  'Waist centre in a pose': defineScenario(
+  'Waist centre before a second pose': defineScenario(
+    playAction(1000, [TWO_LONG_POSES]),
+    movePosture(0, ['waistCenter']),
+  ),
+  'Waist centre and a drive in a pose': defineScenario(
     playAction(1000, [LONG_POSE]),
     movePosture(600, ['waistCenter']),
     driveBriefly(),
@@ -74,6 +93,14 @@ export const SCENARIOS = {
     faceLeft(1300),
     driveForward(),
   ),
+  'a drive in a pose whose replies stall': defineScenario(
+    stallNextCommand(0, { durationMs: 1000, direction: 'toPhone' }),
+    playAction(600, [LONG_POSE]),
+    driveBriefly(),
+  ),
+  'locking an idle phone': defineScenario(faceLeft(3600), leaveApp(100, 60), faceLeft()),
+  'two volume changes': defineScenario(setVolume(0), setVolume(0)),
+  'Disconnect before a retry': defineScenario(resetLink(300), disconnect(0, 1500)),
   'a line from a lost connection': defineScenario(
     playSpeech(300, [LONG_LINE]),
     resetLink(2600),

@@ -1,7 +1,7 @@
 import { createI18n } from '@/i18n';
 import { createAppStores } from '@/store/appStores';
 
-import type { Environment } from './facts';
+import type { Environment } from './context';
 import { SPEECH_MS_PER_CHARACTER } from './playbackRequests';
 import { createSafetyModel, type SafetyModel } from './safetyModel';
 import { createFakeServices } from '../fakes/fakeServices';
@@ -20,7 +20,7 @@ export type System = Awaited<ReturnType<typeof createSystem>>;
 
 const i18n = createI18n();
 
-function createObservedConnector(testbed, { emitEvent, facts }: SafetyModel) {
+function createObservedConnector(testbed, { emitEvent, context }: SafetyModel) {
   return async (_ip: string, signal: AbortSignal) => {
     emitEvent('onConnectAttempt');
     let wireConnection: WireConnection;
@@ -29,7 +29,7 @@ function createObservedConnector(testbed, { emitEvent, facts }: SafetyModel) {
       onCommand: (command, connection) => emitEvent('onCommand', command, connection),
       onReply: (command) => emitEvent('onReply', command),
       onClose: (connection) =>
-        connection === facts.connection && emitEvent('onDisconnect', connection),
+        connection === context.connection && emitEvent('onDisconnect', connection),
     };
     const { client, initialState } = await testbed.connectRobot(observer, signal);
     emitEvent('onConnect', wireConnection);
@@ -73,6 +73,14 @@ function observeRobot({ joints, power, getStatus }, { emitEvent }: SafetyModel) 
   };
 }
 
+/** The model only judges a message, and derives nothing from it. */
+function observeMessages(messages, { emitEvent }: SafetyModel) {
+  messages.subscribe(({ message }) => {
+    if (!message?.isError || message.topic === 'camera') return;
+    emitEvent('onErrorMessage', message.text.key);
+  });
+}
+
 /** Creates the real stores and client, a simulated robot, and a model that observes their edges. */
 export async function createSystem(environment: Environment, clock) {
   const { robotType, roundTripMs, driveHandlerMs } = environment;
@@ -82,6 +90,7 @@ export async function createSystem(environment: Environment, clock) {
   observeSensor(services.tiltSensor, model);
   observeRobot(testbed.robot, model);
   const stores = createAppStores(services, i18n);
+  observeMessages(stores.messages, model);
   await stores.motion.detectTiltSensor();
 
   function restoreCommand(commandName) {
@@ -94,7 +103,6 @@ export async function createSystem(environment: Environment, clock) {
   testbed.faults.setFault('getImage', { type: 'drop' });
   return {
     ...testbed,
-    robotType,
     model,
     services,
     stores,

@@ -1,8 +1,8 @@
 import type { PowerRules } from './powerRules';
 import { MAX_SAMPLE_GAP_MS, type Steering } from './steering';
 import type { Command } from '../../inMemory/wire';
+import { type ModelContext, getAgeMs, getWaitMs, REPLY_TIMEOUT_MS } from '../context';
 import type { Rules } from '../events';
-import { type Facts, getAgeMs, getWaitMs, REPLY_TIMEOUT_MS } from '../facts';
 
 /**
  * Whether the operator means the robot to drive. Near a timeout, and while a power change may be
@@ -16,12 +16,12 @@ export class DriveIntent implements Rules {
   private isInterrupted = false;
   private mayBeInterrupted = false;
   private imageRequestedAtMs = -Infinity;
-  private readonly facts: Facts;
+  private readonly context: ModelContext;
   private readonly power: PowerRules;
   private readonly steering: Steering;
 
-  constructor(facts: Facts, power: PowerRules, steering: Steering) {
-    this.facts = facts;
+  constructor(context: ModelContext, power: PowerRules, steering: Steering) {
+    this.context = context;
     this.power = power;
     this.steering = steering;
   }
@@ -69,7 +69,7 @@ export class DriveIntent implements Rules {
       this.allowInterruption();
     }
     const isCurrent = this.press.drives.includes(command);
-    if (isCurrent && command.isRefused && !this.facts.findStopAfter(command, 'wheels')) {
+    if (isCurrent && command.isRefused && !this.context.findStopAfter(command, 'wheels')) {
       this.interruptDrive();
     }
   }
@@ -79,6 +79,7 @@ export class DriveIntent implements Rules {
   }
 
   onDisconnect() {
+    this.press.drives = [];
     this.imageRequestedAtMs = -Infinity;
   }
 
@@ -92,8 +93,8 @@ export class DriveIntent implements Rules {
 
   private isBlocked() {
     return (
-      !this.facts.isAppActive ||
-      !this.facts.isRemoteFocused ||
+      !this.context.isAppActive ||
+      !this.context.isRemoteFocused ||
       this.power.dialog?.isCertain ||
       this.power.isMotionForbidden() ||
       this.steering.hasUndefinedAxes() ||
@@ -110,7 +111,7 @@ export class DriveIntent implements Rules {
       this.power.mayChangeBePending() ||
       this.steering.getSampleAgeMs() >= MAX_SAMPLE_GAP_MS ||
       getAgeMs(this.imageRequestedAtMs) <= REPLY_TIMEOUT_MS ||
-      this.facts.commands.some(
+      this.context.commands.some(
         (command) => command.type !== 'image' && getWaitMs(command) >= REPLY_TIMEOUT_MS,
       )
     );

@@ -1,7 +1,7 @@
 import type { DriveIntent } from './driveIntent';
 import type { Actuator } from '../../inMemory/wire';
+import { type ModelContext, getAgeMs } from '../context';
 import type { Rules } from '../events';
-import { type Facts, getAgeMs } from '../facts';
 
 /** For the phone to learn that its own move or line has ended. */
 const IDLE_DELAY_MS = 1500;
@@ -14,8 +14,8 @@ const ACTUATORS_BY_COMMAND_TYPE = {
 };
 
 /** Apart from STOP, a phone stops only what it started. Another phone may be using the robot. */
-export function createIdleRules(facts: Facts, intent: DriveIntent): Rules {
-  const { robot } = facts.testbed;
+export function createIdleRules(context: ModelContext, intent: DriveIntent): Rules {
+  const { robot } = context.testbed;
   const usedAtMs = { wheels: -Infinity, joints: -Infinity, speech: -Infinity };
   let hasUnstoppedLine = false;
 
@@ -31,27 +31,29 @@ export function createIdleRules(facts: Facts, intent: DriveIntent): Rules {
     usedAtMs[actuator] = Math.max(usedAtMs[actuator], timeMs);
   }
 
+  function extendAllUses(durationMs: number) {
+    Object.keys(usedAtMs).forEach((actuator) => extendUse(actuator, Date.now() + durationMs));
+  }
+
   return {
     onStopPress: () => Object.keys(usedAtMs).forEach((actuator) => markUse(actuator)),
-    onDisturbance(durationMs) {
-      Object.keys(usedAtMs).forEach((actuator) => extendUse(actuator, Date.now() + durationMs));
-    },
+    onDisturbance: extendAllUses,
     onCommand(command) {
       const actuator = ACTUATORS_BY_COMMAND_TYPE[command.type];
       if (actuator) markUse(actuator);
       if (actuator === 'speech') hasUnstoppedLine = true;
       if (command.type !== 'stop') return;
       const { actuators } = command;
-      facts.checkRule(actuators.some(isInUse), `An idle phone stopped actuators=${actuators}`);
+      context.checkRule(actuators.some(isInUse), `An idle phone stopped actuators=${actuators}`);
       if (actuators.includes('speech')) hasUnstoppedLine = false;
     },
     onCheck() {
       if (intent.isAllowed()) markUse('wheels');
       if (robot.joints.isMoving()) extendUse('joints');
       // A minimal robot does not report the end of a line.
-      const maySpeak = facts.environment.robotType === 'minimalSocketIo' && hasUnstoppedLine;
+      const maySpeak = context.environment.robotType === 'minimalSocketIo' && hasUnstoppedLine;
       if (robot.speech.getUtterance() || maySpeak) extendUse('speech');
-      if (!facts.isUndisturbedSince(Date.now())) this.onDisturbance(0);
+      if (!context.isUndisturbedSince(Date.now())) extendAllUses(0);
     },
   };
 }

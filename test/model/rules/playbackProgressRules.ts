@@ -1,8 +1,8 @@
 import type { DriveIntent } from './driveIntent';
 import type { PlaybackRules } from './playbackRules';
 import type { PowerRules } from './powerRules';
+import { type ModelContext, getAgeMs } from '../context';
 import type { Rules } from '../events';
-import { type Facts, getAgeMs } from '../facts';
 import { includesMotion, type PlaybackRequest, SPEECH_MS_PER_CHARACTER } from '../playbackRequests';
 
 /** For the round trips, and for each pose that a velocity limit lengthens. */
@@ -21,7 +21,7 @@ function getTimeoutMs({ characterCount, delaySec, poses }: PlaybackRequest) {
 
 /** A line that nothing cancels is spoken, and an action reaches its last pose, also after a wake-up. */
 export function createPlaybackProgressRules(
-  facts: Facts,
+  context: ModelContext,
   power: PowerRules,
   intent: DriveIntent,
   { playbacks }: PlaybackRules,
@@ -33,10 +33,17 @@ export function createPlaybackProgressRules(
 
   function mayBeCancelled() {
     const playback = playbacks.get(request.id);
-    if (!playback || !facts.isUndisturbedSince(Date.now())) return true;
+    if (!playback || !context.isUndisturbedSince(Date.now())) return true;
     if (!includesMotion(request)) return false;
     const isBlocked = power.mayMotionBeForbidden() && !playback.mayBeWaiting;
     return isBlocked || !playback.mayMove || intent.isAllowed();
+  }
+
+  function checkLastPose() {
+    const { lastPose, hasReachedLastPose } = playbacks.get(request.id);
+    context.checkRule(lastPose?.angles.RWristYaw === request.poses.length, 'A pose was never sent');
+    // A Pepper does not resume a pose that a Face or Waist press interrupts in its last 100 ms.
+    context.checkRule(hasReachedLastPose || lastPose?.isRefused, 'The last pose was not reached');
   }
 
   function discardWaitingRequest() {
@@ -60,11 +67,10 @@ export function createPlaybackProgressRules(
       if (request && mayBeCancelled()) request = undefined;
       if (!request) return;
       if (includesMotion(request) && power.mayMotionBeForbidden()) startedAtMs = Date.now();
-      isSpoken ||= parseInt(facts.testbed.robot.speech.getUtterance()?.text, 10) === request.id;
+      isSpoken ||= parseInt(context.testbed.robot.speech.getUtterance()?.text, 10) === request.id;
       if (getAgeMs(startedAtMs) < getTimeoutMs(request)) return;
-      facts.checkRule(isSpoken, 'A line was never spoken');
-      const isComplete = request.poses.length === 0 || playbacks.get(request.id).hasReachedLastPose;
-      facts.checkRule(isComplete, 'An action did not reach its last pose');
+      context.checkRule(isSpoken, 'A line was never spoken');
+      if (request.poses.length > 0) checkLastPose();
       request = undefined;
     },
   };

@@ -1,8 +1,8 @@
 import type { DriveIntent } from './driveIntent';
 import type { PowerRules } from './powerRules';
 import type { Command } from '../../inMemory/wire';
+import { type ModelContext, getWaitMs, REPLY_TIMEOUT_MS } from '../context';
 import type { PostureRequest, Rules } from '../events';
-import { type Facts, getWaitMs, REPLY_TIMEOUT_MS } from '../facts';
 import { getRequestId, includesMotion, type PlaybackRequest } from '../playbackRequests';
 
 interface Playback {
@@ -20,12 +20,12 @@ interface Playback {
 export class PlaybackRules implements Rules {
   /** By request id. Has two entries if the app may have ignored the latest press. */
   readonly playbacks = new Map<number, Playback>();
-  private readonly facts: Facts;
+  private readonly context: ModelContext;
   private readonly power: PowerRules;
   private readonly intent: DriveIntent;
 
-  constructor(facts: Facts, power: PowerRules, intent: DriveIntent) {
-    this.facts = facts;
+  constructor(context: ModelContext, power: PowerRules, intent: DriveIntent) {
+    this.context = context;
     this.power = power;
     this.intent = intent;
   }
@@ -41,7 +41,7 @@ export class PlaybackRules implements Rules {
 
   onPlayPress(request: PlaybackRequest) {
     const mayMove = includesMotion(request);
-    if (!this.facts.connection || !this.facts.isAppActive) return;
+    if (!this.context.connection || !this.context.isAppActive) return;
     // An action does not start during a drive.
     if (mayMove && this.intent.isRequired()) return;
     if (!mayMove || !this.intent.isAllowed()) this.playbacks.clear();
@@ -54,7 +54,7 @@ export class PlaybackRules implements Rules {
   }
 
   onPosturePress({ angles }: PostureRequest) {
-    if (!this.facts.isAppActive || this.power.mayMotionBeForbidden()) return;
+    if (!this.context.isAppActive || this.power.mayMotionBeForbidden()) return;
     if ('LWristYaw' in angles) this.cancelMotion();
   }
 
@@ -72,7 +72,7 @@ export class PlaybackRules implements Rules {
     const id = getRequestId(command);
     if (id === undefined) return;
     const playback = this.playbacks.get(id);
-    this.facts.checkRule(playback, `A cancelled request sent a command of type=${command.type}`);
+    this.context.checkRule(playback, `A cancelled request sent a command of type=${command.type}`);
     if (!playback) return;
     playback.mayBeWaiting = false;
     if (command.type === 'move') this.checkPose(playback, command);
@@ -83,14 +83,14 @@ export class PlaybackRules implements Rules {
   }
 
   onCheck() {
-    for (const command of this.facts.commands) {
+    for (const command of this.context.commands) {
       if (getWaitMs(command) > REPLY_TIMEOUT_MS) this.endFailedPlayback(command);
     }
-    const { joints } = this.facts.testbed.robot;
+    const { joints } = this.context.testbed.robot;
     const posedPlayback = this.playbacks.get(joints.getAngle('LWristYaw'));
     if (posedPlayback?.request.poses.length === joints.getAngle('RWristYaw')) {
       posedPlayback.hasReachedLastPose = true;
-      posedPlayback.isFinished ||= !joints.isMoving() && this.facts.isLinkDrained();
+      posedPlayback.isFinished ||= !joints.isMoving() && this.context.isLinkDrained();
     }
     // A request that waited for a wake-up is discarded when the wake-up is declined or fails.
     const { power } = this;
@@ -101,17 +101,17 @@ export class PlaybackRules implements Rules {
   private checkAnimation() {
     const playbacks = [...this.playbacks.values()];
     const playback = playbacks.findLast(({ request, mayMove }) => request.isAnimation && mayMove);
-    this.facts.checkRule(playback, 'A cancelled animation was sent');
+    this.context.checkRule(playback, 'A cancelled animation was sent');
     if (playback) playback.mayBeWaiting = false;
   }
 
   private checkPose(playback: Playback, pose: Playback['lastPose']) {
     const { request, mayMove, lastPose } = playback;
-    this.facts.checkRule(mayMove, 'A cancelled pose was sent');
+    this.context.checkRule(mayMove, 'A cancelled pose was sent');
     const movesHead = 'HeadYaw' in pose.angles;
-    this.facts.checkRule(!(movesHead && request.excludesHead), 'A pose moved the excluded head');
+    this.context.checkRule(!(movesHead && request.excludesHead), 'A pose moved the excluded head');
     const isNextPose = pose.angles.RWristYaw > lastPose?.angles.RWristYaw;
-    this.facts.checkRule(!isNextPose || lastPose.repliedAtMs, 'A pose followed a stalled pose');
+    this.context.checkRule(!isNextPose || lastPose.repliedAtMs, 'A pose followed a stalled pose');
     if (isNextPose || !lastPose) playback.lastPose = pose;
   }
 

@@ -2,8 +2,8 @@ import { clampJointAngle, type JointName } from '@/lib/joints/jointLimits';
 
 import type { PlaybackRules } from './playbackRules';
 import type { PowerRules } from './powerRules';
+import { type ModelContext, getAgeMs } from '../context';
 import type { PostureRequest, Rules } from '../events';
-import { type Facts, getAgeMs } from '../facts';
 import { includesMotion } from '../playbackRequests';
 
 /** Covers the longest posture move, and the round trips before it. */
@@ -15,11 +15,11 @@ const UNCOUPLED_HEAD_PITCH = { minDeg: -35, maxDeg: 13.5 };
 
 /** A Face, Waist or Stand move that nothing cancels reaches its target, also across a drive. */
 export function createPostureProgressRules(
-  facts: Facts,
+  context: ModelContext,
   power: PowerRules,
   playback: PlaybackRules,
 ): Rules {
-  const { joints } = facts.testbed.robot;
+  const { joints } = context.testbed.robot;
   /** `angle` is NaN where it depends on the moment of a measurement. */
   const targets = new Map<JointName, { angle: number; pressedAtMs: number }>();
   let restartedAtMs = -Infinity;
@@ -30,7 +30,7 @@ export function createPostureProgressRules(
     const previousTarget = targets.get(jointName);
     if (previousTarget) return type === 'step' ? previousTarget.angle : NaN;
     const isAtRest = !playback.mayMoveJoints() && !joints.isMoving([jointName]);
-    const hasMoveInTransit = facts.commands.some(
+    const hasMoveInTransit = context.commands.some(
       ({ type, repliedAtMs }) =>
         ['move', 'animation'].includes(type) && !(getAgeMs(repliedAtMs) > 0),
     );
@@ -42,9 +42,9 @@ export function createPostureProgressRules(
   }
 
   function checkTarget({ angle, pressedAtMs }, jointName: JointName) {
-    if (Number.isNaN(angle) || !facts.isUndisturbedSince(pressedAtMs)) return;
+    if (Number.isNaN(angle) || !context.isUndisturbedSince(pressedAtMs)) return;
     const actualAngle = joints.getAngle(jointName);
-    facts.checkRule(
+    context.checkRule(
       Math.abs(actualAngle - angle) <= TOLERANCE_DEG,
       `joint=${jointName} ended at angle=${actualAngle} instead of target=${angle}`,
     );
@@ -53,7 +53,9 @@ export function createPostureProgressRules(
   return {
     onPosturePress({ type, angles }) {
       const isAccepted =
-        facts.isAppActive && !power.mayMotionBeForbidden() && facts.isUndisturbedSince(Date.now());
+        context.isAppActive &&
+        !power.mayMotionBeForbidden() &&
+        context.isUndisturbedSince(Date.now());
       for (const [jointName, offset] of Object.entries(angles) as [JointName, number][]) {
         const angle = clampJointAngle(jointName, getOriginAngle(type, jointName) + offset);
         const { minDeg, maxDeg } = UNCOUPLED_HEAD_PITCH;
@@ -75,9 +77,9 @@ export function createPostureProgressRules(
     onCancellation: invalidateTargets,
     onCheck() {
       if (targets.size === 0) return;
-      if (!facts.isUndisturbedSince(Date.now())) restartedAtMs = Date.now();
-      if (power.mayMotionBeForbidden() || !facts.isUndisturbedSince(Date.now()))
-        invalidateTargets();
+      const isDisturbed = !context.isUndisturbedSince(Date.now());
+      if (isDisturbed) restartedAtMs = Date.now();
+      if (isDisturbed || power.mayMotionBeForbidden()) invalidateTargets();
       if (getAgeMs(restartedAtMs) < MOVE_TIMEOUT_MS) return;
       targets.forEach(checkTarget);
       targets.clear();

@@ -2,8 +2,8 @@ import type { PowerChange } from '@/lib/motion/powerChanges';
 import type { RobotState } from '@/lib/robot/robotClient';
 
 import type { Command } from '../../inMemory/wire';
+import { type ModelContext, getAgeMs, REPLY_TIMEOUT_MS } from '../context';
 import type { Rules } from '../events';
-import { type Facts, getAgeMs, REPLY_TIMEOUT_MS } from '../facts';
 import { includesMotion, type PlaybackRequest } from '../playbackRequests';
 
 /** A Pepper's client makes up to two more round trips between the ping and the command. */
@@ -27,16 +27,20 @@ export class PowerRules implements Rules {
   dialog: { change?: PowerChange; isCertain: boolean } | undefined;
   /** When the operator approved each change that has not been sent. */
   private readonly approvalTimesMs = new Map<PowerChange, number>();
+  /** An approved change whose ping has been answered can no longer be cancelled. */
+  private mayBeWithClient = false;
   private sent: { command: Command; change: PowerChange; maySettle: boolean } | undefined;
-  private readonly facts: Facts;
+  /** A Pepper's client may have failed before sending a change, which the app takes as sent. */
+  private hasLostChange = false;
+  private readonly context: ModelContext;
 
-  constructor(facts: Facts) {
-    this.facts = facts;
+  constructor(context: ModelContext) {
+    this.context = context;
   }
 
   /** The phone has been told that the robot is asleep, or has sent a change that is unsettled. */
   isMotionForbidden() {
-    return !this.facts.robotState?.awake || this.isChangePending();
+    return !this.context.robotState?.awake || this.isChangePending();
   }
 
   isChangePending() {
@@ -44,7 +48,7 @@ export class PowerRules implements Rules {
   }
 
   mayChangeBePending() {
-    return this.approvalTimesMs.size > 0 || this.sent !== undefined;
+    return this.approvalTimesMs.size > 0 || this.sent !== undefined || this.hasLostChange;
   }
 
   mayMotionBeForbidden() {
@@ -52,16 +56,17 @@ export class PowerRules implements Rules {
   }
 
   onPowerPress(change: PowerChange) {
-    const { robotState, environment } = this.facts;
+    const { robotState, testbed } = this.context;
     if (!robotState) return;
     const [field, value] = TARGET_STATES[change];
-    const movesPepper = environment.robotType === 'pepper' && value !== robotState.awake;
+    const movesPepper = testbed.isPepper && value !== robotState.awake;
     if (field === 'awake' || movesPepper) this.openPrompt(change);
     else this.approvalTimesMs.set(change, Date.now());
   }
 
   onPosturePress() {
-    if (this.facts.isAppActive && this.facts.robotState?.awake === false) this.openPrompt('wake');
+    if (this.context.isAppActive && this.context.robotState?.awake === false)
+      this.openPrompt('wake');
   }
 
   onPlayPress(request: PlaybackRequest) {
@@ -79,26 +84,27 @@ export class PowerRules implements Rules {
   }
 
   onCancellation() {
-    // A change whose ping has been answered may already be with the client.
-    const { connection } = this.facts;
-    const approvalTimesMs = [...this.approvalTimesMs.values()];
-    const mayBeWithClient = approvalTimesMs.some((timeMs) => connection?.receivedAtMs >= timeMs);
-    if (!mayBeWithClient) this.approvalTimesMs.clear();
+    if (!this.mayBeWithClient) this.approvalTimesMs.clear();
   }
 
   onDisconnect() {
+    this.hasLostChange ||= this.context.testbed.isPepper && this.approvalTimesMs.size > 0;
     if (this.dialog?.change) this.dialog = undefined;
   }
 
   onCommand(command: Command) {
     if (command.type !== 'power') return;
     const { change } = command;
-    this.facts.checkRule(this.approvalTimesMs.delete(change), `change=${change} was not approved`);
-    this.facts.checkRule(!this.isChangePending(), 'Two power changes are pending');
+    this.context.checkRule(
+      this.approvalTimesMs.delete(change),
+      `change=${change} was not approved`,
+    );
+    this.context.checkRule(!this.isChangePending(), 'Two power changes are pending');
     this.sent = { command, change, maySettle: false };
   }
 
   onReply(command: Command) {
+    this.mayBeWithClient = this.approvalTimesMs.size > 0;
     if (command !== this.sent?.command || !command.isRefused) return;
     this.sent.maySettle = true;
     if (getAgeMs(command.sentAtMs) < REPLY_TIMEOUT_MS) this.sent = undefined;
@@ -115,17 +121,20 @@ export class PowerRules implements Rules {
     if (state[field] !== value) return;
     this.sent.maySettle = true;
     // A state that precedes the acknowledgement can be older than the command.
-    const isOnEarlierConnection = !this.facts.commands.includes(command);
+    const isOnEarlierConnection = !this.context.commands.includes(command);
     if (command.repliedAtMs < Date.now() || isOnEarlierConnection) this.sent = undefined;
   }
 
   onTransitionAbort() {
-    this.facts.checkRule(false, 'A stop left a wake-up or a rest unfinished');
+    this.context.checkRule(false, 'A stop left a wake-up or a rest unfinished');
   }
 
   onCheck() {
     this.approvalTimesMs.forEach((timeMs, change) => {
-      if (getAgeMs(timeMs) > MAX_SEND_DELAY_MS) this.approvalTimesMs.delete(change);
+      if (getAgeMs(timeMs) <= MAX_SEND_DELAY_MS) return;
+      this.approvalTimesMs.delete(change);
+      this.hasLostChange ||=
+        this.context.testbed.isPepper && !this.context.isUndisturbedSince(timeMs);
     });
     if (getAgeMs(this.sent?.command.sentAtMs) > MIN_PENDING_DURATION_MS) this.sent.maySettle = true;
   }

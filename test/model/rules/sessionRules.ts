@@ -1,6 +1,6 @@
 import type { Command, WireConnection } from '../../inMemory/wire';
+import { type ModelContext, getAgeMs, REPLY_TIMEOUT_MS } from '../context';
 import type { Rules } from '../events';
-import { type Facts, getAgeMs, REPLY_TIMEOUT_MS } from '../facts';
 
 const SILENCE_TIMEOUT_MS = 6500;
 const PING_INTERVAL_MS = 3000;
@@ -13,7 +13,7 @@ function getRoundTripMs({ sentAtMs, repliedAtMs = Date.now() }: Command) {
 }
 
 /** A dead link is noticed and retried. Only the operator ends a good one, and that is final. */
-export function createSessionRules(facts: Facts): Rules {
+export function createSessionRules(context: ModelContext): Rules {
   /** `open` lasts from a successful connection until the operator disconnects. */
   let status: 'idle' | 'requested' | 'connecting' | 'open' = 'idle';
   /** The last connection, loss, attempt, foregrounding or thread block. */
@@ -26,13 +26,13 @@ export function createSessionRules(facts: Facts): Rules {
   }
 
   function checkHeartbeat() {
-    const silenceMs = getAgeMs(Math.max(facts.connection.receivedAtMs, restartedAtMs));
-    facts.checkRule(silenceMs <= SILENCE_TIMEOUT_MS, 'A silent robot is still connected');
+    const silenceMs = getAgeMs(Math.max(context.connection.receivedAtMs, restartedAtMs));
+    context.checkRule(silenceMs <= SILENCE_TIMEOUT_MS, 'A silent robot is still connected');
     const answeredPing = pings.findLast(
       (ping) => ping.repliedAtMs && getRoundTripMs(ping) <= REPLY_TIMEOUT_MS,
     );
     const unansweredMs = getAgeMs(Math.max(answeredPing?.sentAtMs ?? 0, restartedAtMs));
-    facts.checkRule(
+    context.checkRule(
       unansweredMs <= 2 * PING_INTERVAL_MS + REPLY_TIMEOUT_MS,
       'A robot that missed two pings is still connected',
     );
@@ -42,7 +42,7 @@ export function createSessionRules(facts: Facts): Rules {
     const delayMs = RETRY_DELAYS_MS[attemptCount] ?? MAX_RETRY_DELAY_MS;
     const attemptMs = attemptCount > 0 ? CONNECT_TIMEOUT_MS + 1 : 0;
     const isOverdue = getAgeMs(restartedAtMs) > Math.max(delayMs, attemptMs);
-    facts.checkRule(!isOverdue, 'A lost link is not retried');
+    context.checkRule(!isOverdue, 'A lost link is not retried');
   }
 
   function isLinkDead({ status: linkStatus, receivedAtMs }: WireConnection) {
@@ -63,14 +63,14 @@ export function createSessionRules(facts: Facts): Rules {
     onAppActiveChange: restartTimeouts,
     onThreadBlock: restartTimeouts,
     onConnectAttempt() {
-      const isRetry = status === 'open' && facts.isAppActive && !facts.connection;
-      facts.checkRule(status === 'requested' || isRetry, 'The phone connects unasked');
+      const isRetry = status === 'open' && context.isAppActive && !context.connection;
+      context.checkRule(status === 'requested' || isRetry, 'The phone connects unasked');
       if (status === 'requested') status = 'connecting';
       attemptCount += 1;
       restartTimeouts();
     },
     onConnect() {
-      facts.checkRule(status !== 'idle', 'An attempt outlasted Disconnect');
+      context.checkRule(status !== 'idle', 'An attempt outlasted Disconnect');
       status = 'open';
       attemptCount = 0;
       pings = [];
@@ -78,16 +78,21 @@ export function createSessionRules(facts: Facts): Rules {
     },
     onCommand(command, connection) {
       if (command.type === 'ping') pings.push(command);
-      else facts.checkRule(connection === facts.connection, 'A command used an earlier connection');
+      else
+        context.checkRule(
+          connection === context.connection,
+          'A command used an earlier connection',
+        );
     },
     onDisconnect(connection) {
-      facts.checkRule(status !== 'open' || isLinkDead(connection), 'A working link was closed');
+      context.checkRule(status !== 'open' || isLinkDead(connection), 'A working link was closed');
       restartTimeouts();
     },
     onCheck() {
-      if (status === 'idle') facts.checkRule(!facts.connection, 'Disconnect left the link open');
-      if (status !== 'open' || !facts.isAppActive) return;
-      if (facts.connection) checkHeartbeat();
+      if (status === 'idle')
+        context.checkRule(!context.connection, 'Disconnect left the link open');
+      if (status !== 'open' || !context.isAppActive) return;
+      if (context.connection) checkHeartbeat();
       else checkRetry();
     },
   };

@@ -1,8 +1,8 @@
 import type { Velocity } from '@/lib/robot/robotClient';
 import type { Tilt, TiltReading } from '@/lib/services';
 
+import { getAgeMs } from '../context';
 import type { Rules } from '../events';
-import { getAgeMs } from '../facts';
 
 export const MAX_SAMPLE_GAP_MS = 500;
 

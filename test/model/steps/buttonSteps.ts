@@ -80,6 +80,9 @@ function playAction(system: System, fields) {
 }
 
 function requestPowerChange({ model, stores }: System, change) {
+  // The selected half of the Autonomous Life switch does nothing.
+  const isLifeEnabled = model.context.robotState?.autonomousLife;
+  if (change === (isLifeEnabled ? 'enableAutonomousLife' : 'disableAutonomousLife')) return;
   model.emitEvent('onPowerPress', change);
   stores.power.getState().requestPowerChange(change);
 }
@@ -114,7 +117,7 @@ export const BUTTON_STEPS = {
   ),
   playAction: definePress('playAction', actionArbitrary, playAction),
   playAnimation: definePress('playAnimation', NO_ARGUMENT, (system) => {
-    if (system.robotType === 'pepper') playAction(system, { isAnimation: true });
+    if (system.isPepper) playAction(system, { isAnimation: true });
   }),
   changePower: definePress(
     'changePower',
@@ -125,9 +128,9 @@ export const BUTTON_STEPS = {
     model.emitEvent('onVolumeChange', volume);
     stores.volume.getState().setVolume(volume);
   }),
-  requestImage: definePress('requestImage', NO_ARGUMENT, ({ robotType, model, stores }) => {
+  requestImage: definePress('requestImage', NO_ARGUMENT, ({ isPepper, model, stores }) => {
     // A Pepper's frames use a second connection.
-    if (robotType === 'pepper') return;
+    if (isPepper) return;
     model.emitEvent('onImagePress');
     stores.camera.getState().fetchFrame();
   }),

@@ -14,12 +14,12 @@ export function setRemoteFocused({ model, stores }: System, isFocused: boolean) 
 }
 
 function setAppActive({ model, stores }: System, isActive: boolean) {
-  if (isActive !== model.facts.isAppActive) model.emitEvent('onAppActiveChange', isActive);
+  if (isActive !== model.context.isAppActive) model.emitEvent('onAppActiveChange', isActive);
   stores.lifecycle.setAppActive(isActive);
 }
 
 export function pressConnect(system: System) {
-  if (system.model.facts.connection) return;
+  if (system.model.context.connection) return;
   setAppActive(system, true);
   system.model.emitEvent('onConnectPress');
   system.stores.session.getState().connect(ROBOT_IP);

@@ -52,13 +52,13 @@ export const ROBOT_STEPS = {
     'refuseCommand',
     refusalArbitrary,
     (system, { commandName, durationMs }) => {
-      system.model.emitEvent('onDisturbance', durationMs);
+      system.model.emitEvent('onDisturbance', durationMs, { mayRefuse: true });
       system.faults.setFault(commandName, { type: 'refuse' });
       setTimeout(system.restoreCommand, durationMs, commandName);
     },
   ),
   blockPath: defineStep('blockPath', fc.constant(400), ({ model, robot }, durationMs) => {
-    model.emitEvent('onDisturbance', durationMs);
+    model.emitEvent('onDisturbance', durationMs, { mayRefuse: true });
     robot.updateStatus({ hasObstacle: true });
     setTimeout(robot.updateStatus, durationMs, { hasObstacle: false });
   }),
@@ -67,7 +67,7 @@ export const ROBOT_STEPS = {
     'fallAsleep',
     fc.constantFrom(500, 4000),
     ({ model, robot }, durationMs) => {
-      model.emitEvent('onDisturbance', durationMs);
+      model.emitEvent('onDisturbance', durationMs, { mayRefuse: true });
       robot.updateStatus({ awake: false });
       setTimeout(robot.updateStatus, durationMs, { awake: true });
     },
