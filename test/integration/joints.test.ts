@@ -1,4 +1,4 @@
-import { connectToRobot, ROBOT_TYPES } from './connectedRobot';
+import { connectToRobot, PEPPER_TYPES, ROBOT_TYPES } from './connectedRobot';
 import { createActionButton, createPoses } from '../fixtures/buttons';
 import { advanceTime } from '../naoqi/inMemoryPepper';
 
@@ -109,3 +109,20 @@ describe.each(ROBOT_TYPES)('on %s', (robotType) => {
     expect(robot.joints.isMoving()).toBe(false);
   });
 });
+
+test.each(PEPPER_TYPES)(
+  'a Stand that an animation replaced does not resume on %s',
+  async (robotType) => {
+    const { phone, getArrivals } = await connectToRobot(robotType);
+    phone.pressPosture('stand');
+    await advanceTime(100);
+    void phone.playback
+      .getState()
+      .playAction(createActionButton({ poses: [], animationId: 'Hey_1' }));
+    await advanceTime(800);
+
+    await phone.driveForward(500);
+
+    expect(getArrivals('setJoints')).toHaveLength(1);
+  },
+);

@@ -50,8 +50,14 @@ export function startPlayback({ client, joints, speech }: Actuators, sequence: S
     await joints.measureAngles();
     if (signal.aborted) return;
     isMoving = true;
-    await (animationId ? client.playAnimation?.(animationId) : playPoses());
+    await (animationId ? playAnimation(animationId) : playPoses());
     isMoving = false;
+  }
+
+  async function playAnimation(id: AnimationId): Promise<void> {
+    // An animation takes every joint, so no stop may resume the move that it replaces.
+    joints.cancelMoves('posture');
+    await client.playAnimation?.(id);
   }
 
   async function playPoses(): Promise<void> {
