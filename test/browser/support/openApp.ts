@@ -5,6 +5,7 @@ import { addRecentConnection } from '@/lib/network/recentConnections';
 import { serializeValue } from '@/lib/storedValue';
 
 import { VIEWPORTS } from './viewports';
+import { waitUntilVisible } from './waitUntil';
 import { startSimulator } from '../../../dev/simulator/startSimulator';
 import { createFakeStorage } from '../../fakes/fakeStorage';
 import { storeButtonSets } from '../../fixtures/storedSets';
@@ -112,7 +113,7 @@ export async function openApp({ browser, url }, options = {}) {
   await page.addInitScript({ path: path.join(__dirname, 'layoutAudit.js') });
   await setViewport(VIEWPORTS.phone);
   await page.goto(url);
-  await getControl('button', 'connect.connect').waitFor();
+  await waitUntilVisible(getControl('button', 'connect.connect'));
 
   return {
     page,
@@ -128,13 +129,13 @@ export async function openApp({ browser, url }, options = {}) {
     pressButtonContaining: (key, values) =>
       page.getByRole('button', { name: t(key, values) }).click(),
     waitForText: (key, values) =>
-      page.getByText(t(key, values)).filter({ visible: true }).first().waitFor(),
+      waitUntilVisible(page.getByText(t(key, values)).filter({ visible: true }).first()),
     scrollToText: (key) => page.getByText(t(key)).scrollIntoViewIfNeeded(),
-    waitForDialog: () => page.getByRole('dialog').waitFor(),
+    waitForDialog: () => waitUntilVisible(page.getByRole('dialog')),
     setTilt: (tilt) => page.evaluate((value) => globalThis.setDevTilt(value), tilt),
     async connectToRobot() {
       await submitAddress();
-      await getControl('button', 'remote.image').waitFor();
+      await waitUntilVisible(getControl('button', 'remote.image'));
     },
     async holdBothPads() {
       await touchControl('remote.pad.left');
