@@ -9,8 +9,8 @@ import { PixelIcon } from '@/components/ui/PixelIcon';
 import { useSlotStore } from '@/hooks/stores/buttonSetStores';
 import { useAppStores } from '@/hooks/useAppContext';
 import { useStoredSlots } from '@/hooks/useStoredSlots';
-import { getButtons, SLOT_NUMBERS, type SlotKind } from '@/lib/slots/buttons';
-import { getStoredSlotStatus } from '@/lib/slots/slotStorage';
+import { getButtons, type SlotKind } from '@/lib/slots/buttons';
+import { findEmptySlot } from '@/lib/slots/slotStorage';
 import { formatSetName } from '@/store/authoring/setNames';
 
 import { TargetSlotGrid } from './TargetSlotGrid';
@@ -33,9 +33,7 @@ export function CopyButtonDialog({ kind, slot, onClose }: CopyButtonDialogProps)
   const [chosenSlot, setChosenSlot] = useState<number>();
   const [isChoosingSet, setIsChoosingSet] = useState(false);
   const storedSlots = useStoredSlots(targetSet.id);
-  const firstEmptySlot = SLOT_NUMBERS.find(
-    (number) => storedSlots && getStoredSlotStatus(storedSlots, kind, number) === 'empty',
-  );
+  const firstEmptySlot = storedSlots && findEmptySlot(storedSlots, kind);
   const targetSlot = chosenSlot ?? firstEmptySlot;
 
   function createAction(operation: 'copy' | 'move'): DialogAction {

@@ -53,7 +53,7 @@ function ButtonNames({ kind }: { kind: SlotKind }): ReactNode {
 const useStyles = createScaledStyles({
   content: { gap: spacing.md },
   section: { gap: spacing.xxs },
-  names: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  names: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, columnGap: spacing.md },
   name: {
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.hairline,

@@ -17,6 +17,7 @@ export const CAMERA_SCENE_GROUPS = [
       await app.getControl('tab', 'remote.gridTitle.action').click();
       app.simulator.faults.setFault('getImage', REFUSAL);
       await app.waitForText('live.oldAfterFailure');
+      await app.waitForText('live.oldHint');
       await captureScene('live-error');
       await app.pressButton('live.button');
       app.simulator.faults.clearFault('getImage');

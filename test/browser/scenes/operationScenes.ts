@@ -77,6 +77,7 @@ export const OPERATION_SCENE_GROUPS = [
       await app.waitForText('remote.reconnect');
       await captureScene('remote-disconnected');
       await app.pressButton('settings.open');
+      await app.waitForText('settings.needsReconnection');
       await captureScene('settings-disconnected');
     },
   },

@@ -35,6 +35,7 @@ export const PEPPER_SCENE_GROUPS = [
       await app.page.getByRole('alert').click();
       await captureScene('remote-message-dialog');
       await app.pressButton('common.close');
+      await app.waitForText('health.overheatingHint');
       await captureScene('remote-overheating-status');
 
       await app.pressButton('settings.open');
