@@ -1,4 +1,4 @@
-import { runOnAbort } from '@/lib/abortSignals';
+import { rejectOnAbort, runOnAbort } from '@/lib/abortSignals';
 
 import type { CameraFrame, RobotCamera, VideoSource } from '../robotCamera';
 import { COMMAND_TIMEOUT_MS, CONNECT_TIMEOUT_MS } from '../robotClient';
@@ -47,7 +47,8 @@ export function createCameraControl(
     });
     return {
       frameWidths,
-      fetchFrame: (width) => rejectOnAbort(subscription.fetchFrame(width, timeoutMs), signal),
+      fetchFrame: (width) =>
+        rejectOnAbort(subscription.fetchFrame(width, timeoutMs), signal, createClosedError),
     };
   }
 
@@ -101,11 +102,4 @@ async function connectToVideoDevice(
 
 function createClosedError(): RobotError {
   return new RobotError('disconnected', 'Connection closed, method=getImageRemote');
-}
-
-function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const removeAbortListener = runOnAbort(signal, () => reject(createClosedError()));
-    void promise.then(resolve, reject).then(removeAbortListener);
-  });
 }

@@ -1,4 +1,4 @@
-import { runOnAbort } from '@/lib/abortSignals';
+import { rejectOnAbort } from '@/lib/abortSignals';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 
 import {
@@ -55,11 +55,10 @@ async function requestSessionId(url: string, signal: AbortSignal): Promise<strin
     const response = await fetch(url, { signal, credentials: 'omit' });
     status = response.status;
     // On Android, Expo's `text()` stays pending when the request is aborted during the body.
-    const abortRejection = new Promise<never>((_resolve, reject) => runOnAbort(signal, reject));
-    body = await Promise.race([response.text(), abortRejection]);
+    body = await rejectOnAbort(response.text(), signal, createHandshakeError);
   } catch {
     // The original error is dropped because its message can contain the IP address.
-    throw new RobotError('unreachable', 'Gateway handshake request failed');
+    throw createHandshakeError();
   }
   if (ACCESS_DENIED_STATUSES.includes(status)) {
     throw new RobotError('unauthorized', `Gateway handshake returned status=${status}`);
@@ -70,6 +69,10 @@ async function requestSessionId(url: string, signal: AbortSignal): Promise<strin
     throw new RobotError('unsupportedProtocol', `No session id in handshake, status=${status}`);
   }
   return sessionId;
+}
+
+function createHandshakeError(): RobotError {
+  return new RobotError('unreachable', 'Gateway handshake request failed');
 }
 
 function wrapWebSocket(webSocket: WebSocket): GatewaySocket {
