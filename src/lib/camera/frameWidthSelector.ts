@@ -1,7 +1,7 @@
 import type { VideoSource } from '@/lib/robot/robotCamera';
 
-/** A frame delays the replies behind it by its transfer time. */
-const MAX_TRANSFER_MS = 220;
+/** A frame delays the replies behind it by its transfer time, 550 ms at 40 % of the bit rate. */
+export const MAX_TRANSFER_MS = 220;
 /** Lower than the maximum, so that a steady link does not alternate between two widths. */
 const UPGRADE_TRANSFER_MS = 180;
 const UPGRADE_FRAME_COUNT = 3;

@@ -91,24 +91,40 @@ test('requests no frame that would delay an acknowledgement while a pad is held'
   expect(onHold).toHaveBeenCalled();
 });
 
-test('continues when the pads are released', async () => {
+test('holds frames after the first slow one if the link had no headroom', async () => {
+  const { camera, isPadHeld } = startStream({ ...SLOW_JPEG_LINK, jpegSizeBytes: 40_000 });
+  isPadHeld.mockReturnValue(true);
+  await advanceTime(2000);
+
+  camera.megabitsPerSec = 0.4;
+
+  expect(await countRequests(camera, 5000)).toBe(1);
+});
+
+test.each([
+  [0, 400],
+  [1, 600],
+])('requests %d held frames in the %d ms after a release', async (expectedCount, durationMs) => {
   const { camera, isPadHeld } = startStream(SLOW_JPEG_LINK);
   isPadHeld.mockReturnValue(true);
   await advanceTime(5000);
 
   isPadHeld.mockReturnValue(false);
 
-  expect(await countRequests(camera, 100)).toBe(1);
+  expect(await countRequests(camera, durationMs)).toBe(expectedCount);
 });
 
-test('keeps streaming through one stall during a drive', async () => {
-  const { camera, isPadHeld, onHold } = startStream();
+test.each([
+  ['a fast link', {}],
+  ["a Pepper's slow link", { hasVideoSource: true, roundTripMs: 150, megabitsPerSec: 1 }],
+])('keeps streaming through one stall during a drive on %s', async (_description, link) => {
+  const { camera, isPadHeld, onHold } = startStream(link);
   isPadHeld.mockReturnValue(true);
   await advanceTime(1000);
 
   camera.stallMs = 1500;
 
-  expect(await countRequests(camera, 3000)).toBeGreaterThan(5);
+  expect(await countRequests(camera, 4000)).toBeGreaterThan(5);
   expect(onHold).not.toHaveBeenCalled();
 });
 

@@ -3,13 +3,12 @@ import type { RobotClient } from '@/lib/robot/robotClient';
 import { getMonotonicTimeMs, waitForDuration } from '@/lib/timers';
 
 import { createFrameWidthSelector } from './frameWidthSelector';
+import { createLinkMonitor } from './linkMonitor';
 
 /** Limits the load on the robot and the phone when the link is fast. */
 const MIN_FRAME_INTERVAL_MS = 100;
-/** A drive's acknowledgement can wait as long as a frame takes, and must arrive within 700 ms. */
-const MAX_FRAME_DURATION_WHILE_DRIVING_MS = 500;
-/** One slow frame can be a stall, which says nothing about the next. */
-const SLOW_LINK_FRAME_COUNT = 2;
+/** A frame that is requested in a shorter gap between two drives would pause the second. */
+const HOLD_AFTER_RELEASE_MS = 500;
 const FRAMES_PER_ROUND_TRIP_SAMPLE = 10;
 /** Each attempt opens a connection, whose handshake blocks a Pepper's gateway. */
 const RETRY_DELAY_MS = 2000;
@@ -39,29 +38,27 @@ export async function runLiveStream(
   options: LiveStreamOptions,
   signal: AbortSignal,
 ): Promise<void> {
-  let minRoundTripMs = Infinity;
-  /**
-   * The consecutive frames that failed, or were too slow for driving at the smallest width. The
-   * initial value lets the first frame decide alone.
-   */
-  let slowFrameCount = SLOW_LINK_FRAME_COUNT - 1;
+  const linkMonitor = createLinkMonitor();
+  let minRoundTripMs: number | undefined;
+  let holdEndsAtMs = 0;
 
   async function sampleRoundTrip(): Promise<void> {
     const sentAtMs = getMonotonicTimeMs();
     await client.sendPing();
-    minRoundTripMs = Math.min(minRoundTripMs, getElapsedMs(sentAtMs));
+    minRoundTripMs = Math.min(minRoundTripMs ?? Infinity, getElapsedMs(sentAtMs));
   }
 
   async function openSource(sourceSignal: AbortSignal): Promise<VideoSource> {
     if (!client.openVideoSource) return { frameWidths: [640], fetchFrame: () => client.getImage() };
-    const [source] = await Promise.all([client.openVideoSource(sourceSignal), sampleRoundTrip()]);
-    return source;
+    return client.openVideoSource(sourceSignal);
   }
 
   async function waitUntilLinkIsFree(): Promise<void> {
     while (!signal.aborted) {
-      const isHeld = slowFrameCount >= SLOW_LINK_FRAME_COUNT && options.isPadHeld();
-      if (isHeld) options.onHold();
+      if (linkMonitor.isTooSlowForDriving() && options.isPadHeld()) {
+        holdEndsAtMs = getMonotonicTimeMs() + HOLD_AFTER_RELEASE_MS;
+      }
+      if (getMonotonicTimeMs() < holdEndsAtMs) options.onHold();
       else if (!options.isOtherFrameInFlight()) return;
       await waitForDuration(MIN_FRAME_INTERVAL_MS, signal);
     }
@@ -69,10 +66,10 @@ export async function runLiveStream(
 
   async function fetchFrames({ frameWidths, fetchFrame }: VideoSource): Promise<void> {
     const widthSelector = createFrameWidthSelector(frameWidths);
-    for (let frameNumber = 1; ; frameNumber += 1) {
+    for (let frameIndex = 0; ; frameIndex += 1) {
       await waitUntilLinkIsFree();
       if (signal.aborted) return;
-      if (frameWidths.length > 1 && frameNumber % FRAMES_PER_ROUND_TRIP_SAMPLE === 0) {
+      if (frameIndex % FRAMES_PER_ROUND_TRIP_SAMPLE === 0) {
         // The heartbeat reports a ping that fails.
         void Promise.allSettled([sampleRoundTrip()]);
       }
@@ -83,9 +80,9 @@ export async function runLiveStream(
       if (signal.aborted) return;
 
       const durationMs = getElapsedMs(requestedAtMs);
-      const isSlow = width === frameWidths[0] && durationMs > MAX_FRAME_DURATION_WHILE_DRIVING_MS;
-      slowFrameCount = isSlow ? slowFrameCount + 1 : 0;
-      widthSelector.addSample(durationMs - minRoundTripMs);
+      const transferMs = durationMs - (minRoundTripMs ?? 0);
+      linkMonitor.addSample({ durationMs, transferMs, isSmallestWidth: width === frameWidths[0] });
+      widthSelector.addSample(transferMs);
       await options.onFrame(frame, requestedAtMs);
       await waitForDuration(MIN_FRAME_INTERVAL_MS - getElapsedMs(requestedAtMs), signal);
     }
@@ -97,7 +94,7 @@ export async function runLiveStream(
       await fetchFrames(await openSource(AbortSignal.any([signal, sourceController.signal])));
     } catch (error) {
       sourceController.abort();
-      slowFrameCount += 1;
+      linkMonitor.addFailure();
       if (!signal.aborted) options.onError(error);
       await waitForDuration(RETRY_DELAY_MS, signal);
     }
