@@ -25,6 +25,7 @@ test.each([
   [[{ error: { code: 7, message: 'Too hot' } }], 'Too hot'],
   [[{ error: true, message: 'Too hot' }], 'Too hot'],
   [[{ error: 500 }], undefined],
+  [[{ error: '' }], undefined],
   [[{ ok: false }], undefined],
   [[{ success: 0, reason: 'Too hot' }], 'Too hot'],
   [[{ status: 'error', message: 'Too hot' }], 'Too hot'],

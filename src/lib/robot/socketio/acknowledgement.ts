@@ -31,8 +31,10 @@ function isFailureStatus(value: unknown): boolean {
 }
 
 function isFailureResult({ error, ok, success, status }: ResultObject): boolean {
-  const hasFalseFlag = [ok, success].some((flag) => booleanSchema.safeParse(flag).data === false);
-  return Boolean(error) || hasFalseFlag || isFailureStatus(status);
+  const flags = [ok, success].map((flag) => booleanSchema.safeParse(flag).data);
+  // An exception without a message gives an empty `error`, and so does a struct's unset field.
+  const hasError = error === '' ? !flags.includes(true) : Boolean(error);
+  return hasError || flags.includes(false) || isFailureStatus(status);
 }
 
 function findRefusalText(value: unknown): string | undefined {
