@@ -51,6 +51,7 @@ export function createNaoqiRuntime(
     const { endpoint, name, args } = call;
     callRecords.push({ endpoint, name, args, receivedAtMs: performance.now() });
     if (callRecords.length > MAX_CALL_RECORD_COUNT) callRecords.shift();
+    if (options.blockedMethods?.includes(name)) return call.onDispatch();
 
     const invocation = resolveInvocation(call);
     const { command, faultName = command?.name } = invocation;

@@ -9,6 +9,8 @@ export interface GatewayOptions {
   absentServices?: string[];
   /** Methods or single overloads, such as 'ALAnimatedSpeech._stopAll' or 'ALMotion.moveTo(fffm)'. */
   absentMethods?: string[];
+  /** Methods that accept a call and neither execute nor answer it. A test may add to the list. */
+  blockedMethods?: string[];
   /** NAOqi's names. Defaults to English, French and Japanese. */
   installedLanguages?: string[];
   /** Defaults to every animation that the app lists, and one application. */

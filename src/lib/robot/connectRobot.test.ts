@@ -255,3 +255,27 @@ describe('reporting a failure', () => {
     },
   );
 });
+
+describe('with a TLS library that throws', () => {
+  function connectFaultyTls(): never {
+    throw new TypeError('Native module TcpSockets is null');
+  }
+
+  test('connects to the gateway', async () => {
+    createPepper();
+
+    const { waitForOutcome } = startConnecting(createConnector(connectFaultyTls));
+
+    expect(await waitForOutcome()).toMatchObject({ result: 'naoqi' });
+  });
+
+  test('connects to a Socket.IO robot', async () => {
+    createSilentGateway();
+    const { socketIo, waitForOutcome } = startConnecting(createConnector(connectFaultyTls));
+    await advanceTime(3 * ROUND_TRIP_MS);
+
+    socketIo.deliverState();
+
+    expect(await waitForOutcome()).toMatchObject({ result: 'socketio' });
+  });
+});

@@ -8,7 +8,7 @@ import { createQiLogin, type QiServices } from './naoqi/qi/qiLogin';
 import { QI_PORT } from './naoqi/qi/qiSocket';
 import { raceAttempts } from './raceAttempts';
 import { CONNECT_TIMEOUT_MS, type ConnectRobot, type RobotConnection } from './robotClient';
-import { hasErrorCode, RobotError } from './robotError';
+import { isLinkFailure, RobotError } from './robotError';
 import { connectSocketIoRobot, SOCKET_IO_PORT } from './socketio/connectSocketIoRobot';
 
 export interface RobotPorts {
@@ -83,8 +83,7 @@ async function runWithTimeout(
     connection.client.closeConnection();
     throw createUnreachableError('aborted');
   } catch (error) {
-    const hasLinkFailed = hasErrorCode(error, 'timeout') || hasErrorCode(error, 'disconnected');
-    throw hasLinkFailed ? createUnreachableError('link failure') : error;
+    throw isLinkFailure(error) ? createUnreachableError('link failure') : error;
   } finally {
     clearTimeout(timer);
     removeAbortListener();

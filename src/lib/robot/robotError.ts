@@ -42,6 +42,11 @@ export class RobotError extends Error {
   }
 }
 
+/** The robot did not answer, as opposed to answering with a refusal or an invalid value. */
+export function isLinkFailure(error: unknown): boolean {
+  return hasErrorCode(error, 'timeout') || hasErrorCode(error, 'disconnected');
+}
+
 export function hasErrorCode(error: unknown, code: RobotErrorCode): boolean {
   return error instanceof RobotError && error.code === code;
 }

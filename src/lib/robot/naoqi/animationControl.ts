@@ -4,7 +4,7 @@ import { ANIMATION_IDS, ANIMATION_PATHS, type AnimationId } from '../animations'
 import type { RobotClient } from '../robotClient';
 import { RobotError } from '../robotError';
 import { STOP_TIMEOUT_MS } from './callGroup';
-import { cacheResult, readOptionalResult } from './callResults';
+import { cacheResult, ignoreRobotError, readOptionalResult } from './callResults';
 import { NAOQI_JOINT_NAMES } from './jointHardware';
 import type { JointScheduler } from './jointScheduler';
 import type { NaoqiCall, NaoqiService } from './naoqiConnection';
@@ -53,12 +53,11 @@ export function createAnimationControl(
   }
 
   async function stopExternalAnimations(): Promise<void> {
-    const runningIds = await behaviorManager.callMethod(
-      'getRunningBehaviors',
-      [],
-      animationIdsSchema,
-    );
-    const stops = runningIds.map((id) =>
+    // The other calls of a stop report a failure of the link.
+    const runningIds = await behaviorManager
+      .callMethod('getRunningBehaviors', [], animationIdsSchema)
+      .catch(ignoreRobotError);
+    const stops = (runningIds ?? []).map((id) =>
       behaviorManager.callMethod('stopBehavior', [ANIMATION_PATHS[id]], z.unknown()),
     );
     // The robot may refuse to stop an animation that has ended meanwhile.

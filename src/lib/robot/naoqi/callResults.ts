@@ -1,4 +1,4 @@
-import { hasErrorCode, RobotError } from '../robotError';
+import { hasErrorCode, isLinkFailure, RobotError } from '../robotError';
 import type { CallOutcome, NaoqiCall } from './naoqiConnection';
 
 const SUCCESS: CallOutcome = { wasAccepted: true };
@@ -10,9 +10,27 @@ export async function readOptionalResult<Result>(
   try {
     return await result;
   } catch (error) {
-    if (hasErrorCode(error, 'timeout') || hasErrorCode(error, 'disconnected')) throw error;
+    if (isLinkFailure(error)) throw error;
     return ignoreRobotError(error);
   }
+}
+
+/**
+ * Returns a function like `readOptionalResult` that repeats its latest result after a timeout, so
+ * that one busy service does not fail a whole state. A required call beside it detects a lost link.
+ */
+export function createOptionalReader<Result>(
+  readResult: () => Promise<Result> | undefined,
+): () => Promise<Result | undefined> {
+  let latestResult: Result | undefined;
+  return async () => {
+    try {
+      latestResult = await readOptionalResult(readResult());
+    } catch (error) {
+      if (!hasErrorCode(error, 'timeout')) throw error;
+    }
+    return latestResult;
+  };
 }
 
 /** The rejection handler of a call that the operator did not request. Rethrows other errors. */

@@ -164,6 +164,13 @@ describe('a stream', () => {
     expect(network.openSockets.size).toBe(2);
   });
 
+  test('continues at its first width if the robot refuses another', async () => {
+    const { client } = await connectToPepper({ absentMethods: ['ALVideoDevice.setResolution'] });
+    const { fetchFrame } = await startStream(client);
+
+    expect(await fetchFrame(160)).toMatchObject({ width: 80 });
+  });
+
   test('leaves no subscription and no second socket when it ends', async () => {
     const { client, gateway, network } = await connectToPepper();
     const { controller } = await startStream(client);

@@ -6,7 +6,7 @@ import { getMonotonicTimeMs } from '@/lib/timers';
 import type { RobotClient } from '../robotClient';
 import { createAnimationControl, type AnimationControl } from './animationControl';
 import type { ReportError } from './callGroup';
-import { readOptionalResult } from './callResults';
+import { ignoreRobotError } from './callResults';
 import {
   convertFromNaoqiUnit,
   createJointTargets,
@@ -106,17 +106,22 @@ export function createJointControl(
     });
   }
 
+  async function countInterpolations(): Promise<number> {
+    const tasks = await motion
+      .callMethod('getTaskList', [], taskListSchema)
+      .catch(ignoreRobotError);
+    return (tasks ?? []).filter(([name]) => name === 'angleInterpolation').length;
+  }
+
   async function killExternalTasks(): Promise<void> {
-    const [isInTransition, tasks = []] = await Promise.all([
-      isPowerTransitionRunning(),
-      readOptionalResult(motion.callMethod('getTaskList', [], taskListSchema)),
-    ]);
-    if (isInTransition) return;
-    // A kill lets the next queued interpolation start.
-    const interpolationCount = tasks.filter(([name]) => name === 'angleInterpolation').length;
-    for (let index = 0; index < Math.max(1, interpolationCount); index++) {
+    const interpolationCount = countInterpolations();
+    if (await isPowerTransitionRunning()) return;
+    // A kill lets the next queued interpolation start. The first one does not wait for the count.
+    let killCount = 0;
+    do {
       await motion.callMethod('killTasksUsingResources', [NAOQI_JOINT_NAMES], z.unknown());
-    }
+      killCount += 1;
+    } while (killCount < (await interpolationCount));
   }
 
   async function stopAllJoints(): Promise<void> {

@@ -98,9 +98,11 @@ export function createNaoqiClient(
     setVolume: state.setVolume,
     getIdentity: state.getIdentity,
     getState() {
+      const robotState = state.getState();
+      // These follow the state's calls, so that they do not delay its replies.
       abilities?.refreshAbilities();
       speech.refreshLanguage();
-      return state.getState();
+      return robotState;
     },
     // Neither transport answers a client's heartbeat, so a ping is a real call.
     async sendPing() {

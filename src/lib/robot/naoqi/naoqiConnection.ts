@@ -2,7 +2,14 @@ import type { z } from 'zod';
 
 import type { Unsubscribe } from '@/lib/emitter';
 
+import { CONNECT_TIMEOUT_MS } from '../robotClient';
 import { RobotError } from '../robotError';
+
+/**
+ * A login or a lookup may take the whole connection attempt. A robot can delay its refusal of a
+ * password, and a lookup returns the documentation of every method.
+ */
+export const SETUP_CALL_TIMEOUT_MS = CONNECT_TIMEOUT_MS;
 
 export interface CallOutcome {
   /** Raw bytes, such as a frame's pixels, are base64 text. */
@@ -21,7 +28,7 @@ export interface NaoqiCall {
 
 /** A proxy for one NAOqi service. Both call functions write their message before they return. */
 export interface NaoqiService {
-  /** Whether `method` has an overload for `args`. True if the transport cannot tell. */
+  /** Whether `method` has an overload that is meant for `args`. True if the transport cannot tell. */
   hasMethod: (method: string, args: unknown[]) => boolean;
   /** Resolves with the validated result, or rejects after `timeoutMs`, by default 3 s. */
   callMethod: <Result>(

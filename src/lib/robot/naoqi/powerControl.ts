@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { MotionCommands, RobotState } from '../robotClient';
 import { RobotError } from '../robotError';
 import { reportLateFailure, type ReportError } from './callGroup';
-import { ignoreRobotError, readOptionalResult } from './callResults';
+import { createOptionalReader, ignoreRobotError } from './callResults';
 import type { NaoqiCall, NaoqiService } from './naoqiConnection';
 import type { NaoqiServices } from './naoqiServices';
 import {
@@ -38,6 +38,9 @@ export function createPowerControl(
   { drainJointMoves, refreshState, reportError }: PowerCallbacks,
 ): PowerControl {
   const readRobotTransition = createTransitionReader(memory);
+  const readOptionalLifeState = createOptionalReader(
+    () => autonomousLife && readLifeState(autonomousLife),
+  );
   let ownTransition: { type: PowerTransition; call: NaoqiCall } | undefined;
   let hasWokenUp = false;
   let isLifeEnabled: boolean | undefined;
@@ -54,7 +57,7 @@ export function createPowerControl(
   async function readPowerState(): Promise<PowerState> {
     const [isStiff, lifeState, transition] = await Promise.all([
       areLegsStiff(),
-      readOptionalResult(autonomousLife && readLifeState(autonomousLife)),
+      readOptionalLifeState(),
       readTransition(),
     ]);
     // A connection that opens during a rest must not move the robot either.

@@ -8,6 +8,8 @@ import type { NaoqiServices } from './naoqiServices';
 
 /** Allows 200 characters that are each read as a word, or that are all pauses. */
 const SPEECH_TIMEOUT_MS = 200_000;
+/** The next line waits at most this long for the previous line's gesture to end. */
+const GESTURE_STOP_TIMEOUT_MS = 2000;
 const ANIMATION_CONFIG = { bodyLanguageMode: 'contextual' };
 
 export interface SayRequest {
@@ -39,9 +41,9 @@ export function createSayCalls(
 
   function sendStopRequest(): NaoqiCall {
     const request = textToSpeech.startCall('stopAll', [], STOP_TIMEOUT_MS);
-    // Only this undocumented method ends the current gesture. A robot may lack it.
-    const gestureStop = animatedSpeech?.startCall('_stopAll', [true], STOP_TIMEOUT_MS);
-    if (gestureStop) calls.trackStopOperation(gestureStop.outcome);
+    // Only this undocumented method ends the current gesture. Speech works without it.
+    const gestureStop = animatedSpeech?.startCall('_stopAll', [true], GESTURE_STOP_TIMEOUT_MS);
+    if (gestureStop) calls.trackStopOperation(ignoreCallFailure(gestureStop, () => true).outcome);
     return request;
   }
 

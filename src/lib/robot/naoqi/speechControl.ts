@@ -6,7 +6,7 @@ import { getSpokenText } from '@/lib/speech/speechMarkup';
 import type { RobotClient, Utterance } from '../robotClient';
 import { RobotError } from '../robotError';
 import type { ReportError } from './callGroup';
-import { cacheResult, ignoreRobotError } from './callResults';
+import { cacheResult, ignoreRobotError, readOptionalResult } from './callResults';
 import { findLanguageName } from './languageNames';
 import { createLanguageOverride } from './languageOverride';
 import type { NaoqiServices } from './naoqiServices';
@@ -76,8 +76,12 @@ export function createSpeechControl(
     if (!sayCalls.isIdle()) await sayCalls.drainCalls();
     if (pendingRequest !== request) return;
     const overrideName = sayCalls.takesLanguage(request) ? undefined : request.languageName;
-    if (overrideName || languageOverride.isActive())
+    if (overrideName) {
       await languageOverride.selectLanguage(overrideName);
+    } else if (languageOverride.isActive()) {
+      // A robot that refuses `setLanguage` would otherwise never speak again.
+      await readOptionalResult(languageOverride.selectLanguage(undefined));
+    }
     if (pendingRequest === request) await sayCalls.sendSay(request);
   }
 

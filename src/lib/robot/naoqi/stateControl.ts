@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { RobotClient, RobotIdentity, RobotState } from '../robotClient';
-import { ignoreRobotError, readOptionalResult } from './callResults';
+import { createOptionalReader, ignoreRobotError } from './callResults';
 import { readHotParts } from './hotParts';
 import type { NaoqiService } from './naoqiConnection';
 import type { NaoqiServices } from './naoqiServices';
@@ -20,6 +20,13 @@ export function createStateControl(
   readPowerState: () => Promise<PowerState>,
   emitState: (state: RobotState) => void,
 ): StateControl {
+  const readVolume = createOptionalReader(() =>
+    audioDevice?.callMethod('getOutputVolume', [], percentSchema),
+  );
+  const readBatteryPercent = createOptionalReader(() =>
+    battery?.callMethod('getBatteryCharge', [], percentSchema),
+  );
+  const readOptionalHotParts = createOptionalReader(() => readHotParts(memory));
   let latestReading: { readingId: number; state: RobotState } | undefined;
   let nextReadingId = 0;
   let speaking = false;
@@ -28,9 +35,9 @@ export function createStateControl(
   async function readState(): Promise<RobotState> {
     const [powerState, volume, batteryPercent, hotParts] = await Promise.all([
       readPowerState(),
-      readOptionalResult(audioDevice?.callMethod('getOutputVolume', [], percentSchema)),
-      readOptionalResult(battery?.callMethod('getBatteryCharge', [], percentSchema)),
-      readOptionalResult(readHotParts(memory)),
+      readVolume(),
+      readBatteryPercent(),
+      readOptionalHotParts(),
     ]);
     return { ...powerState, volume, batteryPercent, hotParts };
   }

@@ -8,6 +8,7 @@ import {
 } from './staleSubscriptions';
 import type { CameraFrame } from '../../robotCamera';
 import { RobotError } from '../../robotError';
+import { readOptionalResult } from '../callResults';
 import type { NaoqiService } from '../naoqiConnection';
 
 const TOP_CAMERA_INDEX = 0;
@@ -71,10 +72,9 @@ export function subscribeToCamera(video: NaoqiService, initialWidth: number): Ca
   async function fetchFrame(width: number, timeoutMs: number): Promise<CameraFrame> {
     const handle = await pendingHandle;
     if (width !== currentWidth) {
-      await video.callMethod(
-        'setResolution',
-        [handle, RESOLUTION_IDS_BY_WIDTH[width]],
-        z.literal(true),
+      // After a refusal the frames keep their size, which each of them states.
+      await readOptionalResult(
+        video.callMethod('setResolution', [handle, RESOLUTION_IDS_BY_WIDTH[width]], z.unknown()),
       );
       currentWidth = width;
     }

@@ -5,6 +5,7 @@ import {
   type NaoqiConnection,
   type NaoqiService,
   readResult,
+  SETUP_CALL_TIMEOUT_MS,
 } from '../naoqiConnection';
 import { DISCONNECT_FRAME, formatCallFrame, type CallFrame } from './gatewayFrames';
 import { openGatewaySocket, type GatewayAddress } from './gatewaySocket';
@@ -51,7 +52,12 @@ export async function openGatewayConnection(
 
   async function requestObjectId(serviceName: string): Promise<number> {
     const directory = createService('ServiceDirectory');
-    const { pyobject } = await directory.callMethod('service', [serviceName], serviceSchema);
+    const { pyobject } = await directory.callMethod(
+      'service',
+      [serviceName],
+      serviceSchema,
+      SETUP_CALL_TIMEOUT_MS,
+    );
     return pyobject;
   }
 

@@ -1,7 +1,7 @@
 import { decodeValue } from './decodeValue';
 import { encodeValue } from './encodeValue';
 import { DYNAMIC_PAYLOAD_FLAG, MESSAGE_TYPES, type QiMessage } from './qiMessage';
-import { DELIVERY_PROBE_METHOD, findOverload, type QiMethod } from './qiMethods';
+import { DELIVERY_PROBE_METHOD, findOverload, hasTypedOverload, type QiMethod } from './qiMethods';
 import type { QiSocket } from './qiSocket';
 import { type NaoqiCall, type NaoqiService, readResult } from '../naoqiConnection';
 import { type CallResponse, type CallTimeouts, createPendingCalls } from '../pendingCalls';
@@ -69,7 +69,7 @@ export function createQiCalls(socket: QiSocket): QiCalls {
 
   function createProxy(object: QiObject): NaoqiService {
     return {
-      hasMethod: (name, args) => findOverload(object.methods, name, args) !== undefined,
+      hasMethod: (name, args) => hasTypedOverload(object.methods, name, args),
       callMethod: (name, args, resultSchema, responseTimeoutMs) =>
         readResult(sendCall(object, name, args, { responseTimeoutMs }), name, resultSchema),
       startCall(name, args, completionTimeoutMs) {

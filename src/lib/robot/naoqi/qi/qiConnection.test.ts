@@ -82,6 +82,15 @@ test.each([
   expect(tlsSocket.closeSocket).toHaveBeenCalledTimes(1);
 });
 
+test('recognizes a wrong password that the robot refuses after 4 s', async () => {
+  const { login, receiveMessage } = await startLogin();
+  setTimeout(receiveMessage, 4000, 'wrongPasswordError', { id: AUTHENTICATE_ID });
+
+  const [result] = await Promise.allSettled([login, jest.advanceTimersByTimeAsync(4000)]);
+
+  expect(result).toMatchObject({ reason: { code: 'passwordRefused' } });
+});
+
 test('refuses the lookup of a missing service', async () => {
   const { connection, receiveMessage } = await connectToMemory();
   const lookup = connection.lookUpService('ALMissing');

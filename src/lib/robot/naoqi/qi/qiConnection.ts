@@ -9,7 +9,7 @@ import {
 } from './qiMethods';
 import type { QiSocket } from './qiSocket';
 import { RobotError } from '../../robotError';
-import type { NaoqiConnection, NaoqiService } from '../naoqiConnection';
+import { type NaoqiConnection, type NaoqiService, SETUP_CALL_TIMEOUT_MS } from '../naoqiConnection';
 import { setUpConnection } from '../setUpConnection';
 
 const USER_NAME = 'nao';
@@ -41,9 +41,19 @@ export async function openQiConnection(
 
   async function lookUpService(serviceName: string): Promise<NaoqiService> {
     const directory = createProxy(DIRECTORY_OBJECT);
-    const [, serviceId] = await directory.callMethod('service', [serviceName], serviceInfoSchema);
+    const [, serviceId] = await directory.callMethod(
+      'service',
+      [serviceName],
+      serviceInfoSchema,
+      SETUP_CALL_TIMEOUT_MS,
+    );
     const object = { serviceId, objectId: MAIN_OBJECT_ID, methods: [META_OBJECT_METHOD] };
-    const methods = await createProxy(object).callMethod('metaObject', [0], metaObjectSchema);
+    const methods = await createProxy(object).callMethod(
+      'metaObject',
+      [0],
+      metaObjectSchema,
+      SETUP_CALL_TIMEOUT_MS,
+    );
     return createProxy({ ...object, methods });
   }
 
@@ -73,7 +83,7 @@ async function sendPassword(server: NaoqiService, password: string): Promise<voi
     auth_token: password,
   };
   const { __qi_auth_state: authState } = await server
-    .callMethod('authenticate', [request], authResultSchema)
+    .callMethod('authenticate', [request], authResultSchema, SETUP_CALL_TIMEOUT_MS)
     .catch((error: RobotError) => {
       if (error.code !== 'refused') throw error;
       throw createLoginError(WRONG_PASSWORD_PATTERN.test(error.details.refusalText ?? ''));

@@ -65,6 +65,16 @@ export function findOverload(
     .sort((first, second) => countDynamicTypes(first) - countDynamicTypes(second))[0];
 }
 
+/**
+ * Like `findOverload`, but only lists and records may be dynamic. `moveTo(fffm)` can carry a time,
+ * which it would read as a configuration without speed limits.
+ */
+export function hasTypedOverload(methods: QiMethod[], name: string, args: unknown[]): boolean {
+  const method = findOverload(methods, name, args);
+  const compositeCount = args.filter((arg) => typeof arg === 'object').length;
+  return method !== undefined && countDynamicTypes(method) <= compositeCount;
+}
+
 function acceptsArguments(method: QiMethod, args: unknown[]): boolean {
   try {
     encodeValue(method.parameterSignature, args);
