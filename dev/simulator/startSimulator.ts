@@ -3,9 +3,9 @@ import type { Credential } from '@/lib/robot/naoqi/qi/credentialStorage';
 import type { ProtocolType } from '@/lib/robot/robotClient';
 
 import { createCommandFaults, type CommandFaults } from './commandFaults';
-import type { GatewayOptions } from './gateway/gatewayOptions';
 import { startGatewayServer } from './gateway/gatewayServer';
 import { startLinkProxy, type LinkFaults } from './linkProxy';
+import type { NaoqiOptions } from './naoqi/naoqiOptions';
 import { startQiServer } from './qi/qiServer';
 import { getSimulatorCredential } from './qi/simulatorCredential';
 import { startTlsBridge } from './qi/tlsBridge';
@@ -24,7 +24,7 @@ const SERVER_STARTERS = {
   qiPort: startQiServer,
 };
 
-export interface SimulatorOptions extends RobotOptions, SocketIoServerOptions, GatewayOptions {
+export interface SimulatorOptions extends RobotOptions, SocketIoServerOptions, NaoqiOptions {
   /** Defaults to 'socketio'. 'naoqi' is the JSON gateway, or qi if `naoqiVersion` is '2.9'. */
   protocolType?: ProtocolType;
   /** Defaults to an ephemeral port. */

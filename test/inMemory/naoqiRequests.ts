@@ -1,5 +1,5 @@
 import type { Request } from './wire';
-import { decodeTargetAngle } from '../../dev/simulator/gateway/services/jointTable';
+import { decodeTargetAngle } from '../../dev/simulator/naoqi/services/jointTable';
 
 /** A `moveTo` goal is the distance that the robot covers in this time. */
 const GOAL_HORIZON_SEC = 1.5;

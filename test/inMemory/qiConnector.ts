@@ -9,7 +9,7 @@ import type { TlsListeners, TlsSocket } from '@/lib/robot/naoqi/qi/tlsSocket';
 import type { Link } from './link';
 import { decodeNaoqiCall } from './naoqiRequests';
 import { type Command, openWireConnection, type WireObserver } from './wire';
-import { createNaoqiRuntime, type NaoqiRuntime } from '../../dev/simulator/naoqiRuntime';
+import { createNaoqiRuntime, type NaoqiRuntime } from '../../dev/simulator/naoqi/naoqiRuntime';
 import { startQiSession } from '../../dev/simulator/qi/qiSession';
 import { PEPPER_IP } from '../naoqi/inMemoryPepper';
 

@@ -5,7 +5,7 @@ import type { RobotError } from '@/lib/robot/robotError';
 import { installInMemoryNetwork } from './inMemoryNetwork';
 import { createCommandFaults } from '../../dev/simulator/commandFaults';
 import { createGateway } from '../../dev/simulator/gateway/gateway';
-import type { GatewayOptions } from '../../dev/simulator/gateway/gatewayOptions';
+import type { NaoqiOptions } from '../../dev/simulator/naoqi/naoqiOptions';
 import { createSimulatedRobot, type RobotOptions } from '../../dev/simulator/robot/simulatedRobot';
 import { REALISTIC_TIMINGS } from '../../dev/simulator/robot/timings';
 
@@ -13,7 +13,7 @@ export const PEPPER_IP = '127.0.0.1';
 const DRIVE_INTERVAL_MS = 100;
 const SETTLE_TIMEOUT_MS = 300_000;
 
-type PepperOptions = RobotOptions & GatewayOptions & { oneWayDelayMs?: number };
+type PepperOptions = RobotOptions & NaoqiOptions & { oneWayDelayMs?: number };
 
 /** Switches to fake timers, and creates a simulated Pepper with a real one's timings. */
 export function createPepper({ oneWayDelayMs = 20, ...options }: PepperOptions = {}) {

@@ -1,7 +1,7 @@
 import type { ConnectTls } from '@/lib/robot/naoqi/qi/tlsSocket';
 
 import { createCommandFaults } from '../../dev/simulator/commandFaults';
-import { createNaoqiRuntime } from '../../dev/simulator/naoqiRuntime';
+import { createNaoqiRuntime } from '../../dev/simulator/naoqi/naoqiRuntime';
 import { startQiSession } from '../../dev/simulator/qi/qiSession';
 import { createSimulatedRobot } from '../../dev/simulator/robot/simulatedRobot';
 

@@ -3,9 +3,9 @@ import { randomBytes } from 'node:crypto';
 import type { GatewayEndpoint } from '@/lib/robot/naoqi/gateway/gatewayFrames';
 
 import type { CommandFaults } from '../commandFaults';
-import type { GatewayOptions } from './gatewayOptions';
 import { startGatewaySession, type GatewaySession, type SessionSocket } from './gatewaySession';
-import { type CallRecord, createNaoqiRuntime } from '../naoqiRuntime';
+import type { NaoqiOptions } from '../naoqi/naoqiOptions';
+import { type CallRecord, createNaoqiRuntime } from '../naoqi/naoqiRuntime';
 import type { SimulatedRobot } from '../robot/simulatedRobot';
 
 const HANDSHAKE_PATH_PATTERN = /^\/libs\/qimessaging\/(1\.0|2)\/socket\.io\/1\/(\?|$)/;
@@ -29,7 +29,7 @@ export function isOriginAllowed(origin: string | undefined, host: string | undef
 export function createGateway(
   robot: SimulatedRobot,
   faults: CommandFaults,
-  options: GatewayOptions = {},
+  options: NaoqiOptions = {},
 ): Gateway {
   const runtime = createNaoqiRuntime(robot, faults, options);
   const endpointsBySocketPath = new Map<string, GatewayEndpoint>();

@@ -7,7 +7,7 @@ import type { ProtocolServer } from '../protocolServer';
 import type { SimulatedRobot } from '../robot/simulatedRobot';
 import { startTcpServer } from '../tcpServer';
 import { createGateway, type Gateway, isOriginAllowed } from './gateway';
-import type { GatewayOptions } from './gatewayOptions';
+import type { NaoqiOptions } from '../naoqi/naoqiOptions';
 
 const HTTP_FORBIDDEN = 403;
 
@@ -37,7 +37,7 @@ function serveSocket(gateway: Gateway, socket: WebSocket, path: string): void {
 export async function startGatewayServer(
   robot: SimulatedRobot,
   faults: CommandFaults,
-  options: GatewayOptions = {},
+  options: NaoqiOptions = {},
 ): Promise<ProtocolServer> {
   const gateway = createGateway(robot, faults, options);
   const httpServer = createServer((request, response) => {

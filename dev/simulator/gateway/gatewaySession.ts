@@ -1,7 +1,7 @@
 import type { GatewayEndpoint } from '@/lib/robot/naoqi/gateway/gatewayFrames';
 
-import type { CreateInvocation, NaoqiRuntime } from '../naoqiRuntime';
 import { formatResultFrame, parseCallFrame, type CallRequest } from './serverFrames';
+import type { CreateInvocation, NaoqiRuntime } from '../naoqi/naoqiRuntime';
 
 const HEARTBEAT_INTERVAL_MS = 12_000;
 const MAX_UNANSWERED_HEARTBEAT_COUNT = 2;

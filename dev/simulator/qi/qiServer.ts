@@ -3,8 +3,8 @@ import { createServer } from 'node:tls';
 import { startQiSession } from './qiSession';
 import { getCertificate, SIMULATOR_PASSWORD } from './simulatorCredential';
 import type { CommandFaults } from '../commandFaults';
-import type { GatewayOptions } from '../gateway/gatewayOptions';
-import { createNaoqiRuntime } from '../naoqiRuntime';
+import type { NaoqiOptions } from '../naoqi/naoqiOptions';
+import { createNaoqiRuntime } from '../naoqi/naoqiRuntime';
 import type { ProtocolServer } from '../protocolServer';
 import type { SimulatedRobot } from '../robot/simulatedRobot';
 import { startTcpServer } from '../tcpServer';
@@ -13,7 +13,7 @@ import { startTcpServer } from '../tcpServer';
 export async function startQiServer(
   robot: SimulatedRobot,
   faults: CommandFaults,
-  options: GatewayOptions,
+  options: NaoqiOptions,
 ): Promise<ProtocolServer> {
   const runtime = createNaoqiRuntime(robot, faults, options);
   const { cert, private: key } = await getCertificate();

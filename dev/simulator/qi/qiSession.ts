@@ -7,9 +7,9 @@ import {
 } from '@/lib/robot/naoqi/qi/qiMessage';
 
 import { encodeError, encodeReply, type ResponseContent, roundFloats } from './serverValues';
-import type { ServiceMethods } from '../gateway/naoqiMethod';
-import type { NamedSignature } from '../gateway/serviceDirectory';
-import type { NaoqiRuntime } from '../naoqiRuntime';
+import type { ServiceMethods } from '../naoqi/naoqiMethod';
+import type { NaoqiRuntime } from '../naoqi/naoqiRuntime';
+import type { NamedSignature } from '../naoqi/serviceDirectory';
 
 const AUTHENTICATE_ADDRESS = '0,0,8';
 const SERVICE_LOOKUP_ADDRESS = '1,1,100';

@@ -1,6 +1,6 @@
 import { JOINT_LIMITS, type JointName } from '@/lib/joints/jointLimits';
 
-import { JOINT_TABLE } from '../../../dev/simulator/gateway/services/jointTable';
+import { JOINT_TABLE } from '../../../dev/simulator/naoqi/services/jointTable';
 import type { ModelContext } from '../context';
 import type { Rules } from '../events';
 

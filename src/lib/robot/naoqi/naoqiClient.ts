@@ -2,17 +2,17 @@ import { createEmitter } from '@/lib/emitter';
 
 import type { RobotActivity, RobotClient, RobotState } from '../robotClient';
 import { RobotError } from '../robotError';
-import { createAbilitySuspension } from './abilitySuspension';
 import { readBodyType } from './bodyType';
-import type { ReportError } from './callGroup';
-import { createCameraControl } from './cameraControl';
-import { createDriveControl } from './driveControl';
-import { createJointControl } from './jointControl';
+import type { ReportError } from './calls/callGroup';
+import { createCameraControl } from './camera/cameraControl';
+import { createDriveControl } from './drive/driveControl';
+import { createJointControl } from './joints/jointControl';
 import type { NaoqiConnection, OpenNaoqiConnection } from './naoqiConnection';
 import type { NaoqiServices } from './naoqiServices';
-import { createPowerControl } from './powerControl';
-import { createSpeechControl } from './speechControl';
-import { createStateControl } from './stateControl';
+import { createAbilitySuspension } from './power/abilitySuspension';
+import { createPowerControl } from './power/powerControl';
+import { createSpeechControl } from './speech/speechControl';
+import { createStateControl } from './state/stateControl';
 
 export function createNaoqiClient(
   connection: NaoqiConnection,

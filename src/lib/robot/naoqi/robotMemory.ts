@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { ignoreRobotError, readOptionalResult } from './callResults';
+import { ignoreRobotError, readOptionalResult } from './calls/callResults';
 import type { NaoqiService } from './naoqiConnection';
 
 const timestampSchema = z

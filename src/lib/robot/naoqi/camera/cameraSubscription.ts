@@ -8,7 +8,7 @@ import {
 } from './staleSubscriptions';
 import type { CameraFrame } from '../../robotCamera';
 import { RobotError } from '../../robotError';
-import { readOptionalResult } from '../callResults';
+import { readOptionalResult } from '../calls/callResults';
 import type { NaoqiService } from '../naoqiConnection';
 
 const TOP_CAMERA_INDEX = 0;

@@ -10,7 +10,7 @@ import {
 import { DISCONNECT_FRAME, formatCallFrame, type CallFrame } from './gatewayFrames';
 import { openGatewaySocket, type GatewayAddress } from './gatewaySocket';
 import { createObjectIdLookup } from './objectIdLookup';
-import { type CallTimeouts, createPendingCalls } from '../pendingCalls';
+import { type CallTimeouts, createPendingCalls } from '../calls/pendingCalls';
 
 const serviceSchema = z.object({ pyobject: z.int() });
 

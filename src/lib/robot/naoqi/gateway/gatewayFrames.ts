@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { CallResponse } from '../pendingCalls';
+import type { CallResponse } from '../calls/pendingCalls';
 
 /** The gateway's API versions. Binary data is base64 on `1.0` and an integer array on `2`. */
 export type GatewayEndpoint = '1.0' | '2';

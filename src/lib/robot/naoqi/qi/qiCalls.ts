@@ -3,8 +3,8 @@ import { encodeValue } from './encodeValue';
 import { DYNAMIC_PAYLOAD_FLAG, MESSAGE_TYPES, type QiMessage } from './qiMessage';
 import { DELIVERY_PROBE_METHOD, findOverload, hasTypedOverload, type QiMethod } from './qiMethods';
 import type { QiSocket } from './qiSocket';
+import { type CallResponse, type CallTimeouts, createPendingCalls } from '../calls/pendingCalls';
 import { type NaoqiCall, type NaoqiService, readResult } from '../naoqiConnection';
-import { type CallResponse, type CallTimeouts, createPendingCalls } from '../pendingCalls';
 
 const RESPONSE_TYPES = [MESSAGE_TYPES.reply, MESSAGE_TYPES.error, MESSAGE_TYPES.canceled];
 
