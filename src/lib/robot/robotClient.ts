@@ -58,13 +58,14 @@ export interface MotionCommands {
   /** Present if the robot cannot hold every speed. Returns the one it drives at for `velocity`. */
   getDrivenVelocity?: (velocity: Velocity) => Velocity;
   /**
-   * Takes the joints in `angles` over from any running move. The caller applies the position and
-   * velocity limits, and may send the next move when `durationSec` has passed since this call.
+   * Takes the joints in `angles` over from this client's moves. On a Pepper it waits for another
+   * connection's. The caller applies the position and velocity limits, and may send the next move
+   * when `durationSec` has passed since this call.
    */
   setJoints: (angles: Partial<JointAngles>, durationSec: number) => Promise<void>;
   /**
-   * Present if replacing a `setJoints` move is slow. Changes the targets without a stop between. Once
-   * accepted, the move takes at most `durationSec`.
+   * Present if replacing a `setJoints` move is slow. Changes the targets without a stop between, and
+   * leaves a joint that another connection holds. The move counts as running for `durationSec`.
    */
   retargetJoints?: (
     angles: Partial<JointAngles>,
@@ -76,7 +77,10 @@ export interface MotionCommands {
    * the code `animationUnavailable` if it is not installed.
    */
   playAnimation?: (animationId: AnimationId) => Promise<void>;
-  /** Halts the wheels and every joint move and animation, whoever started it. Speech continues. */
+  /**
+   * Halts the wheels, the joint moves and the listed animations, also another connection's. Speech
+   * continues.
+   */
   stopMotion: () => Promise<void>;
   /** Halts only the wheels. Present together with `stopJoints`. */
   stopWheels?: () => Promise<void>;
@@ -84,7 +88,7 @@ export interface MotionCommands {
   stopJoints?: () => Promise<void>;
   /**
    * Replaces the current speech, whoever started it. If the robot reports `speaking`, it is true on
-   * resolution. Rejects with the code `languageUnavailable` if the robot lacks the language.
+   * resolution. A language that `getSpeechLanguages` omits has the code `languageUnavailable`.
    */
   startSpeech: (utterance: Utterance) => Promise<void>;
   /** Ends the speech and its gestures, whoever started it. */
@@ -111,6 +115,7 @@ export interface RobotClient extends MotionCommands, RobotCamera {
   /** The result also reaches the `subscribeToState` listeners. */
   getState: () => Promise<RobotState>;
   getIdentity?: () => Promise<RobotIdentity>;
+  /** Absent if the robot cannot list them. It then refuses a line in a language that it lacks. */
   getSpeechLanguages?: () => Promise<SpeechLanguage[]>;
   getInstalledAnimations?: () => Promise<AnimationId[]>;
   /** Takes exactly one round trip. */
