@@ -12,11 +12,7 @@ import { startStatusServer } from './statusPage/statusServer';
 /** A phone reaches the simulator over the local network. */
 const ALL_INTERFACES_HOST = '0.0.0.0';
 
-const PEPPER_OPTIONS: SimulatorOptions = {
-  protocolType: 'naoqi',
-  restsWhenLifeDisabled: true,
-  speechPreparationMs: 500,
-};
+const PEPPER_OPTIONS: SimulatorOptions = { protocolType: 'naoqi', speechPreparationMs: 500 };
 
 function selectRobot(): { description: string; options: SimulatorOptions } {
   const { values: flags } = parseArgs({

@@ -269,6 +269,18 @@ describe('stopping', () => {
     expect(robot.joints.getAngles().HeadYaw).toBeLessThan(2);
   });
 
+  test('kills a queued pose as soon as the pose before it has ended', async () => {
+    const { client, robot } = await connectToPepper({ oneWayDelayMs: 20 });
+    await advanceUntilSettled(client.setJoints({ HeadYaw: 30 }, 1));
+    await advanceTime(880);
+    await advanceUntilSettled(client.setJoints({ HeadYaw: -90 }, 5));
+
+    await advanceUntilSettled(client.stopJoints());
+    await advanceTime(25);
+
+    expect(robot.joints.isMoving()).toBe(false);
+  });
+
   test('sends one kill request for its own move', async () => {
     const { client, getCalls } = await connectToPepper({ oneWayDelayMs: 150 });
     await advanceUntilSettled(client.setJoints({ HeadYaw: 100 }, 5));

@@ -66,15 +66,23 @@ export function createJointScheduler(
     return combineCalls(requests);
   }
 
+  function stopSentMoves(moves: SentMove[]): void {
+    const moveCalls = moves.map(({ call }) => call);
+    // If the stop fails, so does the move that waits for it.
+    calls.stopCalls(() => sendStopRequests(moves), moveCalls).catch(ignoreRobotError);
+  }
+
+  /** A stopped move that was queued starts now, and no timer repeats the kill in the background. */
+  function handleMoveEnd(endedMove: SentMove): void {
+    sentMoves.delete(endedMove);
+    const stoppedMoves = [...sentMoves].filter(({ move }) => move.jointNames.size === 0);
+    if (sharesJoint(endedMove, stoppedMoves)) stopSentMoves(stoppedMoves);
+  }
+
   /** A kill ends every move that shares a joint with it, so their remaining joints are resumed. */
   function interruptMoves(replacedMoves: SentMove[]): void {
-    const killedJointNames = replacedMoves.flatMap(({ lockedJointNames }) => lockedJointNames);
-    const endedMoves = [...sentMoves].filter(({ lockedJointNames }) =>
-      lockedJointNames.some((jointName) => killedJointNames.includes(jointName)),
-    );
-    const endedCalls = endedMoves.map(({ call }) => call);
-    // If the stop fails, so does the move that waits for it.
-    calls.stopCalls(() => sendStopRequests(endedMoves), endedCalls).catch(ignoreRobotError);
+    const endedMoves = [...sentMoves].filter((sentMove) => sharesJoint(sentMove, replacedMoves));
+    stopSentMoves(endedMoves);
 
     const remainders = endedMoves.map(({ move }) => ({ move, jointNames: [...move.jointNames] }));
     for (const { move } of remainders) move.jointNames.clear();
@@ -92,7 +100,7 @@ export function createJointScheduler(
     );
     const sentMove = { move, call, lockedJointNames: [...move.jointNames] };
     sentMoves.add(sentMove);
-    void calls.trackCall(call).then(() => sentMoves.delete(sentMove));
+    void calls.trackCall(call).then(() => handleMoveEnd(sentMove));
     await call.acceptance;
   }
 
@@ -135,6 +143,11 @@ export function createJointScheduler(
       ),
     hasPendingCalls: () => sentMoves.size > 0,
   };
+}
+
+function sharesJoint({ lockedJointNames }: SentMove, otherMoves: SentMove[]): boolean {
+  const otherJointNames = otherMoves.flatMap((otherMove) => otherMove.lockedJointNames);
+  return lockedJointNames.some((jointName) => otherJointNames.includes(jointName));
 }
 
 /** Returns whether `newMove` took a joint from `earlierMove`. */
