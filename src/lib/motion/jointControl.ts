@@ -52,11 +52,16 @@ export function createJointControl(client: RobotClient): JointControl {
   const startedActivities = new Set<JointActivity>();
   let measuredAngles = ZERO_POSTURE;
   let pendingMeasurement: Promise<void> | undefined;
+  /** A move that is stopped during a measurement ends beyond the measured angles. */
+  let isMeasurementOutdated = false;
   let repliedAtMs = -Infinity;
 
   async function readAngles(): Promise<void> {
     try {
-      measuredAngles = await client.getJoints();
+      do {
+        isMeasurementOutdated = false;
+        measuredAngles = await client.getJoints();
+      } while (isMeasurementOutdated);
     } finally {
       pendingMeasurement = undefined;
     }
@@ -161,9 +166,10 @@ export function createJointControl(client: RobotClient): JointControl {
     cancelMoves(activity) {
       const hasStarted = startedActivities.delete(activity);
       const cancelledMoves = removeMoves((move) => move.activity === activity);
+      const wasRunning = cancelledMoves.some((move) => getRemainingMs(move) > 0);
+      isMeasurementOutdated ||= wasRunning;
       // A move can outlast its duration on a robot that queues it, which only its client knows.
-      if (client.stopJoints) return hasStarted;
-      return cancelledMoves.some((move) => getRemainingMs(move) > 0);
+      return client.stopJoints ? hasStarted : wasRunning;
     },
     async resumeMovesAfter(stop) {
       const suspendedMoves = suspendMoves();

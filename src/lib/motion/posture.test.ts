@@ -1,7 +1,12 @@
 import { STAND_POSTURE } from '@/lib/joints/postures';
 
 import { createConnectedStores } from '../../../test/fakes/connectedStores';
-import { createActionButton, createPoses } from '../../../test/fixtures/buttons';
+import { ROUND_TRIP_MS } from '../../../test/fakes/fakeRobot';
+import {
+  createActionButton,
+  createPoses,
+  createSpeechButton,
+} from '../../../test/fixtures/buttons';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -66,6 +71,20 @@ describe('the start of a step', () => {
     await pressButton('faceLeft');
 
     expect(getLastTargets()).toEqual({ HeadYaw: -80 });
+  });
+
+  test('is measured again if a pose was stopped during the measurement', async () => {
+    const { robot, playback, pressButton, getLastTargets } = await createApp();
+    playback.getState().playPose({ ...STAND_POSTURE, HeadYaw: 90 }, 2);
+    await jest.advanceTimersByTimeAsync(500);
+    await pressButton('faceLeft', 0);
+
+    playback.getState().playSpeech(createSpeechButton());
+    await jest.advanceTimersByTimeAsync(ROUND_TRIP_MS);
+    robot.angles = { ...STAND_POSTURE, HeadYaw: 25 };
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(getLastTargets()).toEqual({ HeadYaw: 35 });
   });
 
   test('is not a refused target', async () => {
