@@ -17,9 +17,9 @@ describe.each(PEPPER_CASES)('%s', (_name, pepperOptions) => {
   });
 
   test('reports a hot part', async () => {
-    const { initialState } = await connectToSimulator({ ...options, hotDevices: ['HipPitch'] });
+    const { client } = await connectToSimulator({ ...options, hotDevices: ['HipPitch'] });
 
-    expect(initialState.hotParts).toEqual(['hips']);
+    expect((await client.getState()).hotParts).toEqual(['hips']);
   });
 
   test('turns more slowly than the lowest speed limit', async () => {
@@ -50,6 +50,7 @@ describe.each(PEPPER_CASES)('%s', (_name, pepperOptions) => {
 
   test('suspends tracking until the connection closes', async () => {
     const { client, robot } = await connectToSimulator(options);
+    await client.getState();
     await client.stopMotion();
     expect(robot.abilities.isEnabled('BasicAwareness')).toBe(false);
 

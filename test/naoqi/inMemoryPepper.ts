@@ -31,11 +31,15 @@ export function createPepper({ oneWayDelayMs = 20, ...options }: PepperOptions =
   return { robot, faults, gateway, network, getCalls };
 }
 
-/** Connects the app's client to the Pepper that was created last, and records its events. */
-export async function connectClient(signal = new AbortController().signal) {
-  const { client, initialState } = await advanceUntilSettled(
-    connectGatewayRobot(PEPPER_IP, 80, signal),
-  );
+/** Connects the app's client to the Pepper that was created last. */
+export function openConnection(signal = new AbortController().signal) {
+  return advanceUntilSettled(connectGatewayRobot(PEPPER_IP, 80, signal));
+}
+
+/** Connects, reads the state as a session's first heartbeat does, and records later events. */
+export async function connectClient(signal?: AbortSignal) {
+  const { client, initialState } = await openConnection(signal);
+  await advanceUntilSettled(client.getState());
   const errors: RobotError[] = [];
   const states: RobotState[] = [];
   client.subscribeToErrors((error) => errors.push(error));

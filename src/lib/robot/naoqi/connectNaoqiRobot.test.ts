@@ -3,6 +3,7 @@ import {
   connectClient,
   connectToPepper,
   createPepper,
+  openConnection,
   PEPPER_IP,
 } from '../../../../test/naoqi/inMemoryPepper';
 
@@ -10,7 +11,7 @@ test('reads the first state in two round trips after the socket opens', async ()
   createPepper({ oneWayDelayMs: 50, volume: 35 });
   const startedAtMs = Date.now();
 
-  const { initialState } = await connectClient();
+  const { initialState } = await openConnection();
 
   expect(initialState.volume).toBe(35);
   // The handshake and the WebSocket upgrade take one round trip each.

@@ -21,7 +21,7 @@ export async function connectNaoqiRobot(
     const client = createNaoqiClient(connection, services, openCameraConnection);
     const [, initialState] = await Promise.all([
       verifyPepperBody(services.memory),
-      client.getState(),
+      client.getInitialState(),
     ]);
     return { client, initialState };
   });

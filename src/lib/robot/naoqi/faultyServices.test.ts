@@ -57,11 +57,12 @@ describe.each([
 
 test('keeps the latest values of services that stop answering', async () => {
   const blockedMethods = [];
-  const { client, initialState } = await connectToPepper({ blockedMethods, hotDevices: ['LHand'] });
+  const { client } = await connectToPepper({ blockedMethods, hotDevices: ['LHand'] });
+  const expectedState = await advanceUntilSettled(client.getState());
 
   blockedMethods.push(...AUXILIARY_METHODS);
 
-  expect(await advanceUntilSettled(client.getState())).toEqual(initialState);
+  expect(await advanceUntilSettled(client.getState())).toEqual(expectedState);
 });
 
 test('keeps every service when the lookups take 3.5 s on a slow link', async () => {

@@ -14,11 +14,16 @@ import { createPowerControl } from './power/powerControl';
 import { createSpeechControl } from './speech/speechControl';
 import { createStateControl } from './state/stateControl';
 
+interface NaoqiClient extends RobotClient {
+  /** Reads only what Remote needs to open. The heartbeat's first `getState` follows at once. */
+  getInitialState: () => Promise<RobotState>;
+}
+
 export function createNaoqiClient(
   connection: NaoqiConnection,
   services: NaoqiServices,
   openCameraConnection: OpenNaoqiConnection,
-): RobotClient {
+): NaoqiClient {
   const stateEmitter = createEmitter<RobotState>();
   const errorEmitter = createEmitter<{ error: RobotError; activity: RobotActivity }>();
   const closeController = new AbortController();
@@ -97,12 +102,11 @@ export function createNaoqiClient(
     setAutonomousLife: power.setAutonomousLife,
     setVolume: state.setVolume,
     getIdentity: state.getIdentity,
+    getInitialState: state.getInitialState,
     getState() {
-      const robotState = state.getState();
-      // These follow the state's calls, so that they do not delay its replies.
       abilities?.refreshAbilities();
       speech.refreshLanguage();
-      return robotState;
+      return state.getState();
     },
     // Neither transport answers a client's heartbeat, so a ping is a real call.
     async sendPing() {

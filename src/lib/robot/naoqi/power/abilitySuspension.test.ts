@@ -3,7 +3,9 @@ import {
   advanceUntilSettled,
   connectClient,
   connectToPepper,
+  createPepper,
   holdVelocity,
+  openConnection,
 } from '../../../../../test/naoqi/inMemoryPepper';
 
 const MOVING_ABILITIES = ['BasicAwareness', 'BackgroundMovement', 'ListeningMovement'];
@@ -134,4 +136,13 @@ test("an idle phone does not end a driving phone's suspension", async () => {
   await advanceTime(100);
 
   expect(getCalls('setAutonomousAbilityEnabled').filter(({ args }) => args[1])).toEqual([]);
+});
+
+test('suspends tracking within two round trips of a STOP during the first heartbeat', async () => {
+  const { robot } = createPepper({ oneWayDelayMs: 20 });
+  const { client } = await openConnection();
+
+  await Promise.all([client.getState(), client.stopMotion(), advanceTime(80)]);
+
+  expect(robot.abilities.isEnabled('BasicAwareness')).toBe(false);
 });

@@ -31,7 +31,7 @@ const leaseSchema = z.string().transform((text) => {
 
 /** Keeps Autonomous Life from moving the robot while the operator does. */
 export interface AbilitySuspension {
-  /** Disables the abilities before returning, until `RESTORE_DELAY_MS` after the last call. */
+  /** Disables the abilities until `RESTORE_DELAY_MS` after the last call. */
   suspendAbilities: () => void;
   /** Enables what was disabled, before returning. Sends nothing unless suspended. */
   restoreAbilities: () => void;
@@ -106,9 +106,11 @@ export function createAbilitySuspension(
   function suspendAbilities(): void {
     restoreTimer.restartTimer();
     if (reapplyInterval !== undefined) return;
-    generation += 1;
     reapplyInterval = setInterval(refreshAbilities, REAPPLY_INTERVAL_MS);
-    if (savedAbilities.length > 0) renewLease();
+    // On a new connection, the reading in progress disables them.
+    if (savedAbilities.length === 0) return;
+    generation += 1;
+    renewLease();
     setAbilitiesEnabled(savedAbilities, false);
   }
 

@@ -42,7 +42,7 @@ test.each([
     ['hips', 'wheels', 'battery'],
   ],
 ])('reports the hot devices %j as the parts %j', async (hotDevices, expected) => {
-  const { initialState } = await connectToPepper({ hotDevices });
+  const { client } = await connectToPepper({ hotDevices });
 
-  expect(initialState.hotParts).toEqual(expected);
+  expect((await advanceUntilSettled(client.getState())).hotParts).toEqual(expected);
 });

@@ -10,6 +10,8 @@ import type { PowerState } from '../power/powerControl';
 const percentSchema = z.int().min(0).max(100);
 
 export interface StateControl extends Pick<RobotClient, 'getState' | 'getIdentity' | 'setVolume'> {
+  /** Like `getState` without `hotParts`, whose request is as large as all the others together. */
+  getInitialState: () => Promise<RobotState>;
   /** Like `getState`, but leaves a failure to the next heartbeat. */
   refreshState: () => Promise<void>;
   setSpeaking: (speaking: boolean) => void;
@@ -31,20 +33,24 @@ export function createStateControl(
   let nextReadingId = 0;
   let speaking = false;
 
-  /** Takes one round trip. */
-  async function readState(): Promise<RobotState> {
-    const [powerState, volume, batteryPercent, hotParts] = await Promise.all([
+  async function readInitialState(): Promise<RobotState> {
+    const [powerState, volume, batteryPercent] = await Promise.all([
       readPowerState(),
       readVolume(),
       readBatteryPercent(),
-      readOptionalHotParts(),
     ]);
-    return { ...powerState, volume, batteryPercent, hotParts };
+    return { ...powerState, volume, batteryPercent };
   }
 
-  async function getState(): Promise<RobotState> {
+  /** Takes one round trip. */
+  function getState(): Promise<RobotState> {
+    const results = Promise.all([readInitialState(), readOptionalHotParts()]);
+    return emitReading(results.then(([state, hotParts]) => ({ ...state, hotParts })));
+  }
+
+  async function emitReading(pendingState: Promise<RobotState>): Promise<RobotState> {
     const readingId = nextReadingId++;
-    const reading = { readingId, state: await readState() };
+    const reading = { readingId, state: await pendingState };
     // Replies arrive in any order, and an older reading must not replace a newer one.
     if (!latestReading || readingId > latestReading.readingId) latestReading = reading;
     const state = { ...latestReading.state, speaking };
@@ -69,6 +75,7 @@ export function createStateControl(
 
   return {
     getState,
+    getInitialState: () => emitReading(readInitialState()),
     refreshState,
     setSpeaking,
     getIdentity: system && (() => readIdentity(system)),
