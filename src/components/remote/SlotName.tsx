@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PixelText } from '@/components/ui/PixelText';
-import { fitLongestWord } from '@/lib/textFit';
 import { fontSizes, spacing, type FontSizeName } from '@/theme';
 import { useConsoleScale } from '@/theme/consoleScale';
+import { fitLongestWord } from '@/theme/textFit';
 
 /** Twelve full-width characters need this many on the smallest screen. */
 const MAX_LINE_COUNT = 3;

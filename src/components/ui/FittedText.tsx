@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useConsoleScale } from '@/theme/consoleScale';
-import { selectFontSize, type TextArea } from '@/theme/fontFit';
+import { selectFontSize, type TextArea } from '@/theme/textFit';
 
 import { PixelText } from './PixelText';
 

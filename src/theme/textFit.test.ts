@@ -1,4 +1,4 @@
-import { fitLongestWord } from './textFit';
+import { fitLongestWord, selectFontSize } from './textFit';
 
 const FONT_SIZE = 12;
 /** A slot button at 640×360. */
@@ -25,4 +25,23 @@ test.each([
 
 test('condenses to no less than half', () => {
   expect(fitLongestWord('Здравствуйте', FONT_SIZE, AVAILABLE_WIDTH).scaleX).toBe(0.5);
+});
+
+/** A message in the header at 640×360. */
+const HEADER_AREA = { width: 320, height: 40 };
+
+test.each([
+  ['large', 'Speech 1 saved'],
+  ['body', 'This button plays a Pepper animation that this robot does not have. Sorry.'],
+  ['small', 'ようこそ、こちらへ。'.repeat(5)],
+])('selects the size %s for "%s"', (expectedSize, text) => {
+  expect(selectFontSize(text, HEADER_AREA, 1)).toBe(expectedSize);
+});
+
+test('allows for the scale of a tablet', () => {
+  expect(selectFontSize('Connection lost', { width: 180, height: 30 }, 1.5)).toBe('body');
+});
+
+test('selects the smallest size for an area that has not been measured', () => {
+  expect(selectFontSize('OK', { width: 0, height: 0 }, 1)).toBe('small');
 });
