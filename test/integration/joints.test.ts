@@ -126,3 +126,20 @@ test.each(PEPPER_TYPES)(
     expect(getArrivals('setJoints')).toHaveLength(1);
   },
 );
+
+test.each(PEPPER_TYPES)(
+  'a move that %s started late resumes without a refusal',
+  async (robotType) => {
+    const { phone, robot } = await connectToRobot(robotType, { roundTripMs: 4 });
+    await advanceTime(100);
+    phone.sendPose({ HeadYaw: 90 }, 1);
+    await advanceTime(920);
+    phone.pressPosture('faceCenter');
+    await advanceTime(1005);
+
+    await phone.driveForward(1500);
+
+    expect(phone.getMessageText()).toBeUndefined();
+    expect(robot.joints.getAngle('HeadYaw')).toBeCloseTo(0);
+  },
+);

@@ -7,6 +7,7 @@ import { getMonotonicTimeMs } from '@/lib/timers';
 import { getJointEntries, getMinDurationSec, limitJointTargets } from './jointConstraints';
 import {
   getAngleBounds,
+  getPathBounds,
   getRemainingMs,
   isTargetExpired,
   type JointActivity,
@@ -123,7 +124,10 @@ export function createJointControl(client: RobotClient): JointControl {
     for (const move of startedMoves) move.acceptedAtMs = repliedAtMs;
   }
 
-  /** Replaces each running move by one that starts where the joint is and makes no progress. */
+  /**
+   * Replaces each running move by one that makes no progress. The joint can be anywhere on its
+   * path, because a robot may have queued the move behind another task.
+   */
   function suspendMoves(): JointMove[] {
     const runningEntries = [...moves].filter(([, move]) => getRemainingMs(move) > 0);
     return runningEntries.map(([jointName, move]) => {
@@ -131,7 +135,7 @@ export function createJointControl(client: RobotClient): JointControl {
       const suspendedMove = {
         activity,
         target,
-        startBounds: getAngleBounds(move),
+        startBounds: getPathBounds(move),
         durationMs: getRemainingMs(move),
       };
       moves.set(jointName, suspendedMove);

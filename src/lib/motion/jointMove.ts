@@ -35,3 +35,8 @@ export function getAngleBounds(move: JointMove): JointMove['startBounds'] {
   );
   return [Math.min(...angles, move.target), Math.max(...angles, move.target)];
 }
+
+/** Returns the angles between which the joint stays, whatever the progress of `move`. */
+export function getPathBounds({ startBounds, target }: JointMove): JointMove['startBounds'] {
+  return [Math.min(...startBounds, target), Math.max(...startBounds, target)];
+}
