@@ -1,8 +1,8 @@
-import type { RobotClient } from '@/lib/robot/robotClient';
+import type { RobotLink } from '@/lib/robot/robotClient';
 
 import { useSessionStore } from './stores/coreStores';
 
 /** Returns the connected robot's client, whose optional members say what the robot can do. */
-export function useRobotClient(): RobotClient | undefined {
+export function useRobotClient(): RobotLink | undefined {
   return useSessionStore((state) => state.getClient());
 }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { RobotClient } from '@/lib/robot/robotClient';
+import type { RobotLink } from '@/lib/robot/robotClient';
 import { IDLE_SESSION, type Session } from '@/lib/session/session';
 import type { SessionController } from '@/lib/session/sessionController';
 
@@ -9,7 +9,7 @@ interface SessionState extends Pick<
   'connect' | 'disconnect' | 'handleAddressEdit'
 > {
   session: Session;
-  getClient: () => RobotClient | undefined;
+  getClient: () => RobotLink | undefined;
 }
 
 export type SessionStore = StoreApi<SessionState>;

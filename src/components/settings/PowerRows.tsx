@@ -28,7 +28,7 @@ function AutonomousLifeRow(): ReactNode {
   const isPending =
     pendingChange === 'enableAutonomousLife' || pendingChange === 'disableAutonomousLife';
 
-  if (client && (!client.setAutonomousLife || isEnabled === undefined)) return null;
+  if (client && isEnabled === undefined) return null;
 
   return (
     <SettingsRow

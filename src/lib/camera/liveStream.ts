@@ -1,5 +1,5 @@
 import type { CameraFrame, VideoSource } from '@/lib/robot/robotCamera';
-import type { RobotClient } from '@/lib/robot/robotClient';
+import type { RobotLink } from '@/lib/robot/robotClient';
 import { getMonotonicTimeMs, waitForDuration } from '@/lib/timers';
 
 import { createFrameWidthSelector } from './frameWidthSelector';
@@ -13,8 +13,8 @@ const FRAMES_PER_ROUND_TRIP_SAMPLE = 10;
 /** Each attempt opens a connection, whose handshake blocks a Pepper's gateway. */
 const RETRY_DELAY_MS = 2000;
 
-export type CameraClient = Pick<RobotClient, 'openVideoSource' | 'sendPing'> &
-  Required<Pick<RobotClient, 'getImage'>>;
+export type CameraClient = Pick<RobotLink, 'openVideoSource' | 'sendPing'> &
+  Required<Pick<RobotLink, 'getImage'>>;
 
 export interface LiveStreamOptions {
   /** Whether a drive is running or about to start. */
@@ -28,7 +28,7 @@ export interface LiveStreamOptions {
   onError: (error: unknown) => void;
 }
 
-export function hasCamera(client: RobotClient): client is RobotClient & CameraClient {
+export function hasCamera(client: RobotLink): client is RobotLink & CameraClient {
   return client.getImage !== undefined;
 }
 

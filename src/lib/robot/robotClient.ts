@@ -133,6 +133,9 @@ export interface RobotClient extends MotionCommands, RobotCamera {
   closeConnection: () => void;
 }
 
+/** The client as every module outside `src/lib/motion/` receives it. */
+export type RobotLink = Omit<RobotClient, keyof MotionCommands>;
+
 export interface RobotConnection {
   client: RobotClient;
   initialState: RobotState;

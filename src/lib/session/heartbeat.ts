@@ -1,4 +1,4 @@
-import type { RobotClient } from '@/lib/robot/robotClient';
+import type { RobotLink } from '@/lib/robot/robotClient';
 import { hasErrorCode } from '@/lib/robot/robotError';
 import { createWatchdog, getMonotonicTimeMs } from '@/lib/timers';
 
@@ -16,7 +16,7 @@ interface HeartbeatListeners {
 }
 
 /** Pings and refreshes the state now and every 3 s. Returns a function that stops the heartbeat. */
-export function startHeartbeat(client: RobotClient, listeners: HeartbeatListeners): () => void {
+export function startHeartbeat(client: RobotLink, listeners: HeartbeatListeners): () => void {
   let isRunning = true;
   let missedPingCount = 0;
   const watchdog = createWatchdog(SILENCE_TIMEOUT_MS, listeners.onLinkTimeout);

@@ -1,5 +1,5 @@
 import type { LinkQuality } from '@/lib/robot/health';
-import type { RobotClient, RobotConnection, RobotState } from '@/lib/robot/robotClient';
+import type { RobotConnection, RobotLink, RobotState } from '@/lib/robot/robotClient';
 
 export type Session =
   | { status: 'idle' }
@@ -7,7 +7,7 @@ export type Session =
   | {
       status: 'connected';
       ip: string;
-      client: RobotClient;
+      client: RobotLink;
       robotState: RobotState;
       /** Undefined until the first ping has settled. */
       linkQuality?: LinkQuality;
