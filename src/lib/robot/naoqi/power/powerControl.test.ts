@@ -80,10 +80,21 @@ test('is not awake while wakeUp runs with stiff legs, on any connection', async 
   expect(states).toMatchObject([{ awake: false }, { awake: false }]);
 });
 
-test('stays awake during a wake-up of an awake robot', async () => {
-  const { client } = await connectToPepper();
-
+test('counts its own wake-up of an awake robot as done when wakeUp has returned', async () => {
+  const { client, states } = await connectToPepper({ wakeDurationMs: 2000 });
   await advanceUntilSettled(client.setAwake(true));
+
+  await advanceUntilSettled(client.getState());
+  await advanceTime(2100);
+
+  expect(states).toMatchObject([{ awake: false }, { awake: true }]);
+});
+
+test("stays awake during another connection's wake-up of an awake robot", async () => {
+  const { client } = await connectToPepper();
+  const otherPhone = await connectClient();
+
+  await advanceUntilSettled(otherPhone.client.setAwake(true));
 
   expect(await advanceUntilSettled(client.getState())).toMatchObject({ awake: true });
 });

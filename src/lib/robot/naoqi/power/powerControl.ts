@@ -85,6 +85,8 @@ export function createPowerControl(
 
   /** `wakeUp` returns nothing, also when it has failed. */
   async function trackWakeUp(call: NaoqiCall): Promise<void> {
+    // An awake robot also runs the motion, which the stop of a joint move would abort.
+    hasWokenUp = false;
     if (!(await trackTransition('wakeUp', call))) return;
     hasWokenUp = true;
     if (!(await areLegsStiff())) {
