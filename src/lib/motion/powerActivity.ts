@@ -1,5 +1,5 @@
 import type { RobotClient, RobotState } from '@/lib/robot/robotClient';
-import { hasErrorCode } from '@/lib/robot/robotError';
+import { isLinkFailure } from '@/lib/robot/robotError';
 import { createWatchdog } from '@/lib/timers';
 
 import type { MotionListeners } from './motionListeners';
@@ -68,8 +68,7 @@ export function createPowerActivity(
   }
 
   function handleFailure(request: PendingChange, error: unknown): void {
-    const isUnanswered = hasErrorCode(error, 'timeout') || hasErrorCode(error, 'disconnected');
-    if (request.phase === 'sending' && isUnanswered) {
+    if (request.phase === 'sending' && isLinkFailure(error)) {
       request.phase = 'awaitingState';
       listeners.onNotice({ type: 'powerChangeUncertain' });
     } else {
