@@ -281,6 +281,19 @@ describe('stopping', () => {
     expect(robot.joints.isMoving()).toBe(false);
   });
 
+  test('kills a queued pose although the connection closes at once', async () => {
+    const { client, robot } = await connectToPepper({ oneWayDelayMs: 20 });
+    await advanceUntilSettled(client.setJoints({ HeadYaw: 30 }, 1));
+    await advanceTime(880);
+    await advanceUntilSettled(client.setJoints({ HeadYaw: -90 }, 5));
+
+    void Promise.allSettled([client.stopJoints()]);
+    client.closeConnection();
+    await advanceTime(100);
+
+    expect(robot.joints.isMoving()).toBe(false);
+  });
+
   test('sends one kill request for its own move', async () => {
     const { client, getCalls } = await connectToPepper({ oneWayDelayMs: 150 });
     await advanceUntilSettled(client.setJoints({ HeadYaw: 100 }, 5));

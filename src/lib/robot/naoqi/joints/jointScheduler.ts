@@ -58,7 +58,10 @@ export function createJointScheduler(
       if (move.sendStopRequest) requests.push(move.sendStopRequest());
       else lockedJointNames.forEach((jointName) => jointNames.add(jointName));
     }
-    if (jointNames.size > 0) {
+    // A kill lets a queued move start, and the connection may close before a kill is repeated.
+    const queuedMoves = moves.filter((move, index) => sharesJoint(move, moves.slice(0, index)));
+    const killCount = jointNames.size > 0 ? 1 + queuedMoves.length : 0;
+    for (let killIndex = 0; killIndex < killCount; killIndex += 1) {
       requests.push(
         motion.startCall('killTasksUsingResources', [[...jointNames]], STOP_TIMEOUT_MS),
       );
