@@ -59,7 +59,7 @@ test.each([{ hasObstacle: true }, { isChargingFlapOpen: true }, { awake: false }
   },
 );
 
-test('leaves no timer after cancelTasks', () => {
+test('completes no task after cancelTasks', () => {
   const robot = createSimulatedRobot();
   robot.base.startMove(FORWARD, 1000);
   robot.joints.startMove({ HeadYaw: 10 }, 1000);
@@ -68,9 +68,13 @@ test('leaves no timer after cancelTasks', () => {
   robot.power.setAwake(false);
   robot.power.setAutonomousLife(false);
 
-  robot.cancelTasks();
+  const getSnapshot = () => [robot.getState(), robot.joints.getAngles(), robot.base.getPosition()];
 
-  expect(jest.getTimerCount()).toBe(0);
+  robot.cancelTasks();
+  const snapshot = getSnapshot();
+  jest.advanceTimersByTime(60_000);
+
+  expect(getSnapshot()).toEqual(snapshot);
 });
 
 test.each([
