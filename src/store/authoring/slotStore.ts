@@ -2,10 +2,10 @@ import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LocalizedText } from '@/i18n/localizedText';
+import { createSerialQueue } from '@/lib/serialQueue';
 import type { AppServices } from '@/lib/services';
 import { countSlots, SLOT_NUMBERS } from '@/lib/slots/buttons';
 import { EMPTY_BUTTON_SET, FIRST_SET_HEADER, type SetHeader } from '@/lib/slots/buttonSets';
-import { createSerialQueue } from '@/lib/slots/serialQueue';
 import { readCurrentSetId, readSetHeaders, writeCurrentSetId } from '@/lib/slots/setStorage';
 import { applySlotChange, resolveNameChanges, type SlotChange } from '@/lib/slots/slotChanges';
 import { readAllSlots, writeSlot, type StoredSlots } from '@/lib/slots/slotStorage';

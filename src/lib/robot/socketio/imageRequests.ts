@@ -1,5 +1,6 @@
 import type { Socket } from 'socket.io-client';
 
+import { createSerialQueue } from '@/lib/serialQueue';
 import { createWatchdog } from '@/lib/timers';
 
 import type { CameraFrame } from '../robotCamera';
@@ -21,7 +22,7 @@ export function createImageRequester(
   /** Acknowledgements minus images. Negative while an image precedes its acknowledgement. */
   let missingImageCount = 0;
   let resumeRequest: (() => void) | undefined;
-  let previousRequest: Promise<unknown> = Promise.resolve();
+  const enqueue = createSerialQueue();
   const lateImageWatchdog = createWatchdog(LATE_IMAGE_TIMEOUT_MS, () => setMissingImageCount(0));
 
   const replyCounter: ReplyCounter = {
@@ -46,9 +47,5 @@ export function createImageRequester(
   socket.on('image', () => setMissingImageCount(missingImageCount - 1));
   channel.subscribeToClose(() => setMissingImageCount(0));
 
-  return function getImage() {
-    const request = previousRequest.then(requestImage, requestImage);
-    previousRequest = request;
-    return request;
-  };
+  return () => enqueue(requestImage);
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createSerialQueue } from '@/lib/serialQueue';
+
 import { ignoreRobotError } from '../calls/callResults';
 import { readResult } from '../naoqiConnection';
 import type { NaoqiServices } from '../naoqiServices';
@@ -25,8 +27,8 @@ export interface LanguageOverride {
 export function createLanguageOverride({ textToSpeech, memory }: NaoqiServices): LanguageOverride {
   /** Empty unless an override is active. */
   let defaultName = '';
-  let latestChange = Promise.resolve();
   let pendingChangeCount = 0;
+  const enqueue = createSerialQueue();
 
   async function setLanguage(languageName: string): Promise<void> {
     const call = textToSpeech.startCall('setLanguage', [languageName], SET_LANGUAGE_TIMEOUT_MS);
@@ -53,11 +55,9 @@ export function createLanguageOverride({ textToSpeech, memory }: NaoqiServices):
 
   function queueChange(applyChange: () => Promise<void>): Promise<void> {
     pendingChangeCount += 1;
-    const change = latestChange.then(applyChange).finally(() => {
+    return enqueue(applyChange).finally(() => {
       pendingChangeCount -= 1;
     });
-    latestChange = change.catch(ignoreRobotError);
-    return change;
   }
 
   return {
