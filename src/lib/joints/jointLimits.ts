@@ -52,6 +52,26 @@ export const JOINT_LIMITS: Record<JointName, JointLimit> = {
   HipPitch: { minDeg: -30, maxDeg: 10 },
 };
 
+/** Pepper's motor speeds in degrees a second. The hands have no documented limit. */
+export const MAX_JOINT_VELOCITIES: Record<JointName, number> = {
+  HeadYaw: 420,
+  HeadPitch: 528,
+  LShoulderPitch: 420,
+  LShoulderRoll: 528,
+  LElbowYaw: 420,
+  LElbowRoll: 528,
+  LWristYaw: 996,
+  LHand: Infinity,
+  RShoulderPitch: 420,
+  RShoulderRoll: 528,
+  RElbowYaw: 420,
+  RElbowRoll: 528,
+  RWristYaw: 996,
+  RHand: Infinity,
+  HipRoll: 130,
+  HipPitch: 168,
+};
+
 export function isHandJoint(jointName: JointName): boolean {
   return jointName === 'LHand' || jointName === 'RHand';
 }

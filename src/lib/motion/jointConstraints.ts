@@ -1,30 +1,11 @@
 import {
   clampJointAngle,
   JOINT_NAMES,
+  MAX_JOINT_VELOCITIES,
   type JointAngles,
   type JointName,
 } from '@/lib/joints/jointLimits';
 import { clamp, interpolateLinearly } from '@/lib/math';
-
-/** Pepper's motor speeds in degrees a second. The hands have no documented limit. */
-const MAX_VELOCITIES: Record<JointName, number> = {
-  HeadYaw: 420,
-  HeadPitch: 528,
-  LShoulderPitch: 420,
-  LShoulderRoll: 528,
-  LElbowYaw: 420,
-  LElbowRoll: 528,
-  LWristYaw: 996,
-  LHand: Infinity,
-  RShoulderPitch: 420,
-  RShoulderRoll: 528,
-  RElbowYaw: 420,
-  RElbowRoll: 528,
-  RWristYaw: 996,
-  RHand: Infinity,
-  HipRoll: 130,
-  HipPitch: 168,
-};
 
 /** The peak velocity of a smooth interpolation is up to twice its mean velocity. */
 const PEAK_VELOCITY_RATIO = 2;
@@ -119,5 +100,5 @@ export function limitJointTargets(
 
 /** Returns the shortest duration in which `jointName` may move by `distance`, in its own unit. */
 export function getMinDurationSec(jointName: JointName, distance: number): number {
-  return (PEAK_VELOCITY_RATIO * distance) / MAX_VELOCITIES[jointName];
+  return (PEAK_VELOCITY_RATIO * distance) / MAX_JOINT_VELOCITIES[jointName];
 }

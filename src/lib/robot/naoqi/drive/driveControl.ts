@@ -1,3 +1,4 @@
+import { ZERO_VELOCITY } from '@/lib/drive/velocity';
 import { getMonotonicTimeMs } from '@/lib/timers';
 
 import { createDriveFailureReader, type ReadDriveFailure } from './driveFailure';
@@ -27,8 +28,6 @@ const MAX_PENDING_GOAL_COUNT = 2;
 const GOAL_TIMEOUT_MS = 10_000;
 /** On qi, a goal's acceptance follows the reply of the goal that it replaced. */
 const ACCEPTANCE_DELAY_MS = 100;
-
-const ZERO_VELOCITY: Velocity = { linear: 0, turn: 0 };
 
 export interface DriveControl extends Required<
   Pick<MotionCommands, 'sendDriveCommand' | 'getDrivenVelocity' | 'stopWheels'>
